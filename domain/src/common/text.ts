@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+/** Control characters other than tab and line breaks, and unpaired surrogates. */
+const UNSUPPORTED_CHARACTER = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+/** Latin letters that Unicode does not decompose into a base letter and a diacritic. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Folds case, accents, apostrophes and whitespace. Apply it to both the query and the searched text. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_DIACRITICS, '')
+    .replace(/[ßæœøłđðþı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(/ς/g, 'σ')
+    .replace(/['‘’]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+type TextOptions = {
+  /** In code points, after trimming. */
+  maxLength: number;
+  /** The error for empty text. Empty text is valid when this is omitted. */
+  requiredMessage?: string;
+  /** Keeps inner whitespace. Otherwise each run of whitespace becomes one space. */
+  isMultiline?: boolean;
+};
+
+/** Creates the schema of a text that a user types. */
+export function createTextSchema({ maxLength, requiredMessage, isMultiline }: TextOptions): z.ZodString {
+  return z
+    .string(requiredMessage)
+    .trim()
+    .normalize('NFC')
+    .overwrite((text) => (isMultiline ? text : text.replace(/\s+/g, ' ')))
+    .min(requiredMessage ? 1 : 0, requiredMessage)
+    .refine((text) => countCodePoints(text) <= maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !UNSUPPORTED_CHARACTER.test(text), 'Remove the hidden characters from this text.');
+}
+
+export const searchQuerySchema = createTextSchema({ maxLength: 100 });
