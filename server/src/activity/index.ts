@@ -1,0 +1,1 @@
+export { createActivityRouter } from './routes';

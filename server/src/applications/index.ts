@@ -1,0 +1,2 @@
+export { createApplicationsRouter } from './routes';
+export { settleDueMatches } from './deadlines';

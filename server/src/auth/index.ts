@@ -1,0 +1,2 @@
+export { createAuthRouter } from './routes';
+export { registerUser } from './service';

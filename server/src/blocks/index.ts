@@ -1,0 +1,2 @@
+export { hasBlock } from './queries';
+export { createBlocksRouter } from './routes';

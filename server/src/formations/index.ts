@@ -1,0 +1,1 @@
+export { createFormationsRouter } from './routes';

@@ -1,0 +1,1 @@
+export { createImagesRouter } from './routes';

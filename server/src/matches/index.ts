@@ -1,0 +1,1 @@
+export { createMatchesRouter } from './routes';

@@ -1,0 +1,2 @@
+export { insertNotifications, type NewNotification } from './queries';
+export { createNotificationsRouter } from './routes';

@@ -1,0 +1,2 @@
+export { createRegionsRouter } from './routes';
+export { assertRegionExists, getRegion, searchRegions } from './service';

@@ -1,0 +1,1 @@
+export { createSocialAuthRouter } from './routes';

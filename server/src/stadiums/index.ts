@@ -1,0 +1,1 @@
+export { createStadiumsRouter } from './routes';

@@ -1,0 +1,7 @@
+import { Router } from 'express';
+
+import type { ServiceContext } from '../context';
+
+export function createStadiumsRouter(_context: ServiceContext): Router {
+  return Router();
+}
