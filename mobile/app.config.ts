@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** The Wear OS app must use the same id and signing certificate. */
+const APPLICATION_ID = 'app.nearpost';
+const CHROME_COLOR = '#0E1512';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Nearpost',
+  slug: 'nearpost',
+  version: '1.0.0',
+  scheme: 'nearpost',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // Heart rate and GPS samples must stay out of the cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: CHROME_COLOR },
+  },
+  plugins: [
+    'expo-font',
+    'expo-sqlite',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: CHROME_COLOR }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Nearpost uses your location to show how far away each match is.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Nearpost uses the photo you choose as your picture or your team’s logo.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
+};
+
+export default config;

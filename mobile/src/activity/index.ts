@@ -1,0 +1,1 @@
+export const ActivityScreen = (_props: object): null => null;

@@ -1,0 +1,2 @@
+export const NativeMapView = (): null => null;
+export const IS_MAP_AVAILABLE = true;

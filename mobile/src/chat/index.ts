@@ -1,0 +1,1 @@
+export const ChatRoomScreen = (_props: object): null => null;

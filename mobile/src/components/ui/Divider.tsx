@@ -1,0 +1,9 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+type Props = { className?: string };
+
+export function Divider({ className }: Props): ReactNode {
+  return <View className={clsx('h-px bg-border', className)} />;
+}

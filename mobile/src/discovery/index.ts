@@ -1,0 +1,2 @@
+export const MatchesScreen = (_props: object): null => null;
+export const MapScreen = (_props: object): null => null;

@@ -1,0 +1,1 @@
+export const FormationScreen = (_props: object): null => null;

@@ -1,0 +1,37 @@
+import { getLocales } from 'expo-localization';
+
+const KILOMETER = { meters: 1000, distanceUnit: 'km', speedUnit: 'km/h' };
+const MILE = { meters: 1609.344, distanceUnit: 'mi', speedUnit: 'mph' };
+const SECONDS_PER_HOUR = 3600;
+
+const decimalFormatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+export type Measurement = { value: string; unit: string };
+
+function getLengthUnit(): typeof KILOMETER {
+  const { measurementSystem } = getLocales()[0];
+  return measurementSystem === 'us' || measurementSystem === 'uk' ? MILE : KILOMETER;
+}
+
+export function convertDistance(distanceMeters: number): Measurement {
+  const { meters, distanceUnit } = getLengthUnit();
+  return { value: decimalFormatter.format(distanceMeters / meters), unit: distanceUnit };
+}
+
+export function convertSpeed(metersPerSecond: number): Measurement {
+  const { meters, speedUnit } = getLengthUnit();
+  return { value: decimalFormatter.format((metersPerSecond * SECONDS_PER_HOUR) / meters), unit: speedUnit };
+}
+
+export function formatDistance(distanceMeters: number): string {
+  const { value, unit } = convertDistance(distanceMeters);
+  return `${value} ${unit}`;
+}
+
+/** Formats a count with its noun: "1 spot", "3 spots", "2 matches". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

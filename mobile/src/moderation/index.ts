@@ -1,0 +1,1 @@
+export const BlockedPlayersScreen = (_props: object): null => null;

@@ -1,0 +1,30 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { NotificationListener } from '@/notifications';
+import { useSession } from '@/session';
+import { usePalette } from '@/theme/ThemeScope';
+
+import { LINKING } from './linking';
+import { RootStack } from './RootStack';
+
+export function AppNavigation(): ReactNode {
+  const { user, queryClient } = useSession();
+  const { background } = usePalette();
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      onReady={SplashScreen.hide}
+      // Screens stay mounted while hidden, so returning to one does not refetch by itself.
+      onStateChange={() =>
+        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
+      }
+    >
+      <RootStack />
+      {user && <NotificationListener key={user.id} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export const NotificationsScreen = (_props: object): null => null;
+export const NotificationBell = (_props: object): null => null;
+export const NotificationListener = (_props: object): null => null;

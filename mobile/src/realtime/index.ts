@@ -1,0 +1,1 @@
+export const RealtimeProvider = ({ children }: { children: React.ReactNode }): React.ReactNode => children;

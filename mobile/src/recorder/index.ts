@@ -1,0 +1,1 @@
+export const RecorderScreen = (_props: object): null => null;

@@ -1,0 +1,1 @@
+export const RecordsProvider = ({ children }: { children: React.ReactNode }): React.ReactNode => children;

@@ -1,0 +1,3 @@
+export { RegionField } from './components/RegionField';
+export { RegionPickerSheet } from './components/RegionPickerSheet';
+export { useRegion, useRegions } from './hooks';

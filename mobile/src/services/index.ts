@@ -1,0 +1,11 @@
+export type * from './connectivityMonitor';
+export type * from './dateTimePicker';
+export type * from './fileSharer';
+export type * from './imagePicker';
+export type * from './locationProvider';
+export type * from './mapView';
+export type * from './pushGateway';
+export type * from './recordDatabase';
+export type * from './tokenStore';
+export type * from './watchGateway';
+export * from './servicesContext';

@@ -1,0 +1,2 @@
+export type PushGateway = object;
+export type PushGatewayFactory = () => PushGateway;

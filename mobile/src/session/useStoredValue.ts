@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+
+import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { buildStorageKey } from '@/lib/storageKeys';
+
+import { sessionKeys } from './queryKeys';
+import { useSession } from './sessionContext';
+
+export type StoredValue<Value> = {
+  isLoaded: boolean;
+  value: Value | null;
+  /** Null deletes the stored value. */
+  saveValue(value: Value | null): void;
+};
+
+/** A draft or preference of the current user. It survives a restart, sign-out and an expired session. */
+export function useStoredValue<Value>(name: string): StoredValue<Value> {
+  const { user, queryClient } = useSession();
+  const storageKey = buildStorageKey(user?.id ?? null, name);
+  const queryKey = sessionKeys.storedValue(name);
+
+  const { data, isPending } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey,
+    staleTime: 'static',
+    queryFn: async (): Promise<Value | null> =>
+      JSON.parse((await AsyncStorage.getItem(storageKey)) ?? 'null'),
+  });
+
+  return {
+    isLoaded: !isPending,
+    value: data ?? null,
+    saveValue(value) {
+      queryClient.setQueryData(queryKey, value);
+      void (value === null
+        ? AsyncStorage.removeItem(storageKey)
+        : AsyncStorage.setItem(storageKey, JSON.stringify(value)));
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AppState, type Role } from 'react-native';
+
+/** Waits for an enabled control, then presses it. */
+export async function pressControl(role: Role, name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function pressTab(name: string | RegExp) {
+  return pressControl('tab', name);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Moves the app to the background and back. */
+export async function returnToForeground() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls
+    .filter((_call, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([_eventName, listener]) => listener);
+
+  for (const state of ['background', 'active'] as const) {
+    await act(async () => listeners.forEach((listener) => listener(state)));
+  }
+}
