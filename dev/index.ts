@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from './DevApp';
+
+import '../mobile/global.css';
+
+registerRootComponent(DevApp);

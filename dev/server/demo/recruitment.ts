@@ -1,0 +1,3 @@
+export async function seedRecruitment(..._arguments: unknown[]): Promise<never> {
+  return undefined as never;
+}

@@ -1,0 +1,1 @@
+export const openPreviewRecordDatabase = async (): Promise<object> => ({});

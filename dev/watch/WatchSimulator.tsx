@@ -1,0 +1,1 @@
+export const WatchSimulator = (_props: { watch: object }): null => null;
