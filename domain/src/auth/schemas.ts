@@ -32,3 +32,10 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export const registrationSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
 export type AuthResult = SessionTokens & { user: User };
+
+/** The optional sign-in features that the server has configured. */
+export type AuthOptions = {
+  /** Null when social sign-in is not configured. */
+  socialProviderName: string | null;
+  isPasswordResetAvailable: boolean;
+};

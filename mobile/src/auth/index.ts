@@ -1,2 +1,4 @@
-export const ChangePasswordScreen = (_props: object): null => null;
-export const SignInFlow = (_props: { prompt?: string; onBrowseAsGuest(): void }): null => null;
+export { useAuthOptions } from './hooks';
+export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+export { SignInFlow } from './screens/SignInFlow';
+export { requestSocialGrant } from './socialGrant';

@@ -1,1 +1,4 @@
-export const BlockedPlayersScreen = (_props: object): null => null;
+export { BlockSheet } from './components/BlockSheet';
+export { ReportSheet } from './components/ReportSheet';
+export { UnblockButton } from './components/UnblockButton';
+export { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';

@@ -1,4 +1,4 @@
 export const ProfileScreen = (_props: object): null => null;
-export const ProfileSetupScreen = (_props: object): null => null;
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen';
 export const EditProfileScreen = (_props: object): null => null;
 export const PlayerProfileScreen = (_props: object): null => null;

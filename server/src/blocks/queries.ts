@@ -1,8 +1,55 @@
-import { type Database, queryOptionalRow } from '../db/query';
+import type { BlockedPlayer } from '@nearpost/domain';
 
-type Block = { blockerId: string; blockedId: string };
+import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
+import { PAGE_ROW_LIMIT } from '../http/pagination';
+
+export type Block = { blockerId: string; blockedId: string };
 
 export async function hasBlock(database: Database, { blockerId, blockedId }: Block): Promise<boolean> {
   const sql = 'SELECT 1 FROM blocks WHERE blocker_id = $1 AND blocked_id = $2';
   return (await queryOptionalRow(database, sql, [blockerId, blockedId])) !== null;
+}
+
+/** Delays the deletion of either account until the transaction ends. Returns false when one is missing. */
+export async function lockBlockUsers(database: Database, { blockerId, blockedId }: Block): Promise<boolean> {
+  const sql = 'SELECT 1 FROM users WHERE id IN ($1, $2) AND deleted_at IS NULL FOR SHARE';
+  return (await queryRows(database, sql, [blockerId, blockedId])).length === 2;
+}
+
+export function insertBlock(database: Database, { blockerId, blockedId }: Block, now: Date): Promise<void> {
+  return executeStatement(
+    database,
+    'INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [blockerId, blockedId, now],
+  );
+}
+
+export function deleteBlock(database: Database, { blockerId, blockedId }: Block): Promise<void> {
+  const sql = 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2';
+  return executeStatement(database, sql, [blockerId, blockedId]);
+}
+
+/** A chat notification quotes a message, which the block must hide. */
+export function deleteBlockedChatNotifications(
+  database: Database,
+  { blockerId, blockedId }: Block,
+): Promise<void> {
+  const sql = `DELETE FROM notifications WHERE user_id = $1 AND named_user_id = $2 AND kind = 'chat'`;
+  return executeStatement(database, sql, [blockerId, blockedId]);
+}
+
+export function selectBlockedPlayers(
+  database: Database,
+  blockerId: string,
+  before: Pick<BlockedPlayer, 'blockedAt' | 'id'> | null,
+): Promise<BlockedPlayer[]> {
+  return queryRows(
+    database,
+    `SELECT u.id, u.nickname, u.positions, u.avatar_url AS "avatarUrl", b.created_at AS "blockedAt"
+     FROM blocks b JOIN users u ON u.id = b.blocked_id
+     WHERE b.blocker_id = $1 AND ($2::timestamptz IS NULL OR (b.created_at, u.id) < ($2, $3::uuid))
+     ORDER BY b.created_at DESC, u.id DESC
+     LIMIT ${PAGE_ROW_LIMIT}`,
+    [blockerId, before?.blockedAt, before?.id],
+  );
 }

@@ -1,7 +1,33 @@
+import { idParamsSchema, pageQuerySchema } from '@nearpost/domain';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../context';
+import { authenticateRequest } from '../sessions';
+import { deleteBlock } from './queries';
+import { blockPlayer, listBlockedPlayers } from './service';
 
-export function createBlocksRouter(_context: ServiceContext): Router {
-  return Router();
+export function createBlocksRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/blocks', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    response.json(await listBlockedPlayers(context, userId, pageQuerySchema.parse(request.query)));
+  });
+
+  router.put('/blocks/:id', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    await blockPlayer(context, { blockerId: userId, blockedId: idParamsSchema.parse(request.params).id });
+    response.status(204).end();
+  });
+
+  router.delete('/blocks/:id', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    await deleteBlock(context.pool, {
+      blockerId: userId,
+      blockedId: idParamsSchema.parse(request.params).id,
+    });
+    response.status(204).end();
+  });
+
+  return router;
 }

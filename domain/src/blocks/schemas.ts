@@ -1,0 +1,3 @@
+import type { UserSummary } from '../users';
+
+export type BlockedPlayer = UserSummary & { blockedAt: string };

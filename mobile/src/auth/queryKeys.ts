@@ -1,0 +1,3 @@
+export const authKeys = {
+  options: ['auth', 'options'] as const,
+};

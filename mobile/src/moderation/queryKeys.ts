@@ -1,0 +1,3 @@
+export const moderationKeys = {
+  blockedPlayers: ['moderation', 'blockedPlayers'] as const,
+};

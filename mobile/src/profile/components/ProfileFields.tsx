@@ -1,0 +1,55 @@
+import type { Profile } from '@nearpost/domain';
+import type { ReactNode } from 'react';
+import { type Control, Controller } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { RegionField } from '@/regions';
+
+import { FreeAgentSwitch } from './FreeAgentSwitch';
+import { PositionsField } from './PositionsField';
+
+type Props = { control: Control<Profile> };
+
+export function ProfileFields({ control }: Props): ReactNode {
+  return (
+    <View className="gap-4">
+      <TextField
+        control={control}
+        name="nickname"
+        label="Nickname"
+        icon="person-outline"
+        placeholder="What teammates call you"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="positions"
+        render={({ field }) => <PositionsField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="homeRegion"
+        render={({ field, fieldState }) => (
+          <RegionField
+            label="Home region"
+            hint="Matches opens here."
+            error={fieldState.error?.message}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="isFreeAgent"
+          render={({ field }) => <FreeAgentSwitch value={field.value} onChange={field.onChange} />}
+        />
+      </RowGroup>
+    </View>
+  );
+}
