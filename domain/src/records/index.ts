@@ -1,1 +1,4 @@
-export {};
+export * from './matchRecord';
+export * from './sampleSeries';
+export * from './serverRecord';
+export * from './syncRules';
