@@ -1,1 +1,2 @@
-export {};
+export * from './sections';
+export * from './types';

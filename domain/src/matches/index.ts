@@ -1,1 +1,6 @@
-export {};
+export * from './participants';
+export * from './schemas';
+export * from './slots';
+export * from './status';
+export * from './types';
+export * from './validation';

@@ -1,1 +1,7 @@
+export { type MatchNotification, notifyAboutMatch } from './notifications';
+export { decodeMatchCursor, getMatchSortKey, type MatchSortKey } from './pagination';
+export * from './queries';
 export { createMatchesRouter } from './routes';
+export * from './slotQueries';
+export * from './summarySql';
+export { selectTeamMatchRecord } from './teamQueries';

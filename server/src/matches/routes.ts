@@ -1,7 +1,23 @@
+import { idParamsSchema, matchPeriodQuerySchema } from '@nearpost/domain';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../context';
+import { authenticateRequest } from '../sessions';
+import { getTeamMatchRecord, listTeamMatches } from './service';
 
-export function createMatchesRouter(_context: ServiceContext): Router {
-  return Router();
+export function createMatchesRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/teams/:id/matches', async (request, response) => {
+    await authenticateRequest(context, request);
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await listTeamMatches(context, id, matchPeriodQuerySchema.parse(request.query)));
+  });
+
+  router.get('/teams/:id/record', async (request, response) => {
+    await authenticateRequest(context, request);
+    response.json(await getTeamMatchRecord(context, idParamsSchema.parse(request.params).id));
+  });
+
+  return router;
 }

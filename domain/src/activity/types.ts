@@ -1,0 +1,18 @@
+import type { Application, ApplicationDetail } from '../applications';
+import type { MatchSummary, TeamSide } from '../matches';
+
+/** One match in My Activity, with every way in which it concerns the user. */
+export type ActivityItem = {
+  match: MatchSummary;
+  isHost: boolean;
+  /** The side of the user's own team. */
+  teamSide: TeamSide | null;
+  /** The user's active application, or else their latest one. */
+  application: Application | null;
+  /** An unanswered invitation to the team that the user leads. */
+  invitationId: string | null;
+  /** How many applications await the user's decision. */
+  pendingCount: number;
+  /** The oldest few of those applications. */
+  pendingApplications: ApplicationDetail[];
+};

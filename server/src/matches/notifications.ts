@@ -1,0 +1,33 @@
+import type { MatchSummary } from '@nearpost/domain';
+import type { PoolClient } from 'pg';
+
+import { insertNotifications, type NewNotification } from '../notifications';
+
+export type MatchNotification = Omit<NewNotification, 'target' | 'refId' | 'body'> & {
+  /** A sentence without its full stop, shown before the stadium and time. */
+  detail?: string;
+};
+
+function describeMatch({ stadium, startAt }: MatchSummary): string {
+  const startText = new Date(startAt).toLocaleString('en-GB', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone: stadium.timeZone,
+  });
+  return `${stadium.name} · ${startText}`;
+}
+
+/** Writes a notification that opens `match`, and whose body says where and when it is. */
+export async function notifyAboutMatch(
+  client: PoolClient,
+  match: MatchSummary,
+  { detail, ...notification }: MatchNotification,
+  now: Date,
+): Promise<void> {
+  if (notification.recipientIds.length === 0) return;
+  const body = detail ? `${detail}. ${describeMatch(match)}` : describeMatch(match);
+  await insertNotifications(client, { ...notification, target: 'match', refId: match.id, body }, now);
+}
