@@ -1,0 +1,2 @@
+export { uploadImage } from './api';
+export { usePickImage } from './hooks';

@@ -1,0 +1,5 @@
+export { TeamPickerSheet } from './components/TeamPickerSheet';
+export { TeamRecordSummary } from './components/TeamRecordSummary';
+export { TeamRow } from './components/TeamRow';
+export { useMyTeams, useTeam, useTeamListings, useTeamRecord, useUpcomingTeamMatches } from './hooks';
+export { useTeamDescription } from './useTeamDescription';
