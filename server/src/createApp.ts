@@ -13,6 +13,7 @@ import type { ServiceContext } from './context';
 import { createDiscoveryRouter } from './discovery';
 import { createFormationsRouter } from './formations';
 import { createHealthRouter } from './health';
+import { createHostingRouter } from './hosting';
 import { createErrorHandler } from './http/errorHandler';
 import { createApiRateLimit } from './http/rateLimits';
 import { createRequestLog } from './http/requestLog';
@@ -36,6 +37,7 @@ import { createUsersRouter } from './users';
 const ROUTER_FACTORIES = [
   createHealthRouter,
   createMatchesRouter,
+  createHostingRouter,
   createApplicationsRouter,
   createActivityRouter,
   createNotificationsRouter,

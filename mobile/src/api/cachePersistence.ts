@@ -18,13 +18,18 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-/** Keeps the first pages of a query's data, and drops the error of a failed refetch. */
+function trimPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
+}
+
+/** Bounds a query's data, and drops the error of a failed refetch. */
 function trimQuery(query: DehydratedQuery): DehydratedQuery {
-  const { data } = query.state;
-  const trimmedData = isInfiniteData(data)
-    ? { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) }
-    : data;
-  return { ...query, state: { ...query.state, data: trimmedData, status: 'success', error: null } };
+  const trimData = query.meta?.trimData ?? trimPages;
+  return {
+    ...query,
+    state: { ...query.state, data: trimData(query.state.data), status: 'success', error: null },
+  };
 }
 
 /** Serializes the most recently updated queries that fit in `MAX_CACHE_BYTES`. */

@@ -7,7 +7,11 @@ import { ApiError, getErrorMessage } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { isPersisted?: boolean };
+    queryMeta: {
+      isPersisted?: boolean;
+      /** Reduces the data to the part that is worth persisting. */
+      trimData?(data: unknown): unknown;
+    };
     mutationMeta: { hasInlineError?: boolean };
   }
 }

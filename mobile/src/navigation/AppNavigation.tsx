@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { SelectedDateProvider } from '@/discovery';
 import { NotificationListener } from '@/notifications';
 import { useSession } from '@/session';
 import { usePalette } from '@/theme/ThemeScope';
@@ -23,7 +24,9 @@ export function AppNavigation(): ReactNode {
         void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
       }
     >
-      <RootStack />
+      <SelectedDateProvider>
+        <RootStack />
+      </SelectedDateProvider>
       {user && <NotificationListener key={user.id} />}
     </NavigationContainer>
   );
