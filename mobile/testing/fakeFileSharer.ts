@@ -1,1 +1,6 @@
-export const createFakeFileSharer = () => ({});
+import type { SharedFile } from '@/services';
+
+export function createFakeFileSharer() {
+  const sharedFiles: SharedFile[] = [];
+  return { sharedFiles, shareFile: async (file: SharedFile) => void sharedFiles.push(file) };
+}

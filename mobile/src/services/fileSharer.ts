@@ -1,1 +1,13 @@
-export type FileSharer = object;
+export type SharedFile = {
+  /** With its extension, and without a directory. */
+  name: string;
+  mimeType: string;
+  /** The file's type on iOS. */
+  uniformTypeIdentifier: string;
+  text: string;
+};
+
+export type FileSharer = {
+  /** Opens the system's share sheet for `file`. */
+  shareFile(file: SharedFile): Promise<void>;
+};
