@@ -1,3 +1,4 @@
+export * from './consentRules';
 export * from './matchRecord';
 export * from './sampleSeries';
 export * from './serverRecord';

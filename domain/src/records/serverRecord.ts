@@ -1,16 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema, type Sport } from '../common';
+import { idSchema } from '../common';
 import type { MatchRecord } from './matchRecord';
 
 /** What a report shows of its match. The phone stores it with the record, for offline use. */
-export type RecordMatchLabel = {
-  stadiumName: string;
-  timeZone: string;
-  sport: Sport;
-  homeTeamName: string | null;
-  awayTeamName: string | null;
-};
+export type RecordMatchLabel = { stadiumName: string; timeZone: string };
 
 /** A record as the API returns it. */
 export type ServerRecord = MatchRecord & {
@@ -19,10 +13,17 @@ export type ServerRecord = MatchRecord & {
   syncState: 'synced';
   /** True while the server holds the record's samples. */
   healthIncluded: boolean;
+  /** How many times the user has deleted the server's copy of the samples. */
+  sampleDeletionCount: number;
+  createdAt: string;
 };
 
 export const linkRecordSchema = z.object({ matchId: idSchema.nullable() });
-export type LinkRecordInput = z.infer<typeof linkRecordSchema>;
 
-/** `restore` marks an upload that the user requested after deleting the server's copy. */
-export const uploadSamplesQuerySchema = z.object({ restore: z.stringbool().default(false) });
+export const sampleUploadOptionsSchema = z.object({
+  /** Marks an upload that the user requested. Only such an upload can follow a deletion. */
+  restore: z.stringbool().optional(),
+  /** `sampleDeletionCount` at the time of that request, so that its retry cannot undo a later deletion. */
+  deletionCount: z.coerce.number().int().min(0).optional(),
+});
+export type SampleUploadOptions = z.infer<typeof sampleUploadOptionsSchema>;

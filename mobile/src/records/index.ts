@@ -1,1 +1,11 @@
-export const RecordsProvider = ({ children }: { children: React.ReactNode }): React.ReactNode => children;
+export { uploadRecord } from './api';
+export { RecordsProvider } from './components/RecordsProvider';
+export * from './hooks';
+export { recordKeys } from './queryKeys';
+export { useRecordServices } from './recordsContext';
+export { selectSamples, selectVisibleRecord, selectVisibleRecords } from './store/recordQueries';
+export type { RecordStore } from './store/recordStore';
+export { deleteStoredRecord, enqueueSyncTask, insertSamples, saveServerRecord } from './store/recordWrites';
+export type * from './types';
+export { useWatchStatus } from './watch/hooks';
+export type { ImportFailure } from './watch/inboxImporter';

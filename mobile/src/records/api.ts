@@ -1,0 +1,25 @@
+import type { MatchRecord, MatchSummary, Page, ServerRecord } from '@nearpost/domain';
+
+import type { HttpClient } from '@/api/httpClient';
+
+/** Names each field, because a `StoredRecord` also holds totals, which are health data. */
+export function uploadRecord(api: HttpClient, record: MatchRecord): Promise<ServerRecord> {
+  const { id, matchId, source, startedAt, endedAt, segments, events } = record;
+  return api.post('/records', { id, matchId, source, startedAt, endedAt, segments, events });
+}
+
+export function linkServerRecord(
+  api: HttpClient,
+  recordId: string,
+  matchId: string | null,
+): Promise<ServerRecord> {
+  return api.patch(`/records/${recordId}`, { matchId });
+}
+
+export function deleteServerRecord(api: HttpClient, recordId: string): Promise<void> {
+  return api.delete(`/records/${recordId}`);
+}
+
+export async function fetchSchedule(api: HttpClient): Promise<MatchSummary[]> {
+  return (await api.get<Page<MatchSummary>>('/schedule')).items;
+}

@@ -1,0 +1,143 @@
+import {
+  buildMatchReport,
+  type MatchRecord,
+  type RecordMatchLabel,
+  type SampleSeries,
+  type ServerRecord,
+} from '@nearpost/domain';
+
+import type { RecordDatabase } from '@/services';
+
+import type { NewRecord, RecordTotals, StoredRecord, SyncTaskKind } from '../types';
+
+function computeTotals(record: MatchRecord, samples: SampleSeries | null): RecordTotals {
+  const { goalCount, assistCount, playTimeMs, distanceMeters, sprintCount } = buildMatchReport(
+    record,
+    samples,
+  );
+  return { goalCount, assistCount, playTimeMs, distanceMeters, sprintCount };
+}
+
+/** Does nothing when the record has no owner, or already has a task of this kind. */
+export async function enqueueSyncTask(
+  database: RecordDatabase,
+  recordId: string,
+  kind: SyncTaskKind,
+  now: Date,
+): Promise<void> {
+  await database.runAsync(
+    `INSERT INTO sync_tasks (record_id, kind, requested_at)
+     SELECT id, ?, ? FROM records WHERE id = ? AND owner_id IS NOT NULL
+     ON CONFLICT DO NOTHING`,
+    [kind, now.toISOString(), recordId],
+  );
+}
+
+export async function saveMatchLabel(
+  database: RecordDatabase,
+  matchId: string,
+  label: RecordMatchLabel,
+): Promise<void> {
+  await database.runAsync('REPLACE INTO match_labels VALUES (?, ?)', [matchId, JSON.stringify(label)]);
+}
+
+/** Returns false when the record is a duplicate, or was deleted. */
+async function insertRecord(
+  database: RecordDatabase,
+  { record, ownerId, matchLabel }: NewRecord,
+  arrivedAt: string | null,
+): Promise<boolean> {
+  if (record.matchId && matchLabel) await saveMatchLabel(database, record.matchId, matchLabel);
+
+  const { changes } = await database.runAsync(
+    `INSERT INTO records (id, owner_id, match_id, source, started_at, ended_at, arrived_at,
+       segments_json, events_json, totals_json)
+     SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10 WHERE ?1 NOT IN (SELECT id FROM deleted_records)
+     ON CONFLICT DO NOTHING`,
+    [
+      record.id,
+      ownerId,
+      record.matchId,
+      record.source,
+      record.startedAt,
+      record.endedAt,
+      arrivedAt,
+      JSON.stringify(record.segments),
+      JSON.stringify(record.events),
+      JSON.stringify(computeTotals(record, null)),
+    ],
+  );
+  return changes > 0;
+}
+
+/** Returns false when the record already has samples, or is not stored. */
+export async function insertSamples(
+  database: RecordDatabase,
+  record: MatchRecord,
+  samples: SampleSeries,
+): Promise<boolean> {
+  const { changes } = await database.runAsync(
+    'INSERT INTO record_samples SELECT id, ? FROM records WHERE id = ? ON CONFLICT DO NOTHING',
+    [JSON.stringify(samples), record.id],
+  );
+  if (changes === 0) return false;
+
+  const totalsJson = JSON.stringify(computeTotals(record, samples));
+  await database.runAsync('UPDATE records SET totals_json = ? WHERE id = ?', [totalsJson, record.id]);
+  return true;
+}
+
+/** Stores a finished recording and queues its upload. A duplicate only fills in missing samples. */
+export async function saveNewRecord(
+  database: RecordDatabase,
+  newRecord: NewRecord,
+  samples: SampleSeries | null,
+  now: Date,
+): Promise<void> {
+  const { record } = newRecord;
+  const isNewRecord = await insertRecord(database, newRecord, now.toISOString());
+  if (isNewRecord) await enqueueSyncTask(database, record.id, 'upload_record', now);
+
+  if (!samples || samples.offsetsMs.length === 0) return;
+  const areSamplesNew = await insertSamples(database, record, samples);
+  // Consent is checked when the task runs, because only the server knows its current value.
+  if (areSamplesNew) await enqueueSyncTask(database, record.id, 'upload_samples', now);
+}
+
+/** Stores the server's state of a record, and the record itself if this phone lacks it. */
+export async function saveServerRecord(database: RecordDatabase, record: ServerRecord): Promise<void> {
+  await insertRecord(database, { record, ownerId: record.userId, matchLabel: record.matchLabel }, null);
+  await database.runAsync(
+    `UPDATE records SET owner_id = ?2, match_id = ?3, server_created_at = ?4,
+       health_included = ?5, sample_deletion_count = ?6
+     WHERE id = ?1 AND (owner_id IS NULL OR owner_id = ?2)`,
+    [
+      record.id,
+      record.userId,
+      record.matchId,
+      record.createdAt,
+      Number(record.healthIncluded),
+      record.sampleDeletionCount,
+    ],
+  );
+}
+
+/** Gives a record without an owner to `userId`, and queues its upload. */
+export async function assignRecordOwner(
+  database: RecordDatabase,
+  record: Pick<StoredRecord, 'id' | 'hasSamples'>,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await database.runAsync('UPDATE records SET owner_id = ? WHERE id = ? AND owner_id IS NULL', [
+    userId,
+    record.id,
+  ]);
+  await enqueueSyncTask(database, record.id, 'upload_record', now);
+  if (record.hasSamples) await enqueueSyncTask(database, record.id, 'upload_samples', now);
+}
+
+export async function deleteStoredRecord(database: RecordDatabase, recordId: string): Promise<void> {
+  await database.runAsync('INSERT INTO deleted_records VALUES (?) ON CONFLICT DO NOTHING', [recordId]);
+  await database.runAsync('DELETE FROM records WHERE id = ?', [recordId]);
+}

@@ -1,0 +1,76 @@
+import { buildWatchContext } from '@nearpost/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { useServices, type WatchStatus } from '@/services';
+import { useSession } from '@/session';
+
+import { fetchSchedule } from '../api';
+import { recordKeys } from '../queryKeys';
+import { useRecordServices } from '../recordsContext';
+import { logSessionChange } from '../store/ownership';
+import { saveMatchLabel } from '../store/recordWrites';
+
+export function useWatchStatus(): UseQueryResult<WatchStatus> {
+  const { watchGateway } = useServices();
+  const { queryClient } = useSession();
+
+  useEffect(
+    () => watchGateway.onStatusChange((status) => queryClient.setQueryData(recordKeys.watchStatus, status)),
+    [watchGateway, queryClient],
+  );
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: recordKeys.watchStatus,
+    queryFn: () => watchGateway.getStatus(),
+  });
+}
+
+/** Imports the inbox at launch, on foreground and on each arrival. */
+export function useInboxImport(): void {
+  const { watchGateway } = useServices();
+  const { store, importer } = useRecordServices();
+  const userId = useSession().user?.id ?? null;
+
+  useEffect(() => {
+    // If this write fails, a record keeps the owner that the watch named, so nobody else can read it.
+    store.write((database) => logSessionChange(database, userId, new Date())).catch(() => undefined);
+    void importer.importInbox();
+    return watchGateway.onRecordArrival(() => void importer.importInbox());
+  }, [watchGateway, store, importer, userId]);
+  useForegroundEffect(() => void importer.importInbox());
+}
+
+/** Sends the watch the signed-in user and their schedule whenever either changes. */
+export function useWatchContextUpdates(): void {
+  const { watchGateway } = useServices();
+  const { store } = useRecordServices();
+  const { api, user } = useSession();
+  const { data: watchStatus } = useWatchStatus();
+  const isSupported = watchStatus !== undefined && watchStatus !== 'unsupported';
+  const { data: schedule } = useQuery({
+    queryKey: recordKeys.watchSchedule,
+    queryFn: () => fetchSchedule(api),
+    enabled: user !== null && isSupported,
+  });
+
+  useEffect(() => {
+    if (!isSupported) return;
+    // After a failure, the next change of watchStatus or the next launch sends it again.
+    watchGateway.sendContext(buildWatchContext(user, schedule ?? [])).catch(() => undefined);
+  }, [watchGateway, isSupported, watchStatus, user, schedule]);
+
+  useEffect(() => {
+    if (!schedule) return;
+    // After a failure, a record gets its label from the server when it uploads.
+    store
+      .write(async (database) => {
+        for (const { id, stadium } of schedule) {
+          await saveMatchLabel(database, id, { stadiumName: stadium.name, timeZone: stadium.timeZone });
+        }
+      })
+      .catch(() => undefined);
+  }, [store, schedule]);
+}

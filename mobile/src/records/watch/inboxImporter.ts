@@ -1,0 +1,55 @@
+import { parseWatchRecordPayload } from '@nearpost/domain';
+import { createStore } from 'zustand';
+
+import { Mutex } from '@/lib/mutex';
+import type { WatchGateway } from '@/services';
+
+import { resolveRecordOwner } from '../store/ownership';
+import type { RecordStore } from '../store/recordStore';
+import { saveNewRecord } from '../store/recordWrites';
+
+/** Why an entry is still in the inbox. */
+export type ImportFailure = 'malformed' | 'newer_version' | 'storage_error';
+
+/** Moves records from the watch gateway's inbox to the record store. */
+export class InboxImporter {
+  /** The failures of the last import, one for each entry. */
+  readonly failures = createStore<ImportFailure[]>(() => []);
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly gateway: WatchGateway,
+  ) {}
+
+  /** Never rejects: an entry that cannot be imported stays in the inbox for the next call. */
+  importInbox(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const failures = await this.importEntries().catch((): ImportFailure[] => ['storage_error']);
+      this.failures.setState(failures, true);
+    });
+  }
+
+  private async importEntries(): Promise<ImportFailure[]> {
+    const failures: ImportFailure[] = [];
+    for (const entryId of await this.gateway.listInboxEntryIds()) {
+      const failure = await this.importEntry(entryId).catch((): ImportFailure => 'storage_error');
+      if (failure) failures.push(failure);
+    }
+    return failures;
+  }
+
+  private async importEntry(entryId: string): Promise<ImportFailure | null> {
+    const parsed = parseWatchRecordPayload(await this.gateway.readInboxEntry(entryId));
+    if (parsed.status !== 'valid') return parsed.status;
+
+    const { record, samples, ownerId: watchOwnerId } = parsed.payload;
+    await this.store.write(async (database) => {
+      const ownerId = await resolveRecordOwner(database, watchOwnerId, record.startedAt);
+      await saveNewRecord(database, { record, ownerId, matchLabel: null }, samples, new Date());
+    });
+    // Only after the commit. If the app ends in between, the next import finds a duplicate.
+    await this.gateway.deleteInboxEntry(entryId);
+    return null;
+  }
+}
