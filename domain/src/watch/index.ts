@@ -1,1 +1,2 @@
-export {};
+export * from './payloads';
+export * from './tile';
