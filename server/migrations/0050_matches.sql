@@ -68,7 +68,7 @@ CREATE TABLE applications (
 );
 CREATE UNIQUE INDEX one_active_application ON applications (user_id, match_id)
   WHERE status IN ('pending', 'approved');
-CREATE INDEX ON applications (match_id);
+CREATE INDEX ON applications (match_id, user_id);
 CREATE INDEX ON applications (user_id, match_start_at, match_id) INCLUDE (kind, status);
 CREATE INDEX ON applications (team_id) WHERE team_id IS NOT NULL;
 CREATE INDEX ON applications (slot_id) WHERE slot_id IS NOT NULL;

@@ -1,4 +1,4 @@
-import { applyApplicationDeadlines } from '../applications';
+import { applyApplicationDeadlines, isApplicationApproved } from '../applications';
 import { getCurrentMatchStatus } from '../matches';
 import type { ActivityItem } from './types';
 
@@ -16,4 +16,9 @@ export function getActivitySection(item: ActivityItem, now: Date): ActivitySecti
     return matchStatus === 'confirmed' || matchStatus === 'in_progress' ? 'participating' : 'approved';
   if (item.invitationId && matchStatus !== 'in_progress') return 'invited';
   return applicationStatus === 'pending' ? 'applied' : 'past';
+}
+
+/** Whether the user hosts the match, was approved for it, or belongs to one of its teams. */
+export function isActivityParticipant({ isHost, teamSide, application }: ActivityItem): boolean {
+  return isHost || teamSide !== null || (application !== null && isApplicationApproved(application));
 }

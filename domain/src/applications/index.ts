@@ -1,6 +1,7 @@
-export { getManagerActions, getMatchActions } from './actions';
+export { getManagerActions, getMatchActions, type ManagerActions } from './actions';
+export * from './invitations';
 export * from './labels';
-export { assertPermitted, refuseByRole, refuseByState, resolvePermission } from './refusals';
+export { assertPermitted } from './refusals';
 export * from './schemas';
 export * from './status';
 export * from './transitions';

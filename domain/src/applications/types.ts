@@ -1,5 +1,6 @@
 import type { SlotPosition } from '../common';
-import type { Match, MatchTeam, SlotSide, TeamMatchRecord } from '../matches';
+import type { Match, SlotSide, TeamMatchRecord } from '../matches';
+import type { TeamSummary } from '../teams';
 import type { UserSummary } from '../users';
 import type { ApplicationKind } from './schemas';
 
@@ -37,7 +38,7 @@ export type AttendanceCounts = { playedCount: number; noShowCount: number };
 /** An application as its approver sees it. */
 export type ApplicationDetail = Application & {
   user: UserSummary & AttendanceCounts;
-  team: MatchTeam | null;
+  team: TeamSummary | null;
 };
 
 export type InvitationStatus = 'sent' | 'accepted' | 'declined' | 'withdrawn' | 'expired';
@@ -46,7 +47,7 @@ export type MatchInvitation = {
   id: string;
   matchId: string;
   teamId: string;
-  team: MatchTeam;
+  team: TeamSummary;
   status: InvitationStatus;
   createdAt: string;
 };
@@ -57,7 +58,7 @@ export type MatchState = { match: Match; applications: Application[]; invitation
 export type MatchViewer = {
   userId: string;
   /** The team that the user leads in the match's sport. */
-  ledTeam: MatchTeam | null;
+  ledTeam: TeamSummary | null;
 };
 
 export type MatchAction =
@@ -95,5 +96,5 @@ export type MatchDetail = Match & {
   /** For the host, the latest invitation to each team. For an invited leader, their team's. */
   invitations: MatchInvitation[];
   /** The other side's team, for a participant in a team match. */
-  opponent: { team: MatchTeam; record: TeamMatchRecord } | null;
+  opponent: { team: TeamSummary; record: TeamMatchRecord } | null;
 };

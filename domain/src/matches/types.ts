@@ -6,8 +6,6 @@ import type { MatchScore, MatchType, SlotSide } from './schemas';
 
 export type MatchStatus = 'open' | 'full' | 'confirmed' | 'in_progress' | 'finished' | 'cancelled';
 
-export type MatchTeam = Pick<TeamSummary, 'id' | 'name' | 'logoUrl'>;
-
 /** What a match card shows. Guests receive it, so it holds no user id, nickname or notes. */
 export type MatchSummary = {
   id: string;
@@ -19,8 +17,8 @@ export type MatchSummary = {
   durationMin: number;
   stadiumId: string;
   stadium: Stadium;
-  homeTeam: MatchTeam | null;
-  awayTeam: MatchTeam | null;
+  homeTeam: TeamSummary | null;
+  awayTeam: TeamSummary | null;
   capacity: number;
   openSlotCount: number;
   /** The distinct positions of the empty slots, from `GK` to `ANY`. */
@@ -60,7 +58,7 @@ export type TeamResult = {
   matchId: string;
   startAt: string;
   timeZone: string;
-  opponent: MatchTeam;
+  opponent: TeamSummary;
   goalsFor: number;
   goalsAgainst: number;
   outcome: 'win' | 'draw' | 'loss';

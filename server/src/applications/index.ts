@@ -1,2 +1,17 @@
-export { createApplicationsRouter } from './routes';
 export { settleDueMatches } from './deadlines';
+export { closeTeamMemberApplications, withdrawApplication, withdrawDeletedPlayer } from './departures';
+export { closeInvitations } from './invitationQueries';
+export { createInvitation, inviteTeam, updateInvitation } from './invitationService';
+export { getMatchDetail } from './matchDetail';
+export { getMatchState, lockMatchState } from './matchState';
+export {
+  selectApplicationDetails,
+  selectAttendanceCounts,
+  selectPendingApplications,
+  selectUserApplications,
+  updateApplicant,
+  updateApplicationStatuses,
+} from './queries';
+export { notifyRejectedApplicants, rejectApplications, rejectApplicationsWithoutSpace } from './rejections';
+export { createApplicationsRouter } from './routes';
+export { createApplication, updateApplication } from './service';

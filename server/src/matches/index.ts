@@ -1,4 +1,5 @@
-export { type MatchNotification, notifyAboutMatch } from './notifications';
+export { createIdInUseError } from './errors';
+export { describeMatch, notifyAboutMatch } from './notifications';
 export { decodeMatchCursor, getMatchSortKey, type MatchSortKey } from './pagination';
 export * from './queries';
 export { createMatchesRouter } from './routes';

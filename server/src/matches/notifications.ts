@@ -3,12 +3,12 @@ import type { PoolClient } from 'pg';
 
 import { insertNotifications, type NewNotification } from '../notifications';
 
-export type MatchNotification = Omit<NewNotification, 'target' | 'refId' | 'body'> & {
+type MatchNotification = Omit<NewNotification, 'target' | 'refId' | 'body'> & {
   /** A sentence without its full stop, shown before the stadium and time. */
   detail?: string;
 };
 
-function describeMatch({ stadium, startAt }: MatchSummary): string {
+export function describeMatch({ stadium, startAt }: MatchSummary): string {
   const startText = new Date(startAt).toLocaleString('en-GB', {
     weekday: 'short',
     day: 'numeric',
@@ -24,8 +24,8 @@ function describeMatch({ stadium, startAt }: MatchSummary): string {
 export async function notifyAboutMatch(
   client: PoolClient,
   match: MatchSummary,
-  { detail, ...notification }: MatchNotification,
   now: Date,
+  { detail, ...notification }: MatchNotification,
 ): Promise<void> {
   if (notification.recipientIds.length === 0) return;
   const body = detail ? `${detail}. ${describeMatch(match)}` : describeMatch(match);

@@ -7,11 +7,11 @@ import {
 } from '@nearpost/domain';
 
 import { buildStadiumSql } from '../stadiums';
+import { buildTeamSummarySql } from '../teams';
 
-/** Builds a SQL expression that yields the `MatchTeam` whose id is in `idColumn`, or null. */
-export function buildMatchTeamSql(idColumn: string): string {
-  return `(SELECT json_build_object('id', teams.id, 'name', teams.name, 'logoUrl', teams.logo_url)
-           FROM teams WHERE teams.id = ${idColumn})`;
+/** Builds a SQL expression that yields the `TeamSummary` whose id is in `idColumn`, or null. */
+export function buildTeamLookupSql(idColumn: string): string {
+  return `(SELECT ${buildTeamSummarySql('teams')} FROM teams WHERE teams.id = ${idColumn})`;
 }
 
 /** Use as `SELECT ${MATCH_SUMMARY_COLUMNS} FROM matches ${MATCH_SUMMARY_JOINS}`. */
@@ -21,8 +21,8 @@ export const MATCH_SUMMARY_COLUMNS = `
   matches.is_confirmed AS "isConfirmed", matches.cancelled_at AS "cancelledAt",
   matches.home_score AS "homeScore", matches.away_score AS "awayScore",
   ${buildStadiumSql('stadiums')} AS stadium,
-  ${buildMatchTeamSql('matches.home_team_id')} AS "homeTeam",
-  ${buildMatchTeamSql('matches.away_team_id')} AS "awayTeam",
+  ${buildTeamLookupSql('matches.home_team_id')} AS "homeTeam",
+  ${buildTeamLookupSql('matches.away_team_id')} AS "awayTeam",
   slot_totals.capacity, slot_totals.open_positions AS "openPositions"`;
 
 export const MATCH_SUMMARY_JOINS = `

@@ -4,7 +4,7 @@ import { type Database, queryRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
 import type { MatchSortKey } from './pagination';
 import {
-  buildMatchTeamSql,
+  buildTeamLookupSql,
   MATCH_SUMMARY_COLUMNS,
   MATCH_SUMMARY_JOINS,
   type MatchSummaryRow,
@@ -56,7 +56,7 @@ export async function selectTeamMatchRecord(database: Database, teamId: string):
   const recentResults = await queryRows<TeamResult>(
     database,
     `SELECT results.id AS "matchId", start_at AS "startAt", stadiums.time_zone AS "timeZone",
-            ${buildMatchTeamSql('opponent_id')} AS opponent,
+            ${buildTeamLookupSql('opponent_id')} AS opponent,
             goals_for AS "goalsFor", goals_against AS "goalsAgainst",
             CASE sign(goals_for - goals_against) WHEN 1 THEN 'win' WHEN 0 THEN 'draw' ELSE 'loss' END AS outcome
      FROM (${TEAM_RESULTS} ORDER BY start_at DESC LIMIT ${RECENT_RESULT_COUNT}) AS results

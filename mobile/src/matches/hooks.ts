@@ -1,0 +1,34 @@
+import type { ActivityItem, MatchDetail, MatchPeriod, MatchSummary } from '@nearpost/domain';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { useApi, useSession } from '@/session';
+
+import { fetchActivity, fetchMatch, fetchSchedule } from './api';
+import { matchKeys } from './queryKeys';
+
+export function useMatch(matchId: string | null | undefined): UseQueryResult<MatchDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: matchKeys.detail(matchId),
+    queryFn: matchId ? () => fetchMatch(api, matchId) : skipToken,
+  });
+}
+
+/** The user's hosted, approved and team matches, each until it finishes. Does not fetch for a guest. */
+export function useSchedule(): UseQueryResult<MatchSummary[]> {
+  const api = useApi();
+  const { user } = useSession();
+  return useQuery({ queryKey: matchKeys.schedule, queryFn: user ? () => fetchSchedule(api) : skipToken });
+}
+
+/** Upcoming matches come soonest first, past ones latest first. Does not fetch for a guest. */
+export function useActivity(period: MatchPeriod): PagedQuery<ActivityItem> {
+  const api = useApi();
+  const { user } = useSession();
+  return usePagedQuery({
+    queryKey: matchKeys.activity(period),
+    fetchPage: (cursor) => fetchActivity(api, { period, cursor }),
+    enabled: user !== null,
+  });
+}
