@@ -3,6 +3,7 @@ import { type Mailer, type ServiceContext, systemClock } from '../../server/src/
 import { createPool } from '../../server/src/db/pool';
 import { createLogger } from '../../server/src/logger';
 import { DEV_DATABASE_URL } from './databases';
+import { LOCAL_PROVIDER_NAME } from './localIdentityProvider';
 import { DEV_API_PORT } from './ports';
 
 const consoleMailer: Mailer = {
@@ -17,6 +18,8 @@ export function createDevContext(): ServiceContext {
     // A phone on the same network must reach the API, as it reaches Metro.
     HOST: '0.0.0.0',
     PORT: DEV_API_PORT,
+    PUBLIC_URL: `http://localhost:${DEV_API_PORT}`,
+    OIDC_PROVIDER_NAME: LOCAL_PROVIDER_NAME,
   });
   return {
     config,
@@ -24,5 +27,6 @@ export function createDevContext(): ServiceContext {
     pool: createPool(DEV_DATABASE_URL, logger),
     clock: systemClock,
     mailer: consoleMailer,
+    identityProvider: null,
   };
 }

@@ -16,11 +16,12 @@ export const configSchema = databaseConfigSchema
     TRUST_PROXY: z.coerce.number('Expected the number of proxies.').int().min(0).default(0),
     AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(20),
     API_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
-    OIDC_ISSUER: z.url({ protocol: /^https$/ }).optional(),
+    OIDC_ISSUER: z.url({ protocol: /^https$/, error: 'Expected an https:// URL.' }).optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     OIDC_PROVIDER_NAME: z.string().default('Google'),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL.' }).optional(),
+    SMTP_FROM: z.string().optional(),
   })
   .refine(
     (config) =>

@@ -3,7 +3,9 @@ import { type ServiceContext, systemClock } from './context';
 import { createApp } from './createApp';
 import { createPool } from './db/pool';
 import { createLogger } from './logger';
+import { createSmtpMailer } from './passwords';
 import { serveUntilSignal } from './serveUntilSignal';
+import { createConfiguredProvider } from './socialAuth';
 
 const config = readEnvironment(configSchema);
 const logger = createLogger();
@@ -12,7 +14,8 @@ const context: ServiceContext = {
   logger,
   pool: createPool(config.DATABASE_URL, logger),
   clock: systemClock,
-  mailer: null,
+  mailer: createSmtpMailer(config),
+  identityProvider: createConfiguredProvider(config),
 };
 
 await serveUntilSignal(context, createApp(context));

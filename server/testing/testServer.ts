@@ -2,6 +2,7 @@ import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http
 
 import supertest from 'supertest';
 
+import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvider';
 import { type Config, configSchema } from '../src/config';
 import type { Email, ServiceContext } from '../src/context';
 import { createApp } from '../src/createApp';
@@ -18,6 +19,8 @@ export type TestServerOptions = Partial<Omit<ServiceContext, 'config' | 'pool' |
   config?: Partial<Config>;
   /** Joins an existing database, as a second process would, instead of creating one. */
   databaseUrl?: string;
+  /** Starts the local OpenID provider, and configures social sign-in with it. */
+  hasIdentityProvider?: boolean;
   buildApp?: (context: ServiceContext) => RequestListener;
 };
 
@@ -30,12 +33,14 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
   config,
   databaseUrl,
+  hasIdentityProvider,
   buildApp = createApp,
   ...dependencies
 }: TestServerOptions = {}) {
   const database = databaseUrl
     ? { url: databaseUrl, drop: async () => undefined }
     : await createTestDatabase();
+  const localProvider = hasIdentityProvider ? await startLocalIdentityProvider('127.0.0.1', 0) : null;
   const logger = createLogger('error');
   const clock = createTestClock();
   const sentEmails: Email[] = [];
@@ -54,6 +59,7 @@ export async function startTestServer({
     clock,
     logger,
     mailer: { sendEmail: async (email) => void sentEmails.push(email) },
+    identityProvider: localProvider?.provider ?? null,
     ...dependencies,
   };
 
@@ -113,6 +119,7 @@ export async function startTestServer({
       // A handler whose client has disconnected can outlive the pool.
       logger.level = 'silent';
       await runningServer.stop();
+      await localProvider?.stop();
       await context.pool.end();
       await database.drop();
     },

@@ -1,2 +1,4 @@
+export { hashPassword } from './passwordHashes';
+export { findAccountByEmail } from './queries';
 export { createAuthRouter } from './routes';
-export { registerUser } from './service';
+export { registerUser, runWithConfirmedPassword, startAccountSession } from './service';

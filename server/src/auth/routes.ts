@@ -3,11 +3,15 @@ import { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { createAuthRateLimit } from '../http/rateLimits';
-import { registerUser, signInUser } from './service';
+import { getAuthOptions, registerUser, signInUser } from './service';
 
 export function createAuthRouter(context: ServiceContext): Router {
   const router = Router();
   const rateLimit = createAuthRateLimit(context);
+
+  router.get('/auth/options', (_request, response) => {
+    response.json(getAuthOptions(context));
+  });
 
   router.post('/auth/register', rateLimit, async (request, response) => {
     response.status(201).json(await registerUser(context, registrationSchema.parse(request.body)));

@@ -1,1 +1,3 @@
 export { createPasswordsRouter } from './routes';
+export { purgeExpiredResetCodes, revokeResetCode } from './service';
+export { createSmtpMailer } from './smtpMailer';
