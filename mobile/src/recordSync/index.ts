@@ -1,4 +1,5 @@
-export const ReportSyncScreen = (_props: object): null => null;
-export const RecordSyncProvider = ({ children }: { children: React.ReactNode }): React.ReactNode => children;
 export { RecordSyncBadges } from './components/RecordSyncBadges';
+export { RecordSyncProvider } from './components/RecordSyncProvider';
 export { SyncStateChip } from './components/SyncStateChip';
+export { useHealthConsent } from './hooks';
+export { ReportSyncScreen } from './screens/ReportSyncScreen';

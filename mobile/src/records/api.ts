@@ -21,5 +21,5 @@ export function deleteServerRecord(api: HttpClient, recordId: string): Promise<v
 }
 
 export async function fetchSchedule(api: HttpClient): Promise<MatchSummary[]> {
-  return (await api.get<Page<MatchSummary>>('/schedule')).items;
+  return (await api.get<Page<MatchSummary>>('/users/me/schedule')).items;
 }

@@ -141,3 +141,7 @@ export async function deleteStoredRecord(database: RecordDatabase, recordId: str
   await database.runAsync('INSERT INTO deleted_records VALUES (?) ON CONFLICT DO NOTHING', [recordId]);
   await database.runAsync('DELETE FROM records WHERE id = ?', [recordId]);
 }
+
+export async function clearHealthIncluded(database: RecordDatabase, userId: string): Promise<void> {
+  await database.runAsync('UPDATE records SET health_included = FALSE WHERE owner_id = ?', [userId]);
+}

@@ -1,0 +1,76 @@
+import { isCoveredByConsent } from '@nearpost/domain';
+
+import { hasErrorCode } from '@/api/errors';
+import {
+  deleteStoredRecord,
+  saveServerRecord,
+  selectSamples,
+  selectVisibleRecord,
+  type StoredRecord,
+  type SyncTaskKind,
+  uploadRecord,
+} from '@/records';
+import { fetchCurrentUser } from '@/session';
+
+import { uploadSamples } from '../api';
+import { deleteTask, saveFailedAttempt, type SyncTask } from './queueQueries';
+import { downloadSamples } from './serverCopies';
+import type { SyncContext } from './syncContext';
+
+type TaskInput = { task: SyncTask; record: StoredRecord; signal: AbortSignal };
+
+async function handleRecordUpload({ store, api }: SyncContext, { record }: TaskInput): Promise<void> {
+  try {
+    const serverRecord = await uploadRecord(api, record);
+    await store.write((database) => saveServerRecord(database, serverRecord));
+  } catch (error) {
+    if (!hasErrorCode(error, 'record_deleted')) throw error;
+    await store.write((database) => deleteStoredRecord(database, record.id));
+  }
+}
+
+/** A record that the watch resends to a new phone does not count as having arrived after the opt-in. */
+function getEffectiveRequestTime({ requestedAt, serverCreatedAt, deletionCount }: SyncTask): string {
+  const isAutomatic = deletionCount === null;
+  return isAutomatic && serverCreatedAt && serverCreatedAt < requestedAt ? serverCreatedAt : requestedAt;
+}
+
+async function handleSampleUpload(
+  { store, api }: SyncContext,
+  { task, record, signal }: TaskInput,
+): Promise<void> {
+  if (record.healthIncluded) return;
+  // Another phone may have changed consent, so the session's copy of the user is not enough.
+  if (!isCoveredByConsent(await fetchCurrentUser(api, signal), getEffectiveRequestTime(task))) return;
+
+  const samples = await store.read((database) => selectSamples(database, record.id));
+  if (!samples) return;
+  const options = task.deletionCount === null ? {} : { restore: true, deletionCount: task.deletionCount };
+  try {
+    const serverRecord = await uploadSamples(api, record.id, samples, { ...options, signal });
+    await store.write((database) => saveServerRecord(database, serverRecord));
+  } catch (error) {
+    const isFinalRefusal = hasErrorCode(error, 'consent_required', 'samples_deleted', 'not_found');
+    if (!isFinalRefusal) throw error;
+  }
+}
+
+/** Each handler is idempotent, because the app can end between a response and the deletion of its task. */
+const TASK_HANDLERS: Record<SyncTaskKind, (context: SyncContext, input: TaskInput) => Promise<void>> = {
+  upload_record: handleRecordUpload,
+  upload_samples: handleSampleUpload,
+  download_samples: (context, { record, signal }) => downloadSamples(context, record, signal),
+};
+
+/** Makes one attempt. Rejects, and counts no attempt, when offline, signed out or aborted. */
+export async function attemptTask(context: SyncContext, task: SyncTask, signal: AbortSignal): Promise<void> {
+  const { store, userId } = context;
+  try {
+    const record = await store.read((database) => selectVisibleRecord(database, userId, task.recordId));
+    if (record) await TASK_HANDLERS[task.kind](context, { task, record, signal });
+    await store.write((database) => deleteTask(database, task));
+  } catch (error) {
+    if (signal.aborted || hasErrorCode(error, 'offline', 'unauthenticated')) throw error;
+    await store.write((database) => saveFailedAttempt(database, task, Date.now()));
+  }
+}

@@ -1,0 +1,56 @@
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+
+import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useRecordServices } from '@/records';
+import { useCurrentUser } from '@/session';
+
+import { hasPendingOptOut } from './engine/queueQueries';
+import { useSyncEngine } from './engineContext';
+import { recordSyncKeys } from './queryKeys';
+
+type HealthConsent = {
+  /** False as soon as the user opts out on this phone, even if the server does not know yet. */
+  hasConsent: boolean;
+  isOptOutPending: boolean;
+};
+
+export function useHealthConsent(): HealthConsent {
+  const { store } = useRecordServices();
+  const { id: userId, healthSyncConsent } = useCurrentUser();
+  const { data: isOptOutPending = false } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: recordSyncKeys.pendingOptOut,
+    queryFn: () => store.read((database) => hasPendingOptOut(database, userId)),
+  });
+  return { hasConsent: healthSyncConsent && !isOptOutPending, isOptOutPending };
+}
+
+export function useGrantConsent(): UseMutationResult<void, Error, { shouldUploadEarlier: boolean }> {
+  const engine = useSyncEngine();
+  return useMutation({
+    async mutationFn({ shouldUploadEarlier }) {
+      await engine.grantConsent();
+      if (shouldUploadEarlier) await engine.uploadEarlierSamples();
+    },
+  });
+}
+
+export function useRevokeConsent(): UseMutationResult<void, Error, void> {
+  const engine = useSyncEngine();
+  return useMutation({ mutationFn: () => engine.revokeConsent() });
+}
+
+export function useUploadEarlierSamples(): UseMutationResult<void, Error, void> {
+  const engine = useSyncEngine();
+  return useMutation({ mutationFn: () => engine.uploadEarlierSamples() });
+}
+
+export function useDeleteServerCopies(): UseMutationResult<void, Error, void> {
+  const engine = useSyncEngine();
+  return useMutation({ mutationFn: () => engine.deleteServerCopies() });
+}
+
+export function useRetryFailedTasks(): UseMutationResult<void, Error, void> {
+  const engine = useSyncEngine();
+  return useMutation({ mutationFn: () => engine.retryFailedTasks() });
+}
