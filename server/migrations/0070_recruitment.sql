@@ -10,7 +10,7 @@ CREATE TABLE team_applications (
 CREATE UNIQUE INDEX one_pending_team_application ON team_applications (team_id, user_id) WHERE status = 'pending';
 CREATE INDEX ON team_applications (user_id, sequence_number);
 
--- 'expired' is not stored: it is a 'sent' offer whose expires_at has been reached.
+-- A 'sent' offer reads as 'expired' from expires_at on. 'expired' is stored only when the team withdraws it.
 CREATE TABLE offers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
@@ -19,7 +19,7 @@ CREATE TABLE offers (
   author_id uuid NOT NULL REFERENCES users,
   position text NOT NULL,
   message text NOT NULL,
-  status text NOT NULL DEFAULT 'sent' CHECK (status IN ('sent', 'accepted', 'declined', 'withdrawn')),
+  status text NOT NULL DEFAULT 'sent' CHECK (status IN ('sent', 'accepted', 'declined', 'expired')),
   created_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL
 );

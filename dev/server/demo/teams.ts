@@ -2,7 +2,7 @@ import type { Sport, TeamDetail } from '@nearpost/domain';
 
 import type { ServiceContext } from '../../../server/src/context';
 import { runInTransaction } from '../../../server/src/db/transaction';
-import { createTeam, getTeamDetail, insertTeamMember } from '../../../server/src/teams';
+import { createTeam, getTeamDetail, addTeamMember } from '../../../server/src/teams';
 import type { DemoNickname, DemoPlayers } from './players';
 import { DEMO_REGION_ID } from './testLogins';
 
@@ -37,8 +37,7 @@ export async function seedTeams(
       isOpen: true,
     });
     await runInTransaction(context.pool, async (client) => {
-      for (const member of members)
-        await insertTeamMember(client, team, players[member].id, context.clock.now());
+      for (const member of members) await addTeamMember(client, team, players[member], context.clock.now());
     });
     entries.push([name, await getTeamDetail(context.pool, team.id)]);
   }

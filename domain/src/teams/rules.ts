@@ -1,4 +1,10 @@
-import { ForbiddenError, type Position, positionSchema, RuleViolationError, type Sport } from '../common';
+import {
+  ForbiddenError,
+  type SlotPosition,
+  slotPositionSchema,
+  RuleViolationError,
+  type Sport,
+} from '../common';
 import type { Team, TeamMember } from './schemas';
 
 export const MAX_TEAM_MEMBER_COUNT = 50;
@@ -12,18 +18,24 @@ export function createOneTeamPerSportError(sport: Sport): RuleViolationError {
   return new RuleViolationError('already_in_team', `You're already in a ${sport} team. Leave it first.`);
 }
 
-type MemberRemoval = { team: Team; actorId: string; memberId: string };
-
-/** A member removes themselves by leaving. The leader removes anyone else. */
-export function assertCanRemoveTeamMember({ team, actorId, memberId }: MemberRemoval): void {
-  if (actorId !== memberId) assertIsTeamLeader(team, actorId);
-  if (memberId !== team.leaderId) return;
-  throw new RuleViolationError(
+/** Returns the reason why the member cannot leave, or null. */
+export function findLeaveTeamRefusal(team: Team, memberId: string): RuleViolationError | null {
+  if (memberId !== team.leaderId) return null;
+  return new RuleViolationError(
     'leader_cannot_leave',
     team.memberCount > 1
       ? 'Make a teammate the leader before you leave.'
       : "You're the only member. Disband the team instead.",
   );
+}
+
+type MemberRemoval = { team: Team; actorId: string; memberId: string };
+
+/** A member removes themselves by leaving. The leader removes anyone else. */
+export function assertCanRemoveTeamMember({ team, actorId, memberId }: MemberRemoval): void {
+  if (actorId !== memberId) assertIsTeamLeader(team, actorId);
+  const refusal = findLeaveTeamRefusal(team, memberId);
+  if (refusal) throw refusal;
 }
 
 export function assertCanDisbandTeam(team: Team, userId: string): void {
@@ -35,15 +47,15 @@ export function assertCanDisbandTeam(team: Team, userId: string): void {
     );
 }
 
-/** `position` is null for the members who have chosen none. */
-export type RosterGroup = { position: Position | null; members: TeamMember[] };
+/** `position` is `ANY` for the members who have chosen none. */
+type RosterGroup = { position: SlotPosition; members: TeamMember[] };
 
 /** Lists each member once, under their first position. Empty groups are omitted. */
 export function groupRosterByPosition(members: TeamMember[]): RosterGroup[] {
-  return [...positionSchema.options, null]
+  return slotPositionSchema.options
     .map((position) => ({
       position,
-      members: members.filter((member) => (member.positions[0] ?? null) === position),
+      members: members.filter((member) => (member.positions[0] ?? 'ANY') === position),
     }))
     .filter((group) => group.members.length > 0);
 }

@@ -68,6 +68,6 @@ export const teamQuerySchema = pageQuerySchema.extend({
 });
 export type TeamQuery = z.infer<typeof teamQuerySchema>;
 
-export const teamMemberParamsSchema = z.object({ id: idSchema, userId: idSchema });
+export const teamMemberParamsSchema = z.object({ teamId: idSchema, userId: idSchema });
 
 export const leaderTransferSchema = z.object({ userId: idSchema });

@@ -1,1 +1,2 @@
 export { createRostersRouter } from './routes';
+export { removeUserFromTeams } from './service';

@@ -1,4 +1,5 @@
-export { insertTeamMember, selectTeamMemberIds, selectTeamMembers, selectUserTeamId } from './memberQueries';
+export { selectTeamMemberIds, selectTeamMembers, selectUserTeamId } from './memberQueries';
+export { addTeamMember } from './membership';
 export {
   buildTeamSummarySql,
   deleteTeamLogo,
@@ -10,3 +11,4 @@ export {
 } from './queries';
 export { createTeamsRouter } from './routes';
 export { createTeam, getTeamDetail, replaceTeamLogo } from './service';
+export { decodeNewestFirstCursor, type NewestFirstSortKey } from './sortKey';

@@ -34,23 +34,37 @@ export async function selectUserTeamId(
   return (await queryOptionalRow<{ teamId: string }>(database, sql, [userId, sport]))?.teamId ?? null;
 }
 
-/** Also closes the user's open team applications and offers for the sport. The caller holds the user's lock. */
+type Membership = { teamId: string; userId: string; sport: Sport };
+
 export function insertTeamMember(
   client: PoolClient,
-  team: Pick<Team, 'id' | 'sport'>,
-  userId: string,
+  { teamId, userId, sport }: Membership,
   now: Date,
 ): Promise<void> {
+  const sql = 'INSERT INTO team_members (team_id, user_id, sport, joined_at) VALUES ($1, $2, $3, $4)';
+  return executeStatement(client, sql, [teamId, userId, sport, now]);
+}
+
+export function withdrawTeamApplications(client: PoolClient, { userId, sport }: Membership): Promise<void> {
   return executeStatement(
     client,
-    `WITH withdrawn_applications AS (
-       UPDATE team_applications SET status = 'withdrawn' FROM teams
-       WHERE teams.id = team_id AND sport = $3 AND user_id = $2 AND status = 'pending'
-     ), declined_offers AS (
-       UPDATE offers SET status = 'declined' FROM teams
-       WHERE teams.id = team_id AND sport = $3 AND user_id = $2 AND status = 'sent' AND expires_at > $4
-     )
-     INSERT INTO team_members (team_id, user_id, sport, joined_at) VALUES ($1, $2, $3, $4)`,
-    [team.id, userId, team.sport, now],
+    `UPDATE team_applications SET status = 'withdrawn' FROM teams
+     WHERE teams.id = team_id AND user_id = $1 AND sport = $2 AND status = 'pending'`,
+    [userId, sport],
+  );
+}
+
+/** Returns the teams that sent the offers. */
+export function declineOffers(
+  client: PoolClient,
+  { userId, sport }: Membership,
+  now: Date,
+): Promise<Pick<Team, 'id' | 'leaderId'>[]> {
+  return queryRows(
+    client,
+    `UPDATE offers SET status = 'declined' FROM teams
+     WHERE teams.id = team_id AND user_id = $1 AND sport = $2 AND status = 'sent' AND expires_at > $3
+     RETURNING teams.id, teams.leader_id AS "leaderId"`,
+    [userId, sport, now],
   );
 }

@@ -11,6 +11,7 @@ import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
+import type { NewestFirstSortKey } from './sortKey';
 
 const TEAM_COLUMNS = `
   teams.id, teams.name, teams.logo_url AS "logoUrl", teams.sport, teams.region,
@@ -61,16 +62,13 @@ export function selectUserTeams(database: Database, userId: string): Promise<Tea
   );
 }
 
-export type TeamListingRow = TeamListing & { listedAt: string };
-export type TeamSortKey = [listedAt: string, id: string];
-
-const FIRST_SORT_KEY: TeamSortKey = ['infinity', '00000000-0000-0000-0000-000000000000'];
+type TeamListingRow = TeamListing & { listedAt: string };
 
 export function selectTeamListings(
   database: Database,
   userId: string,
   { region, sport, query = '', includeClosed = false }: TeamQuery,
-  before: TeamSortKey | null,
+  before: NewestFirstSortKey,
 ): Promise<TeamListingRow[]> {
   // Two statements, because a generic plan for "$1 IS NULL OR region = $1" cannot use the region index.
   const regionCondition = region ? 'region = $1' : '$1::text IS NULL';
@@ -87,7 +85,7 @@ export function selectTeamListings(
        AND (SELECT suspended_at IS NULL FROM users WHERE id = teams.leader_id)
      ORDER BY listed_at DESC, id DESC
      LIMIT ${PAGE_ROW_LIMIT}`,
-    [region, sport, normalizeSearchText(query), includeClosed, userId, ...(before ?? FIRST_SORT_KEY)],
+    [region, sport, normalizeSearchText(query), includeClosed, userId, ...before],
   );
 }
 
