@@ -1,6 +1,11 @@
-export const FindTeamScreen = (_props: object): null => null;
-export const TeamApplicantsScreen = (_props: object): null => null;
-export const RecruitPostScreen = (_props: object): null => null;
-export const ScoutScreen = (_props: object): null => null;
-export const SentOffersScreen = (_props: object): null => null;
-export const OfferScreen = (_props: object): null => null;
+export { JoinTeamBar } from './components/JoinTeamBar';
+export { PlayerRow } from './components/PlayerRow';
+export { RecruitPostsSection } from './components/RecruitPostsSection';
+export { TeamRequestRow } from './components/TeamRequestRow';
+export { useTeamApplicants, useTeamRequests } from './hooks';
+export { FindTeamScreen } from './screens/FindTeamScreen';
+export { OfferScreen } from './screens/OfferScreen';
+export { RecruitPostScreen } from './screens/RecruitPostScreen';
+export { ScoutScreen } from './screens/ScoutScreen';
+export { SentOffersScreen } from './screens/SentOffersScreen';
+export { TeamApplicantsScreen } from './screens/TeamApplicantsScreen';

@@ -1,4 +1,4 @@
-export const TeamTabScreen = (_props: object): null => null;
-export const TeamDetailScreen = (_props: object): null => null;
-export const CreateTeamScreen = (_props: object): null => null;
-export const EditTeamScreen = (_props: object): null => null;
+export { CreateTeamScreen } from './screens/CreateTeamScreen';
+export { EditTeamScreen } from './screens/EditTeamScreen';
+export { TeamDetailScreen } from './screens/TeamDetailScreen';
+export { TeamTabScreen } from './screens/TeamTabScreen';

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type FreeAgent,
+  OFFER_LIFETIME_DAYS,
+  type OfferFields,
+  offerFieldsSchema,
+  POSITION_LABELS,
+  type SlotPosition,
+  slotPositionSchema,
+  type Team,
+} from '@nearpost/domain';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Field } from '@/components/ui/Field';
+import { TextField } from '@/components/ui/TextField';
+import { type StoredValue, useDraftAutosave } from '@/session';
+
+import { useSendOffer } from '../hooks';
+
+type Props = {
+  team: Team;
+  freeAgent: FreeAgent;
+  defaultPosition: SlotPosition;
+  draft: StoredValue<OfferFields>;
+  onSent(): void;
+};
+
+export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: Props): ReactNode {
+  const [id] = useState(() => randomUUID());
+  const mutation = useSendOffer();
+  const form = useForm<OfferFields>({
+    resolver: zodResolver(offerFieldsSchema),
+    defaultValues: draft.value ?? { position: defaultPosition, message: '' },
+  });
+  const { field: positionField } = useController({ control: form.control, name: 'position' });
+  useDraftAutosave(form, draft);
+
+  const positionOptions = slotPositionSchema.options.map((value) => ({
+    value,
+    label: POSITION_LABELS[team.sport][value],
+  }));
+
+  function submitOffer(fields: OfferFields): void {
+    mutation.mutate(
+      { ...fields, id, teamId: team.id, userId: freeAgent.id },
+      {
+        onSuccess() {
+          draft.saveValue(null);
+          onSent();
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <Field label="Position">
+        <ChoiceChips
+          label="Position"
+          options={positionOptions}
+          value={positionField.value}
+          onChange={positionField.onChange}
+        />
+      </Field>
+      <TextField
+        control={form.control}
+        name="message"
+        label="Message"
+        placeholder="When and where do you play?"
+        hint={`Optional. The offer expires after ${OFFER_LIFETIME_DAYS} days.`}
+        multiline
+      />
+      <Button label="Send offer" isLoading={mutation.isPending} onPress={form.handleSubmit(submitOffer)} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Crest } from '@/components/ui/Crest';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { OfferDetails } from '../components/OfferDetails';
+import { useOffer } from '../hooks';
+
+export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
+  const offerQuery = useOffer(route.params.offerId);
+  const team = offerQuery.data?.team;
+
+  return (
+    <Screen
+      header={
+        <DetailHeader title="Offer to join" isHero>
+          {team && (
+            <View className="items-center gap-2.5 pb-1">
+              <Crest team={team} size={72} />
+              <Text
+                variant="title"
+                weight="extrabold"
+                color="on-chrome"
+                numberOfLines={2}
+                className="text-center"
+              >
+                {team.name}
+              </Text>
+            </View>
+          )}
+        </DetailHeader>
+      }
+    >
+      <QueryView query={offerQuery}>
+        {(offer) => <OfferDetails offer={offer} onRefresh={offerQuery.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}
