@@ -5,7 +5,6 @@ import { deviceFileSharer } from '@/adapters/deviceFileSharer';
 import { deviceImagePicker } from '@/adapters/deviceImagePicker';
 import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
 import { createSocketPushGateway } from '@/adapters/socketPushGateway';
-import { openSqliteRecordDatabase } from '@/adapters/sqliteRecordDatabase';
 import type { Services } from '@/services';
 
 import { launchOptions } from './launchOptions';
@@ -18,6 +17,8 @@ import { openPreviewRecordDatabase } from './standIns/previewRecordDatabase';
 import { SchematicMapView } from './standIns/SchematicMapView';
 import { SheetDateTimePicker } from './standIns/SheetDateTimePicker';
 import { storageTokenStore } from './standIns/storageTokenStore';
+import { addDemoRecordsOnSignIn } from './watch/demoRecords';
+import { generateSamples } from './watch/generator/generateSamples';
 import { createSimulatedWatch } from './watch/simulatedWatch';
 
 const isPreview = Platform.OS === 'web';
@@ -28,7 +29,7 @@ function getDevApiUrl(): string {
   return `http://${hostname}:${DEV_API_PORT}`;
 }
 
-export const simulatedWatch = createSimulatedWatch();
+export const simulatedWatch = createSimulatedWatch({ generateSamples });
 
 export const devServices = {
   apiUrl: launchOptions.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
@@ -38,8 +39,10 @@ export const devServices = {
   watchGateway: simulatedWatch.gateway,
   fileSharer: isPreview ? previewFileSharer : deviceFileSharer,
   imagePicker: isPreview ? previewImagePicker : deviceImagePicker,
-  openRecordDatabase: isPreview ? openPreviewRecordDatabase : openSqliteRecordDatabase,
+  openRecordDatabase: openPreviewRecordDatabase,
   createPushGateway: createSocketPushGateway,
   MapView: SchematicMapView,
   DateTimePicker: isPreview ? SheetDateTimePicker : NativeDateTimePicker,
 } satisfies Services;
+
+addDemoRecordsOnSignIn(simulatedWatch, devServices.apiUrl);

@@ -21,52 +21,57 @@ export function isValidHeartRate(heartRate: number | null | undefined): heartRat
   return typeof heartRate === 'number' && heartRate >= MIN_HEART_RATE && heartRate <= MAX_HEART_RATE;
 }
 
-function collectLines({ offsetsMs, heartRates }: SampleSeries, ranges: SampleRange[]): HeartRateReading[][] {
-  const lines: HeartRateReading[][] = [];
-  let line: HeartRateReading[] = [];
+/** Readings without a gap between them, as two arrays of equal length. */
+type ReadingRun = { offsetsMs: number[]; heartRates: number[] };
+
+function collectRuns({ offsetsMs, heartRates }: SampleSeries, ranges: SampleRange[]): ReadingRun[] {
+  const runs: ReadingRun[] = [];
 
   for (const { startIndex, endIndex } of ranges) {
-    let previousOffsetMs = -Infinity;
+    let run: ReadingRun | null = null;
+    let previousOffsetMs = 0;
     for (let index = startIndex; index < endIndex; index += 1) {
       const heartRate = heartRates[index];
       if (!isValidHeartRate(heartRate)) continue;
 
       const offsetMs = offsetsMs[index] as number;
-      if (offsetMs - previousOffsetMs > MAX_READING_INTERVAL_MS) {
-        line = [];
-        lines.push(line);
+      if (!run || offsetMs - previousOffsetMs > MAX_READING_INTERVAL_MS) {
+        run = { offsetsMs: [], heartRates: [] };
+        runs.push(run);
       }
-      line.push({ offsetMs, heartRate });
+      run.offsetsMs.push(offsetMs);
+      run.heartRates.push(heartRate);
       previousOffsetMs = offsetMs;
     }
   }
-  return lines;
+  return runs;
 }
 
-/** Keeps both ends of `line` and the extremes of each `bucketSize` readings, so that no peak is lost. */
-function downsampleLine(line: HeartRateReading[], bucketSize: number): HeartRateReading[] {
-  const keptReadings = new Set([...line.slice(0, 1), ...line.slice(-1)]);
-  for (let startIndex = 0; startIndex < line.length; startIndex += bucketSize) {
-    const bucket = line.slice(startIndex, startIndex + bucketSize);
-    keptReadings.add(bucket.reduce((min, reading) => (reading.heartRate < min.heartRate ? reading : min)));
-    keptReadings.add(bucket.reduce((max, reading) => (reading.heartRate > max.heartRate ? reading : max)));
+/** Keeps both ends of the run and the extremes of each `bucketSize` readings, so that no peak is lost. */
+function downsampleRun({ offsetsMs, heartRates }: ReadingRun, bucketSize: number): HeartRateReading[] {
+  const keptIndexes = new Set([0, heartRates.length - 1]);
+  for (let startIndex = 0; startIndex < heartRates.length; startIndex += bucketSize) {
+    const bucket = heartRates.slice(startIndex, startIndex + bucketSize);
+    keptIndexes.add(startIndex + bucket.indexOf(Math.min(...bucket)));
+    keptIndexes.add(startIndex + bucket.indexOf(Math.max(...bucket)));
   }
-  return [...keptReadings].sort((first, second) => first.offsetMs - second.offsetMs);
+  return [...keptIndexes]
+    .sort((first, second) => first - second)
+    .map((index) => ({ offsetMs: offsetsMs[index] as number, heartRate: heartRates[index] as number }));
 }
 
-function sumHeartRates(line: HeartRateReading[]): number {
-  return line.reduce((sum, reading) => sum + reading.heartRate, 0);
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function computeHeartRateMetrics(samples: SampleSeries, ranges: SampleRange[]): HeartRateMetrics {
-  const lines = collectLines(samples, ranges);
-  if (lines.length === 0) return { averageHeartRate: null, maxHeartRate: null, heartRateLines: [] };
+  const runs = collectRuns(samples, ranges);
+  if (runs.length === 0) return { averageHeartRate: null, maxHeartRate: null, heartRateLines: [] };
 
-  const readingCount = lines.reduce((count, line) => count + line.length, 0);
-  const bucketSize = Math.ceil(readingCount / CHART_BUCKET_COUNT);
-  const heartRateLines = lines.map((line) => downsampleLine(line, bucketSize));
+  const readingCount = sumValues(runs.map(({ heartRates }) => heartRates.length));
+  const heartRateLines = runs.map((run) => downsampleRun(run, Math.ceil(readingCount / CHART_BUCKET_COUNT)));
   return {
-    averageHeartRate: lines.reduce((sum, line) => sum + sumHeartRates(line), 0) / readingCount,
+    averageHeartRate: sumValues(runs.map(({ heartRates }) => sumValues(heartRates))) / readingCount,
     maxHeartRate: heartRateLines.flat().reduce((max, reading) => Math.max(max, reading.heartRate), 0),
     heartRateLines,
   };

@@ -4,6 +4,8 @@ import { fitHeatMapFrame, HEAT_MAP_COLUMN_COUNT, HEAT_MAP_ROW_COUNT } from './he
 
 /** Fitting the frame sorts its input; a fixed size keeps the report linear in the sample count. */
 const FRAME_FIX_COUNT = 256;
+/** A player moves about two cells in this time, so projecting every fix would add cost and no detail. */
+const MIN_DWELL_MS = 3 * SECOND_MS;
 /** Limits the weight of the first fix after a GPS dropout. */
 const MAX_DWELL_MS = 10 * SECOND_MS;
 
@@ -35,15 +37,20 @@ export function buildHeatMap(pairs: FixPair[], pairsBySegment: FixPair[][]): Hea
 
   const segmentGrids = pairsBySegment.map((segmentPairs) => {
     let segmentGrid: number[] | null = null;
-    for (const { from, to } of segmentPairs) {
-      const cellIndex = getCellIndex(to);
-      if (cellIndex === null) continue;
+    let unassignedMs = 0;
+    segmentPairs.forEach(({ from, to }, index) => {
+      unassignedMs += to.offsetMs - from.offsetMs;
+      if (unassignedMs < MIN_DWELL_MS && index < segmentPairs.length - 1) return;
 
-      const dwellMs = Math.min(to.offsetMs - from.offsetMs, MAX_DWELL_MS);
+      const dwellMs = Math.min(unassignedMs, MAX_DWELL_MS);
+      const cellIndex = getCellIndex(to);
+      unassignedMs = 0;
+      if (cellIndex === null) return;
+
       segmentGrid ??= createGrid();
       segmentGrid[cellIndex] = (segmentGrid[cellIndex] ?? 0) + dwellMs;
       matchGrid[cellIndex] = (matchGrid[cellIndex] ?? 0) + dwellMs;
-    }
+    });
     return segmentGrid;
   });
   return { cellSizeMeters, matchGrid, segmentGrids };

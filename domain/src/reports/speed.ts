@@ -34,6 +34,11 @@ export function computeSpeedMetrics(pairs: FixPair[]): SpeedMetrics {
   let isSprinting = false;
 
   for (let index = 0; index < pairs.length; index += 1) {
+    // A sustained speed never exceeds its last pair's speed, so most pairs can change neither metric.
+    const upperBound = (pairs[index] as FixPair).metersPerSecond;
+    const canAffectSprints = isSprinting || upperBound >= SPRINT_START_METERS_PER_SECOND;
+    if (!canAffectSprints && topSpeed !== null && upperBound <= topSpeed) continue;
+
     const speed = computeSustainedSpeed(pairs, index);
     if (speed === null) continue;
 

@@ -1,1 +1,2 @@
-export const RecorderScreen = (_props: object): null => null;
+export { RecordingBar } from './components/RecordingBar';
+export { RecorderScreen } from './screens/RecorderScreen';

@@ -1,2 +1,3 @@
-export const MatchReportScreen = (_props: object): null => null;
-export const ReportList = (_props: object): null => null;
+export { ReportList } from './components/ReportList';
+export { TimelineRow } from './components/TimelineRow';
+export { MatchReportScreen } from './screens/MatchReportScreen';

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Section } from '@/components/ui/Section';
+import { useRecords } from '@/records';
+
+import { buildReportListRows, type ReportListRow } from '../reportListRows';
+import { ReportCard } from './ReportCard';
+import { ReportListEmptyState } from './ReportListEmptyState';
+import { SeasonCard } from './SeasonCard';
+
+const FLOATING_BUTTON_CLEARANCE = 68;
+
+function renderRow(row: ReportListRow): ReactElement {
+  switch (row.kind) {
+    case 'season':
+      return <SeasonCard year={row.year} totals={row.totals} />;
+    case 'unownedHeading':
+      return <Section title="Only on this phone" />;
+    case 'record':
+      return <ReportCard record={row.record} />;
+  }
+}
+
+export function ReportList(): ReactNode {
+  const navigation = useNavigation();
+  const query = useRecords();
+  const rows = query.data && buildReportListRows(query.data);
+
+  return (
+    <View className="flex-1">
+      <PagedList
+        query={query}
+        items={rows}
+        renderItem={renderRow}
+        getItemType={(row) => row.kind}
+        emptyState={<ReportListEmptyState />}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      />
+      {rows && rows.length > 0 && (
+        <Button
+          label="Record"
+          accessibilityLabel="Record a match"
+          icon="stopwatch-outline"
+          variant="accent"
+          className="absolute bottom-4 right-gutter"
+          onPress={() => navigation.navigate('Recorder')}
+        />
+      )}
+    </View>
+  );
+}

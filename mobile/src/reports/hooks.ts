@@ -1,0 +1,20 @@
+import { buildGpx, type SampleSeries } from '@nearpost/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { StoredRecord } from '@/records';
+import { useServices } from '@/services';
+
+import { getRecordLocalDate, getRecordTitle } from './recordLabels';
+
+export function useExportGpx(record: StoredRecord): UseMutationResult<void, Error, SampleSeries> {
+  const { fileSharer } = useServices();
+  return useMutation({
+    mutationFn: (samples) =>
+      fileSharer.shareFile({
+        name: `nearpost-${getRecordLocalDate(record)}.gpx`,
+        mimeType: 'application/gpx+xml',
+        uniformTypeIdentifier: 'com.topografix.gpx',
+        text: buildGpx(record, samples, getRecordTitle(record)),
+      }),
+  });
+}
