@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  computeDistanceMeters,
   type Coordinates,
   EARTH_RADIUS_METERS,
   latitudeSchema,
@@ -25,10 +26,6 @@ export const bboxSchema = z
   .transform(([west, south, east, north]): GeoBounds => ({ west, south, east, north }))
   .refine(({ south, north }) => south <= north, BBOX_MESSAGE);
 
-export function formatBbox({ west, south, east, north }: GeoBounds): string {
-  return [west, south, east, north].join(',');
-}
-
 /** Returns the equivalent longitude from -180 to 180. */
 export function wrapLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
@@ -51,4 +48,36 @@ export function getAreaBounds({ lat, lng, latSpan, lngSpan }: GeoArea): GeoBound
     east: spansGlobe ? 180 : wrapLongitude(lng + lngSpan / 2),
     north: Math.min(90, lat + latSpan / 2),
   };
+}
+
+export function isInArea({ lat, lng }: Coordinates, area: GeoArea): boolean {
+  return (
+    Math.abs(lat - area.lat) <= area.latSpan / 2 &&
+    Math.abs(wrapLongitude(lng - area.lng)) <= area.lngSpan / 2
+  );
+}
+
+/** The device's position leaves the phone only at this precision, about 11 km. */
+export function roundToTenthDegree({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Math.round(lat * 10) / 10, lng: Math.round(lng * 10) / 10 };
+}
+
+/**
+ * Returns a `bbox` that covers `area` and reveals its center only to 0.1°, because a map opens on the
+ * device's position. Small pans also share one cached response.
+ */
+export function formatCoarseBbox(area: GeoArea): string {
+  const widenSpan = (degrees: number): number => (Math.ceil(degrees * 10) + 1) / 10;
+  const { west, south, east, north } = getAreaBounds({
+    ...roundToTenthDegree(area),
+    latSpan: widenSpan(area.latSpan),
+    lngSpan: widenSpan(area.lngSpan),
+  });
+  return [west, south, east, north].map((degrees) => degrees.toFixed(2)).join(',');
+}
+
+export function sortByDistance<Item extends Coordinates>(items: Item[], origin: Coordinates): Item[] {
+  return [...items].sort(
+    (first, second) => computeDistanceMeters(origin, first) - computeDistanceMeters(origin, second),
+  );
 }

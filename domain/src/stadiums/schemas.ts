@@ -13,6 +13,12 @@ import {
 import { regionIdSchema } from '../regions';
 import { bboxSchema, degreesParameterSchema } from './bounds';
 
+/** The most stadiums that one map request returns. */
+export const MAX_MAP_STADIUM_COUNT = 1000;
+
+/** How far a region extends from its centroid. */
+export const REGION_RADIUS_METERS = 50_000;
+
 /** A stadium never changes after it is added. `region` is a region id, and `timeZone` an IANA name. */
 export type Stadium = Coordinates & {
   id: string;

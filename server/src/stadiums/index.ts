@@ -1,10 +1,3 @@
-export {
-  buildStadiumSql,
-  convertToBoxes,
-  getStadium,
-  MAP_ROW_LIMIT,
-  STADIUM_COLUMNS,
-  STADIUM_IN_BOUNDS,
-} from './queries';
+export { buildStadiumSql, convertToBoxes, getStadium, STADIUM_COLUMNS, STADIUM_IN_BOUNDS } from './queries';
 export { createStadiumsRouter } from './routes';
 export { addStadium } from './service';

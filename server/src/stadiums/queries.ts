@@ -1,10 +1,13 @@
-import { type GeoBounds, normalizeSearchText, NotFoundError, type Stadium } from '@nearpost/domain';
+import {
+  type GeoBounds,
+  MAX_MAP_STADIUM_COUNT,
+  normalizeSearchText,
+  NotFoundError,
+  type Stadium,
+} from '@nearpost/domain';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
-
-/** The most stadiums that one map request returns. */
-export const MAP_ROW_LIMIT = 1000;
 
 export const STADIUM_COLUMNS = `
   stadiums.id, stadiums.name, stadiums.address, stadiums.lat, stadiums.lng, stadiums.region,
@@ -73,7 +76,7 @@ export function selectStadiums(
 export function selectStadiumsInBounds(database: Database, bounds: GeoBounds): Promise<Stadium[]> {
   return queryRows(
     database,
-    `SELECT ${STADIUM_COLUMNS} FROM stadiums WHERE ${STADIUM_IN_BOUNDS} ORDER BY id LIMIT ${MAP_ROW_LIMIT}`,
+    `SELECT ${STADIUM_COLUMNS} FROM stadiums WHERE ${STADIUM_IN_BOUNDS} ORDER BY id LIMIT ${MAX_MAP_STADIUM_COUNT}`,
     convertToBoxes(bounds),
   );
 }

@@ -10,6 +10,8 @@ import {
   newStadiumSchema,
   normalizeSearchText,
   type Page,
+  REGION_RADIUS_METERS,
+  sortByDistance,
   type Stadium,
   type StadiumQuery,
 } from '@nearpost/domain';
@@ -23,7 +25,6 @@ import { getUser } from '../users';
 import { getStadium, insertStadium, selectStadiums, selectStadiumsInBounds } from './queries';
 
 const NEARBY_RADIUS_METERS = 100;
-const HOME_REGION_RADIUS_METERS = 50_000;
 
 const sortKeySchema = z.tuple([newStadiumSchema.shape.name, idSchema]);
 
@@ -40,9 +41,9 @@ export async function searchStadiums(
 export async function listNearbyStadiums({ pool }: ServiceContext, pin: Coordinates): Promise<Stadium[]> {
   const bounds = getAreaBounds(buildAreaAround(pin, NEARBY_RADIUS_METERS));
   const candidates = await selectStadiumsInBounds(pool, bounds);
-  return candidates
-    .filter((stadium) => computeDistanceMeters(pin, stadium) <= NEARBY_RADIUS_METERS)
-    .sort((first, second) => computeDistanceMeters(pin, first) - computeDistanceMeters(pin, second));
+  return sortByDistance(candidates, pin).filter(
+    (stadium) => computeDistanceMeters(pin, stadium) <= NEARBY_RADIUS_METERS,
+  );
 }
 
 /** Returns the user's home region if its centroid is near `pin`, otherwise the nearest region. */
@@ -52,9 +53,12 @@ export async function getDefaultRegionId(
   pin: Coordinates,
 ): Promise<string> {
   const { homeRegion } = await getUser(pool, userId);
-  if (homeRegion && computeDistanceMeters(pin, getRegion(homeRegion)) <= HOME_REGION_RADIUS_METERS)
+  if (homeRegion && computeDistanceMeters(pin, getRegion(homeRegion)) <= REGION_RADIUS_METERS)
     return homeRegion;
-  return searchRegions({ lat: pin.lat, lng: pin.lng })[0].id;
+
+  const [nearestRegion] = searchRegions({ lat: pin.lat, lng: pin.lng });
+  if (!nearestRegion) throw new Error('regions.json contains no region');
+  return nearestRegion.id;
 }
 
 export async function addStadium(
