@@ -1,2 +1,3 @@
+export * from './overlap';
 export * from './sections';
 export * from './types';

@@ -7,7 +7,7 @@ export type ActivityItem = {
   isHost: boolean;
   /** The side of the user's own team. */
   teamSide: TeamSide | null;
-  /** The user's active application, or else their latest one. */
+  /** The user's active application, or else their latest one. Null when their own team plays. */
   application: Application | null;
   /** An unanswered invitation to the team that the user leads. */
   invitationId: string | null;

@@ -25,6 +25,10 @@ export function hasMatchStarted(match: Pick<MatchSummary, 'startAt'>, now: Date)
   return now.getTime() >= Date.parse(match.startAt);
 }
 
+export function isMatchUpcoming({ status }: Pick<MatchSummary, 'status'>): boolean {
+  return status === 'open' || status === 'full' || status === 'confirmed';
+}
+
 /** Advances a status that was read earlier, such as a cached one, to `now`. */
 export function getCurrentMatchStatus(
   match: Pick<MatchSummary, 'status' | 'startAt' | 'endAt'>,

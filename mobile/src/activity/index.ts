@@ -1,1 +1,1 @@
-export const ActivityScreen = (_props: object): null => null;
+export { ActivityScreen } from './screens/ActivityScreen';

@@ -1,4 +1,10 @@
-import type { ActivityItem, MatchDetail, MatchPeriod, MatchSummary } from '@nearpost/domain';
+import {
+  type ActivityItem,
+  type MatchDetail,
+  type MatchPeriod,
+  type MatchSummary,
+  MINUTE_MS,
+} from '@nearpost/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
@@ -12,6 +18,8 @@ export function useMatch(matchId: string | null | undefined): UseQueryResult<Mat
   return useQuery({
     queryKey: matchKeys.detail(matchId),
     queryFn: matchId ? () => fetchMatch(api, matchId) : skipToken,
+    // The permitted actions change with the server's clock.
+    refetchInterval: MINUTE_MS,
   });
 }
 

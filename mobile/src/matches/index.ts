@@ -1,3 +1,6 @@
-export const MatchDetailScreen = (_props: object): null => null;
-export const ManageMatchScreen = (_props: object): null => null;
+export { ApplicantDecisionRow } from './components/ApplicantDecisionRow';
+export { InvitationButtons } from './components/InvitationButtons';
 export { useActivity, useMatch, useSchedule } from './hooks';
+export { formatStartDateTime, formatStartTime } from './labels';
+export { ManageMatchScreen } from './screens/ManageMatchScreen';
+export { MatchDetailScreen } from './screens/MatchDetailScreen';

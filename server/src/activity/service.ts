@@ -49,7 +49,8 @@ export async function listActivity(
   const items = rows.map((row): ActivityItem => {
     const match = convertToMatchSummary(row, now);
     const matchApplications = ownApplications.filter(({ matchId }) => matchId === row.id);
-    const application = findUserApplication(matchApplications, userId);
+    // A member plays through the team, whatever became of an earlier application.
+    const application = row.teamSide ? null : findUserApplication(matchApplications, userId);
     return {
       match,
       isHost: row.hostUserId === userId,

@@ -1,0 +1,29 @@
+import type { ActivityItem } from '@nearpost/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { TextButton } from '@/components/ui/TextButton';
+import { ApplicantDecisionRow } from '@/matches';
+
+type Props = { item: ActivityItem };
+
+export function PendingApplicants({ item: { match, pendingApplications, pendingCount } }: Props): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <View className="-mb-2">
+      <Divider className="mb-1 mt-3" />
+      {pendingApplications.map((application) => (
+        <ApplicantDecisionRow key={application.id} application={application} sport={match.sport} />
+      ))}
+      {pendingCount > pendingApplications.length && (
+        <TextButton
+          label={`See all ${pendingCount} applicants`}
+          onPress={() => navigation.navigate('ManageMatch', { matchId: match.id })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  type ActivityItem,
+  type ActivitySection,
+  APPLICATION_STATUS_LABELS,
+  applyApplicationDeadlines,
+  DAY_MS,
+  getCurrentMatchStatus,
+  getSlotLabel,
+  HOUR_MS,
+  MINUTE_MS,
+  REJECTION_REASON_LABELS,
+} from '@nearpost/domain';
+
+import type { Tone } from '@/components/ui/tones';
+import { formatCount } from '@/lib/numberFormats';
+import { getMatchStatusChip } from '@/matchCards';
+
+type ActivityDescription = { chip: { label: string; tone: Tone }; detail: string };
+
+function describeRole({ match, application, isHost }: ActivityItem): string {
+  if (isHost) return 'You hosted';
+  return application && application.kind !== 'team'
+    ? getSlotLabel(application, match.sport)
+    : 'With your team';
+}
+
+/** Returns null unless the match starts within 24 hours. */
+function describeCountdown({ match }: ActivityItem, now: Date): string | null {
+  const remainingMs = Date.parse(match.startAt) - now.getTime();
+  if (remainingMs <= 0 || remainingMs >= DAY_MS) return null;
+  return remainingMs < HOUR_MS
+    ? `Starts in ${Math.ceil(remainingMs / MINUTE_MS)} min`
+    : `Starts in ${formatCount(Math.round(remainingMs / HOUR_MS), 'hour')}`;
+}
+
+function describeOccupancy({ match: { type, awayTeam, capacity, openSlotCount } }: ActivityItem): string {
+  if (type === 'general') return `${capacity - openSlotCount} of ${capacity} in`;
+  if (!awayTeam) return 'Needs opponent';
+  return openSlotCount > 0 ? `${formatCount(openSlotCount, 'slot')} open` : '';
+}
+
+function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
+  const { match, isHost } = item;
+  const application = item.application && applyApplicationDeadlines(item.application, match, now);
+  const role = describeRole(item);
+
+  if (application?.status === 'withdrawn')
+    return { chip: { label: APPLICATION_STATUS_LABELS.withdrawn, tone: 'neutral' }, detail: role };
+  if (match.status === 'cancelled') return { chip: getMatchStatusChip('cancelled'), detail: role };
+  if (application?.rejectionReason) {
+    const detail = REJECTION_REASON_LABELS[application.rejectionReason];
+    return { chip: { label: APPLICATION_STATUS_LABELS.rejected, tone: 'neutral' }, detail };
+  }
+  if (isHost && match.awayTeam && !match.score)
+    return { chip: { label: 'Add score', tone: 'accent' }, detail: role };
+
+  const detail = match.score ? `Ended ${match.score.home}–${match.score.away}` : role;
+  if (application?.status === 'no_show')
+    return { chip: { label: APPLICATION_STATUS_LABELS.no_show, tone: 'danger' }, detail };
+  if (application?.status === 'participated')
+    return { chip: { label: APPLICATION_STATUS_LABELS.participated, tone: 'primary' }, detail };
+  return { chip: getMatchStatusChip('finished'), detail };
+}
+
+export function describeActivityItem(
+  item: ActivityItem,
+  section: ActivitySection,
+  now: Date,
+): ActivityDescription {
+  const statusChip = getMatchStatusChip(getCurrentMatchStatus(item.match, now));
+  switch (section) {
+    case 'hosting':
+      return {
+        chip: item.pendingCount > 0 ? { label: `${item.pendingCount} waiting`, tone: 'accent' } : statusChip,
+        detail: describeOccupancy(item),
+      };
+    case 'invited':
+      return { chip: { label: 'Invited', tone: 'accent' }, detail: item.match.stadium.name };
+    case 'applied':
+      return {
+        chip: { label: APPLICATION_STATUS_LABELS.pending, tone: 'accent' },
+        detail: describeRole(item),
+      };
+    case 'approved':
+      return {
+        chip: { label: APPLICATION_STATUS_LABELS.approved, tone: 'primary' },
+        detail: describeRole(item),
+      };
+    case 'participating':
+      return { chip: statusChip, detail: describeCountdown(item, now) ?? describeRole(item) };
+    case 'past':
+      return describePastItem(item, now);
+  }
+}

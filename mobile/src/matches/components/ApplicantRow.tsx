@@ -1,0 +1,54 @@
+import { type ApplicationDetail, getSlotLabel, type Sport } from '@nearpost/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Crest } from '@/components/ui/Crest';
+import { Text } from '@/components/ui/Text';
+
+import { describeApplicant, getApplicantName } from '../labels';
+
+type Props = {
+  application: ApplicationDetail;
+  sport: Sport;
+  /** The controls. They move below the name when the row is too narrow for both. */
+  children?: ReactNode;
+};
+
+export function ApplicantRow({ application, sport, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { user, team, kind, position } = application;
+  const hasSpecificSlot = kind === 'mercenary' || (position !== null && position !== 'ANY');
+
+  function openApplicant(): void {
+    if (team) navigation.navigate('TeamDetail', { teamId: team.id });
+    else navigation.navigate('PlayerProfile', { userId: user.id });
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2 py-2">
+      <Pressable
+        role="button"
+        onPress={openApplicant}
+        className="min-h-11 shrink grow basis-36 flex-row items-center gap-2.5 active:opacity-60"
+      >
+        {team ? <Crest team={team} /> : <Avatar user={user} />}
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {getApplicantName(application)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {team ? `Led by ${user.nickname}` : describeApplicant(user, sport)}
+          </Text>
+          {hasSpecificSlot && (
+            <Text variant="caption" weight="semibold" color="primary">
+              {getSlotLabel(application, sport)}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      {children}
+    </View>
+  );
+}

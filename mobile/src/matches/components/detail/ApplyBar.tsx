@@ -1,0 +1,88 @@
+import {
+  type ActionPermission,
+  type ApplicationKind,
+  findOverlappingMatch,
+  getApplicationDeadline,
+  getSlotLabel,
+  type MatchDetail,
+  type Slot,
+} from '@nearpost/domain';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { formatDate, formatTime } from '@/lib/dateFormats';
+import { getMatchTitle } from '@/matchCards';
+
+import { useSchedule } from '../../hooks';
+import { formatStartTime } from '../../labels';
+import { useCreateApplication } from '../../mutations';
+import { ActionHint } from '../ActionHint';
+
+type ApplyOption = { kind: ApplicationKind; label: string; permission: ActionPermission; slotId?: string };
+
+type Props = { match: MatchDetail; selectedSlot: Slot | undefined };
+
+function getPlayerOption({ type, sport, actions }: MatchDetail, slot: Slot | undefined): ApplyOption {
+  const option: ApplyOption =
+    type === 'team'
+      ? { kind: 'mercenary', label: 'Apply as a mercenary', permission: actions.applyAsMercenary }
+      : { kind: 'general', label: 'Apply to play', permission: actions.applyAsPlayer };
+  // Without a slot, a general application can take whichever one is left.
+  if (!slot || (type === 'general' && slot.position === 'ANY')) return option;
+  return { ...option, label: `Apply as ${getSlotLabel(slot, sport).toLowerCase()}`, slotId: slot.id };
+}
+
+/** A leader is offered the team application first, and a slot only if one can be applied for. */
+function listApplyOptions(match: MatchDetail, slot: Slot | undefined): [ApplyOption, ...ApplyOption[]] {
+  const playerOption = getPlayerOption(match, slot);
+  const { ledTeam } = match.viewer;
+  const permission = match.actions.applyAsTeam;
+  if (!ledTeam || match.awayTeam || permission.availability === 'hidden') return [playerOption];
+
+  const teamOption: ApplyOption = { kind: 'team', label: `Apply with ${ledTeam.name}`, permission };
+  return slot ? [teamOption, playerOption] : [teamOption];
+}
+
+function describeDeadline(match: MatchDetail): string {
+  const deadline = getApplicationDeadline(match);
+  const { timeZone } = match.stadium;
+  return `Applications close ${formatDate(deadline, 'weekday', timeZone)} ${formatTime(deadline, timeZone)}`;
+}
+
+export function ApplyBar({ match, selectedSlot }: Props): ReactNode {
+  // A retry after a timeout sends the same id.
+  const [id] = useState(randomUUID);
+  const { mutate: createApplication, isPending, variables } = useCreateApplication();
+  const options = listApplyOptions(match, selectedSlot);
+  const mainPermission = options[0].permission;
+  const { data: schedule = [] } = useSchedule();
+  const overlappingMatch = findOverlappingMatch(match, schedule);
+
+  return (
+    <BottomBar>
+      {overlappingMatch && mainPermission.availability === 'enabled' && (
+        <Banner
+          icon="warning-outline"
+          message={`Overlaps your ${formatStartTime(overlappingMatch)} match: ${getMatchTitle(overlappingMatch)}`}
+        />
+      )}
+      <ActionHint
+        text={mainPermission.availability === 'enabled' ? describeDeadline(match) : mainPermission.message}
+      />
+      {options.map(({ kind, label, permission, slotId }, index) => (
+        <Button
+          key={kind}
+          label={label}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          size={index === 0 ? 'large' : 'small'}
+          isDisabled={permission.availability !== 'enabled' || (isPending && variables.kind !== kind)}
+          isLoading={isPending && variables.kind === kind}
+          onPress={() => createApplication({ id, matchId: match.id, kind, slotId })}
+        />
+      ))}
+    </BottomBar>
+  );
+}

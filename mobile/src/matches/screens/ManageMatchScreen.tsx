@@ -1,0 +1,40 @@
+import { isMatchUpcoming, type MatchDetail } from '@nearpost/domain';
+import type { ReactNode } from 'react';
+
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { MatchOutcome } from '../components/manage/MatchOutcome';
+import { MatchPreparation } from '../components/manage/MatchPreparation';
+import { useMatch } from '../hooks';
+import { formatStartDateTime } from '../labels';
+
+export function ManageMatchScreen({ route }: ScreenProps<'ManageMatch'>): ReactNode {
+  const query = useMatch(route.params.matchId);
+
+  function renderBody(match: MatchDetail): ReactNode {
+    if (match.actions.manage.availability !== 'enabled') {
+      return (
+        <EmptyState
+          icon="exit-outline"
+          tone="neutral"
+          title="You no longer manage this match"
+          message="Go back to see its details."
+        />
+      );
+    }
+    const Body = isMatchUpcoming(match) ? MatchPreparation : MatchOutcome;
+    return <Body match={match} onRefresh={query.refetch} />;
+  }
+
+  return (
+    <Screen
+      header={<DetailHeader title="Manage match" subtitle={query.data && formatStartDateTime(query.data)} />}
+    >
+      <QueryView query={query}>{renderBody}</QueryView>
+    </Screen>
+  );
+}
