@@ -1,2 +1,3 @@
-export const MatchesScreen = (_props: object): null => null;
-export const MapScreen = (_props: object): null => null;
+export { MapScreen } from './screens/MapScreen';
+export { MatchesScreen } from './screens/MatchesScreen';
+export { SelectedDateProvider } from './SelectedDateProvider';

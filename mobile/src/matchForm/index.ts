@@ -1,2 +1,2 @@
-export const CreateMatchScreen = (_props: object): null => null;
-export const EditMatchScreen = (_props: object): null => null;
+export { CreateMatchScreen } from './screens/CreateMatchScreen';
+export { EditMatchScreen } from './screens/EditMatchScreen';

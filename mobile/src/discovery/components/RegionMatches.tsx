@@ -1,0 +1,95 @@
+import {
+  computeDistanceMeters,
+  type MatchFilter,
+  type Region,
+  sortMatches,
+  SPORT_LABELS,
+} from '@nearpost/domain';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { formatLocalDate } from '@/lib/dateFormats';
+import { joinDetails } from '@/lib/textFormats';
+import { MatchCard } from '@/matchCards';
+import { useDistanceOrigin } from '@/stadiums';
+import { FLOATING_SHADOW } from '@/theme/shadows';
+
+import { useAdjacentDayPrefetch, useMatchDays, useMatches } from '../hooks';
+import { findNextMatchDate, formatMatchCount, getMatchCount } from '../matchDays';
+import { useSelectedDate } from '../SelectedDateProvider';
+import { DateStrip } from './DateStrip';
+import { MatchesHeader } from './MatchesHeader';
+import { MatchFilterBar } from './MatchFilterBar';
+import { NoMatches } from './NoMatches';
+
+const FLOATING_BUTTON_CLEARANCE = 68;
+
+type Props = { region: Region };
+
+export function RegionMatches({ region }: Props): ReactNode {
+  const navigation = useNavigation();
+  const origin = useDistanceOrigin() ?? region;
+  const dateSelection = useSelectedDate(region.timeZone);
+  const { today, date, selectDate } = dateSelection;
+  const [filter, setFilter] = useState<MatchFilter>({});
+
+  const query = { ...filter, region: region.id, date };
+  const matchesQuery = useMatches(query);
+  const { data: days = [] } = useMatchDays({ ...filter, region: region.id });
+  useAdjacentDayPrefetch(query, today);
+
+  const matches = matchesQuery.data && sortMatches(matchesQuery.data, origin);
+  const matchCount = matches && !matchesQuery.hasNextPage ? matches.length : getMatchCount(days, date);
+  const title = joinDetails(
+    formatLocalDate(date, filter.sport ? 'medium' : 'long'),
+    filter.sport && SPORT_LABELS[filter.sport],
+    matchCount > 0 && formatMatchCount(matchCount),
+  );
+  const openCreateMatch = (): void => navigation.navigate('CreateMatch', { date });
+
+  return (
+    <Screen
+      header={
+        <MatchesHeader>
+          <DateStrip selection={dateSelection} days={days} />
+        </MatchesHeader>
+      }
+    >
+      <PagedList
+        // Another date or region starts at the top.
+        key={`${region.id}:${date}`}
+        query={matchesQuery}
+        items={matches}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        header={
+          <>
+            <MatchFilterBar filter={filter} onChange={setFilter} />
+            <Section title={title} className="-mt-1.5" />
+          </>
+        }
+        renderItem={(match) => (
+          <MatchCard match={match} distanceMeters={computeDistanceMeters(origin, match.stadium)} />
+        )}
+        emptyState={
+          <NoMatches
+            nextMatchDate={findNextMatchDate(days, date)}
+            isFiltered={Boolean(filter.type ?? filter.sport)}
+            onCreate={openCreateMatch}
+            onSelectDate={selectDate}
+            onClearFilter={() => setFilter({})}
+          />
+        }
+      />
+      {matches?.length !== 0 && (
+        <View className="absolute bottom-4 right-gutter rounded-row" style={FLOATING_SHADOW}>
+          <IconButton variant="floating" icon="add" label="Create a match" onPress={openCreateMatch} />
+        </View>
+      )}
+    </Screen>
+  );
+}

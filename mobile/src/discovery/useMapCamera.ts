@@ -1,0 +1,61 @@
+import {
+  buildAreaAround,
+  computeDistanceMeters,
+  type Coordinates,
+  type GeoArea,
+  isInArea,
+} from '@nearpost/domain';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { MapViewHandle } from '@/services';
+
+const DEFAULT_RADIUS_METERS = 6000;
+/** A map whose center is farther than this from where the app put it has been moved by the user. */
+const PAN_THRESHOLD_METERS = 500;
+
+type MapCamera = {
+  mapRef: RefObject<MapViewHandle | null>;
+  initialArea: GeoArea;
+  visibleArea: GeoArea;
+  setVisibleArea(area: GeoArea): void;
+  recenterMap(): void;
+  /** Pans so that `pin` is visible above a sheet that covers the lower half of the map. */
+  revealPin(pin: Coordinates): void;
+};
+
+/** Keeps the map on `center`, which changes when a location fix arrives, until the user moves the map. */
+export function useMapCamera({ lat, lng }: Coordinates): MapCamera {
+  const mapRef = useRef<MapViewHandle>(null);
+  const [initialArea] = useState(() => buildAreaAround({ lat, lng }, DEFAULT_RADIUS_METERS));
+  const [visibleArea, setVisibleArea] = useState(initialArea);
+  const appliedCentersRef = useRef<Coordinates[]>([]);
+
+  function recenterMap(): void {
+    mapRef.current?.showArea(buildAreaAround({ lat, lng }, DEFAULT_RADIUS_METERS));
+  }
+
+  // The map can still be at any earlier center, because a move takes time.
+  const followCenter = useEffectEvent((center: Coordinates) => {
+    const isUntouched = appliedCentersRef.current.some(
+      (appliedCenter) => computeDistanceMeters(appliedCenter, visibleArea) < PAN_THRESHOLD_METERS,
+    );
+    appliedCentersRef.current.push(center);
+    if (isUntouched) recenterMap();
+  });
+  useEffect(() => followCenter({ lat, lng }), [lat, lng]);
+
+  function revealPin(pin: Coordinates): void {
+    const { latSpan, lngSpan } = visibleArea;
+    const latOffset = latSpan * 0.22;
+    const uncoveredArea = {
+      ...visibleArea,
+      lat: visibleArea.lat + latOffset,
+      latSpan: latSpan * 0.25,
+      lngSpan: lngSpan * 0.8,
+    };
+    if (!isInArea(pin, uncoveredArea))
+      mapRef.current?.showArea({ lat: pin.lat - latOffset, lng: pin.lng, latSpan, lngSpan });
+  }
+
+  return { mapRef, initialArea, visibleArea, setVisibleArea, recenterMap, revealPin };
+}

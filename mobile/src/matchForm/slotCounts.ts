@@ -1,0 +1,28 @@
+import {
+  POSITION_LABELS,
+  type SlotInput,
+  slotPositionSchema,
+  type SlotSide,
+  type Sport,
+} from '@nearpost/domain';
+
+function isSameKind(slot: SlotInput, kind: SlotInput): boolean {
+  return slot.side === kind.side && slot.position === kind.position;
+}
+
+export function countSlots(slots: SlotInput[], kind: SlotInput): number {
+  return slots.filter((slot) => isSameKind(slot, kind)).length;
+}
+
+export function replaceSlotCount(slots: SlotInput[], kind: SlotInput, count: number): SlotInput[] {
+  return [...slots.filter((slot) => !isSameKind(slot, kind)), ...Array.from({ length: count }, () => kind)];
+}
+
+/** Returns text such as "1 × Goalkeeper, 2 × Defender", which is empty when `side` has no slot. */
+export function formatSlotCounts(slots: SlotInput[], side: SlotSide, sport: Sport): string {
+  return slotPositionSchema.options
+    .map((position) => ({ position, count: countSlots(slots, { side, position }) }))
+    .filter(({ count }) => count > 0)
+    .map(({ position, count }) => `${count} × ${POSITION_LABELS[sport][position]}`)
+    .join(', ');
+}

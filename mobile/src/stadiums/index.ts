@@ -1,0 +1,3 @@
+export { StadiumCard } from './components/StadiumCard';
+export { StadiumField } from './components/StadiumField';
+export { useDistanceOrigin } from './hooks';
