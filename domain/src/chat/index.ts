@@ -1,1 +1,3 @@
-export {};
+export * from './access';
+export * from './schemas';
+export type * from './socketEvents';

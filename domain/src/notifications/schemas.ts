@@ -13,6 +13,7 @@ export const NOTIFICATION_KINDS = [
   'offer_response',
   'formation_update',
   'match_result',
+  'team_update',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -31,3 +32,5 @@ export type Notification = {
   read: boolean;
   createdAt: string;
 };
+
+export type UnreadNotificationCount = { unreadCount: number };

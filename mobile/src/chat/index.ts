@@ -1,1 +1,1 @@
-export const ChatRoomScreen = (_props: object): null => null;
+export { ChatRoomScreen } from './screens/ChatRoomScreen';

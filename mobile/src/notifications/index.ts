@@ -1,3 +1,4 @@
-export const NotificationsScreen = (_props: object): null => null;
-export const NotificationBell = (_props: object): null => null;
-export const NotificationListener = (_props: object): null => null;
+export { NotificationBell } from './components/NotificationBell';
+export { NotificationListener } from './components/NotificationListener';
+export { notificationKeys } from './queryKeys';
+export { NotificationsScreen } from './screens/NotificationsScreen';

@@ -1,1 +1,3 @@
-export const RealtimeProvider = ({ children }: { children: React.ReactNode }): React.ReactNode => children;
+export { getRetryDelayMs } from './realtimeConnection';
+export { useConnectionId, useRealtime } from './realtimeContext';
+export { RealtimeProvider } from './RealtimeProvider';

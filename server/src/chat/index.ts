@@ -1,1 +1,3 @@
+export { eraseUserMessages, removeMessage } from './queries';
 export { createChatRouter } from './routes';
+export { authorizeChatAccess, getReadableMessage, hasChatAccess, sendMessage } from './service';

@@ -1,2 +1,2 @@
-export { insertNotifications, type NewNotification } from './queries';
+export { insertNotifications, markChatNotificationRead, type NewNotification } from './queries';
 export { createNotificationsRouter } from './routes';

@@ -1,7 +1,7 @@
-import type { Notification } from '@nearpost/domain';
+import type { Notification, UnreadNotificationCount } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
-import { type Database, executeStatement, queryRows } from '../db/query';
+import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
 
 export type NewNotification = Pick<Notification, 'kind' | 'target' | 'refId' | 'title' | 'body'> & {
@@ -43,5 +43,44 @@ export function selectNotifications(
      ORDER BY sequence_number DESC
      LIMIT ${PAGE_ROW_LIMIT}`,
     [userId, beforeSequenceNumber ?? Number.MAX_SAFE_INTEGER],
+  );
+}
+
+export function countUnreadNotifications(
+  database: Database,
+  userId: string,
+): Promise<UnreadNotificationCount> {
+  const sql = 'SELECT count(*) AS "unreadCount" FROM notifications WHERE user_id = $1 AND NOT read';
+  return queryRow(database, sql, [userId]);
+}
+
+/** Returns false when `userId` has no notification with `notificationId`. */
+export async function updateNotificationRead(
+  database: Database,
+  userId: string,
+  notificationId: string,
+): Promise<boolean> {
+  const sql = 'UPDATE notifications SET read = true WHERE user_id = $1 AND id = $2 RETURNING id';
+  return (await queryOptionalRow(database, sql, [userId, notificationId])) !== null;
+}
+
+export function markAllNotificationsRead(database: Database, userId: string): Promise<void> {
+  return executeStatement(database, 'UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [
+    userId,
+  ]);
+}
+
+/** Also deletes the room's earlier notifications, so that a busy room does not fill the list. */
+export function markChatNotificationRead(database: Database, userId: string, matchId: string): Promise<void> {
+  return executeStatement(
+    database,
+    `WITH room_notifications AS (
+       SELECT id, sequence_number = max(sequence_number) OVER () AS is_newest
+       FROM notifications WHERE user_id = $1 AND kind = 'chat' AND ref_id = $2
+     ), pruned AS (
+       DELETE FROM notifications WHERE id IN (SELECT id FROM room_notifications WHERE NOT is_newest)
+     )
+     UPDATE notifications SET read = true WHERE id IN (SELECT id FROM room_notifications WHERE is_newest) AND NOT read`,
+    [userId, matchId],
   );
 }

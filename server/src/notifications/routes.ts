@@ -1,9 +1,10 @@
-import { pageQuerySchema } from '@nearpost/domain';
+import { idParamsSchema, pageQuerySchema } from '@nearpost/domain';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { authenticateRequest } from '../sessions';
-import { listNotifications } from './service';
+import { countUnreadNotifications, markAllNotificationsRead } from './queries';
+import { listNotifications, markNotificationRead } from './service';
 
 export function createNotificationsRouter(context: ServiceContext): Router {
   const router = Router();
@@ -11,6 +12,23 @@ export function createNotificationsRouter(context: ServiceContext): Router {
   router.get('/notifications', async (request, response) => {
     const { userId } = await authenticateRequest(context, request);
     response.json(await listNotifications(context, userId, pageQuerySchema.parse(request.query)));
+  });
+
+  router.get('/notifications/unread-count', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    response.json(await countUnreadNotifications(context.pool, userId));
+  });
+
+  router.post('/notifications/read', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    await markAllNotificationsRead(context.pool, userId);
+    response.status(204).end();
+  });
+
+  router.post('/notifications/:id/read', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    await markNotificationRead(context, userId, idParamsSchema.parse(request.params).id);
+    response.status(204).end();
   });
 
   return router;

@@ -1,9 +1,9 @@
-import type { Notification, Page, PageQuery } from '@nearpost/domain';
+import { NotFoundError, type Notification, type Page, type PageQuery } from '@nearpost/domain';
 import { z } from 'zod';
 
 import type { ServiceContext } from '../context';
 import { buildPage, decodeCursor } from '../http/pagination';
-import { selectNotifications } from './queries';
+import { selectNotifications, updateNotificationRead } from './queries';
 
 const sortKeySchema = z.int();
 
@@ -13,5 +13,14 @@ export async function listNotifications(
   { cursor }: PageQuery,
 ): Promise<Page<Notification>> {
   const rows = await selectNotifications(pool, userId, decodeCursor(cursor, sortKeySchema));
-  return buildPage(rows, (row) => row.sequenceNumber);
+  const { items, nextCursor } = buildPage(rows, (row) => row.sequenceNumber);
+  return { items: items.map(({ sequenceNumber, ...notification }) => notification), nextCursor };
+}
+
+export async function markNotificationRead(
+  { pool }: ServiceContext,
+  userId: string,
+  notificationId: string,
+): Promise<void> {
+  if (!(await updateNotificationRead(pool, userId, notificationId))) throw new NotFoundError('notification');
 }

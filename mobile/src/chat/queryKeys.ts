@@ -1,0 +1,3 @@
+export const chatKeys = {
+  history: (matchId: string) => ['chat', 'history', matchId] as const,
+};

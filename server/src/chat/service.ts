@@ -1,0 +1,83 @@
+import {
+  assertHasChatAccess,
+  type ChatMessage,
+  type ChatMessagePage,
+  type ChatMessageQuery,
+  getMatchChatAccess,
+  instantSchema,
+  listParticipantIds,
+  type Match,
+  type NewChatMessage,
+  NotFoundError,
+  RuleViolationError,
+} from '@nearpost/domain';
+
+import type { ServiceContext } from '../context';
+import { buildPage, decodeCursor } from '../http/pagination';
+import { getMatch, selectMatch } from '../matches';
+import { insertMessage, selectHistoryRevision, selectMessage, selectMessages } from './queries';
+
+/** Returns the match, or throws unless `userId` may read and write its chat now. */
+export async function authorizeChatAccess(
+  { pool, clock }: ServiceContext,
+  userId: string,
+  matchId: string,
+): Promise<Match> {
+  const match = await getMatch(pool, matchId, clock.now());
+  assertHasChatAccess(match, userId, clock.now());
+  return match;
+}
+
+export async function hasChatAccess(
+  { pool, clock }: ServiceContext,
+  userId: string,
+  matchId: string,
+): Promise<boolean> {
+  const match = await selectMatch(pool, matchId, clock.now());
+  return match !== null && getMatchChatAccess(match, userId, clock.now()) === 'granted';
+}
+
+/** A resend of `newMessage.id` returns the stored message, and delivers nothing. */
+export async function sendMessage(
+  context: ServiceContext,
+  senderId: string,
+  newMessage: NewChatMessage,
+): Promise<ChatMessage> {
+  const { pool, clock } = context;
+  const match = await authorizeChatAccess(context, senderId, newMessage.matchId);
+  const room = { participantIds: listParticipantIds(match), roomName: `${match.stadium.name} chat` };
+
+  const message =
+    (await insertMessage(pool, { ...newMessage, ...room, senderId }, clock.now())) ??
+    (await selectMessage(pool, newMessage.id));
+  if (message?.senderId !== senderId || message.matchId !== match.id)
+    throw new RuleViolationError('id_in_use', 'This message couldn’t be sent. Write it again.');
+  return message;
+}
+
+export async function listMessages(
+  context: ServiceContext,
+  userId: string,
+  matchId: string,
+  { cursor, ...range }: ChatMessageQuery,
+): Promise<ChatMessagePage> {
+  await authorizeChatAccess(context, userId, matchId);
+  const cursorSentAt = decodeCursor(cursor, instantSchema);
+  if (cursorSentAt) range[range.order === 'desc' ? 'beforeSentAt' : 'afterSentAt'] = cursorSentAt;
+
+  // The revision is read first: a deletion between the two reads then invalidates this page.
+  const revision = await selectHistoryRevision(context.pool, userId, matchId);
+  const messages = await selectMessages(context.pool, userId, matchId, range);
+  return { ...buildPage(messages, (message) => message.sentAt), revision };
+}
+
+export async function getReadableMessage(
+  context: ServiceContext,
+  userId: string,
+  messageId: string,
+): Promise<ChatMessage> {
+  const message = await selectMessage(context.pool, messageId);
+  if (!message || !(await hasChatAccess(context, userId, message.matchId)))
+    throw new NotFoundError('message');
+  return message;
+}
