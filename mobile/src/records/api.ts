@@ -1,4 +1,4 @@
-import type { MatchRecord, MatchSummary, Page, ServerRecord } from '@nearpost/domain';
+import type { MatchRecord, ServerRecord } from '@nearpost/domain';
 
 import type { HttpClient } from '@/api/httpClient';
 
@@ -18,8 +18,4 @@ export function linkServerRecord(
 
 export function deleteServerRecord(api: HttpClient, recordId: string): Promise<void> {
   return api.delete(`/records/${recordId}`);
-}
-
-export async function fetchSchedule(api: HttpClient): Promise<MatchSummary[]> {
-  return (await api.get<Page<MatchSummary>>('/users/me/schedule')).items;
 }

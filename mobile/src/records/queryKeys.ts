@@ -6,5 +6,4 @@ export const recordKeys = {
   ofMatch: (matchId: string) => ['records', 'ofMatch', matchId] as const,
   samples: (recordId: string, hasSamples: boolean) => ['recordSamples', recordId, hasSamples] as const,
   watchStatus: ['watch', 'status'] as const,
-  watchSchedule: ['watch', 'schedule'] as const,
 };

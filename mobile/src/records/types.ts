@@ -19,6 +19,9 @@ export type StoredRecord = MatchRecord & {
   hasSamples: boolean;
   /** True while the server holds the samples. */
   healthIncluded: boolean;
+  sampleDeletionCount: number;
+  /** When the server first stored the record. Null until this phone has seen it there. */
+  serverCreatedAt: string | null;
 };
 
 export type NewRecord = { record: MatchRecord; ownerId: string | null; matchLabel: RecordMatchLabel | null };

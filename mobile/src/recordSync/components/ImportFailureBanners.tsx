@@ -1,35 +1,58 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatCount } from '@/lib/numberFormats';
 import { type ImportFailure, useRecordServices } from '@/records';
-
-const MESSAGE_BUILDERS: Record<ImportFailure, (countedRecords: string) => string> = {
-  newer_version: (countedRecords) =>
-    `Update Nearpost on this phone to open ${countedRecords}. Nothing is lost.`,
-  malformed: (countedRecords) => `${countedRecords} couldn’t be read. Try “Send again” on your watch.`,
-  storage_error: (countedRecords) => `${countedRecords} couldn’t be saved yet. Free up space on this phone.`,
-};
 
 /** Reports the entries that are still in the watch inbox. */
 export function ImportFailureBanners(): ReactNode {
   const { importer } = useRecordServices();
   const failures = useStore(importer.failures);
-
-  return [...new Set(failures)].map((failure) => {
-    const entryCount = failures.filter((other) => other === failure).length;
-    return (
-      <Banner
-        key={failure}
-        icon="warning-outline"
-        message={MESSAGE_BUILDERS[failure](formatCount(entryCount, 'watch record'))}
-        action={
-          failure === 'storage_error'
-            ? { label: 'Try again', onPress: () => void importer.importInbox() }
-            : undefined
-        }
-      />
-    );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const discard = useMutation({
+    mutationFn: () => importer.discardMalformedEntries(),
+    onSuccess: () => setIsSheetOpen(false),
   });
+
+  function formatEntryCount(failure: ImportFailure): string {
+    return formatCount(failures.filter((other) => other === failure).length, 'watch record');
+  }
+
+  return (
+    <>
+      {failures.includes('storage_error') && (
+        <Banner
+          icon="warning-outline"
+          message={`${formatEntryCount('storage_error')} couldn’t be saved yet. Check this phone’s free space.`}
+          action={{ label: 'Try again', onPress: () => void importer.importInbox() }}
+        />
+      )}
+      {failures.includes('newer_version') && (
+        <Banner
+          icon="arrow-up-circle-outline"
+          message={`Update Nearpost on this phone to open ${formatEntryCount('newer_version')}. Nothing is lost.`}
+        />
+      )}
+      {failures.includes('malformed') && (
+        <Banner
+          icon="warning-outline"
+          message={`${formatEntryCount('malformed')} couldn’t be read. Try “Send again” on your watch.`}
+          action={{ label: 'Discard', onPress: () => setIsSheetOpen(true) }}
+        />
+      )}
+      {isSheetOpen && (
+        <ConfirmSheet
+          title="Discard unreadable data?"
+          message="It’s deleted from this phone. Your reports, and the records on your watch, stay as they are."
+          confirmLabel="Discard data"
+          isLoading={discard.isPending}
+          onConfirm={discard.mutate}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

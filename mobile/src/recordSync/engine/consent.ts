@@ -6,7 +6,7 @@ import {
   enqueueEarlierSamples,
   insertPendingOptOut,
 } from './queueQueries';
-import { restoreRecords } from './serverCopies';
+import { restoreRecords } from './restore';
 import type { SyncContext } from './syncContext';
 
 /** Stops sample uploads on this phone, with or without a connection. */

@@ -12,8 +12,6 @@ export type SyncTask = {
   deletionCount: number | null;
   failedAttemptCount: number;
   nextAttemptAtMs: number;
-  /** When the server first stored the record. */
-  serverCreatedAt: string | null;
 };
 
 const IS_USER_TASK = 'record_id IN (SELECT id FROM records WHERE owner_id = ?)';
@@ -28,14 +26,14 @@ export async function selectNextTask(
   nowMs: number,
 ): Promise<SyncTask | null> {
   const [task] = await database.getAllAsync<SyncTask>(
-    `SELECT sync_tasks.id, kind, record_id AS recordId, requested_at AS requestedAt,
+    `SELECT id, kind, record_id AS recordId, requested_at AS requestedAt,
        deletion_count AS deletionCount, failed_attempt_count AS failedAttemptCount,
-       next_attempt_at_ms AS nextAttemptAtMs, server_created_at AS serverCreatedAt
-     FROM sync_tasks JOIN records ON records.id = record_id
-     WHERE owner_id = ? AND next_attempt_at_ms IS NOT NULL
+       next_attempt_at_ms AS nextAttemptAtMs
+     FROM sync_tasks
+     WHERE ${IS_USER_TASK} AND next_attempt_at_ms IS NOT NULL
        AND (kind = 'upload_record' OR record_id NOT IN (SELECT record_id FROM sync_tasks WHERE kind = 'upload_record'))
      ORDER BY max(next_attempt_at_ms, ?),
-       CASE kind WHEN 'upload_record' THEN 0 WHEN 'upload_samples' THEN 1 ELSE 2 END, sync_tasks.id
+       CASE kind WHEN 'upload_record' THEN 0 WHEN 'upload_samples' THEN 1 ELSE 2 END, id
      LIMIT 1`,
     [userId, nowMs],
   );

@@ -1,40 +1,12 @@
 import type { MatchRecord } from '@nearpost/domain';
 
 import { hasErrorCode } from '@/api/errors';
-import {
-  clearHealthIncluded,
-  enqueueSyncTask,
-  insertSamples,
-  saveServerRecord,
-  selectVisibleRecords,
-} from '@/records';
+import { clearHealthIncluded, insertSamples, selectVisibleRecords } from '@/records';
 
-import { deleteAllSamples, fetchAllRecords, fetchSamples } from '../api';
+import { deleteAllSamples, fetchSamples } from '../api';
 import { cancelSampleUploads } from './queueQueries';
+import { restoreRecords } from './restore';
 import type { SyncContext } from './syncContext';
-
-/** Stores the server's records on this phone, and queues the download of samples that it lacks. */
-export async function restoreRecords({ store, api, userId }: SyncContext): Promise<void> {
-  const serverRecords = await fetchAllRecords(api);
-  const serverRecordIds = new Set(serverRecords.map(({ id }) => id));
-
-  await store.write(async (database) => {
-    for (const record of serverRecords) await saveServerRecord(database, record);
-
-    for (const { id, syncState, healthIncluded, hasSamples } of await selectVisibleRecords(
-      database,
-      userId,
-    )) {
-      if (syncState === 'synced' && !serverRecordIds.has(id)) {
-        // Absence does not prove deletion: the server may have been restored from a backup. If the user did
-        // delete the record on another phone, the server refuses this upload with `record_deleted`.
-        await enqueueSyncTask(database, id, 'upload_record', new Date());
-      } else if (healthIncluded && !hasSamples) {
-        await enqueueSyncTask(database, id, 'download_samples', new Date());
-      }
-    }
-  });
-}
 
 /** Does nothing when another phone has deleted the samples since the record was listed. */
 export async function downloadSamples(

@@ -4,7 +4,8 @@ import { Mutex } from '@/lib/mutex';
 
 import { requestEarlierUploads, saveOptOut, sendOptIn, sendOptOut } from './consent';
 import { hasPendingOptOut, resetAttempts, selectNextTask } from './queueQueries';
-import { deleteServerCopies, restoreRecords } from './serverCopies';
+import { restoreRecords } from './restore';
+import { deleteServerCopies } from './serverCopies';
 import type { SyncContext } from './syncContext';
 import { attemptTask } from './taskHandlers';
 

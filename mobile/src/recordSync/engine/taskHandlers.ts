@@ -30,7 +30,10 @@ async function handleRecordUpload({ store, api }: SyncContext, { record }: TaskI
 }
 
 /** A record that the watch resends to a new phone does not count as having arrived after the opt-in. */
-function getEffectiveRequestTime({ requestedAt, serverCreatedAt, deletionCount }: SyncTask): string {
+function getEffectiveRequestTime(
+  { requestedAt, deletionCount }: SyncTask,
+  { serverCreatedAt }: StoredRecord,
+): string {
   const isAutomatic = deletionCount === null;
   return isAutomatic && serverCreatedAt && serverCreatedAt < requestedAt ? serverCreatedAt : requestedAt;
 }
@@ -39,9 +42,12 @@ async function handleSampleUpload(
   { store, api }: SyncContext,
   { task, record, signal }: TaskInput,
 ): Promise<void> {
-  if (record.healthIncluded) return;
+  const isDeletedSinceRequest = record.sampleDeletionCount > (task.deletionCount ?? 0);
+  if (record.healthIncluded || isDeletedSinceRequest) return;
+
   // Another phone may have changed consent, so the session's copy of the user is not enough.
-  if (!isCoveredByConsent(await fetchCurrentUser(api, signal), getEffectiveRequestTime(task))) return;
+  const user = await fetchCurrentUser(api, signal);
+  if (!isCoveredByConsent(user, getEffectiveRequestTime(task, record))) return;
 
   const samples = await store.read((database) => selectSamples(database, record.id));
   if (!samples) return;

@@ -1,5 +1,10 @@
 import type { RecordDatabase } from '@/services';
 
+export async function isUserDeleted(database: RecordDatabase, userId: string): Promise<boolean> {
+  const rows = await database.getAllAsync('SELECT id FROM deleted_users WHERE id = ?', [userId]);
+  return rows.length > 0;
+}
+
 /** Logs a sign-in, or a sign-out when `userId` is null, unless the log already ends with it. */
 export async function logSessionChange(
   database: RecordDatabase,
@@ -23,10 +28,7 @@ export async function resolveRecordOwner(
   watchOwnerId: string | null,
   startedAt: string,
 ): Promise<string | null> {
-  const deletedUsers = await database.getAllAsync('SELECT id FROM deleted_users WHERE id = ?', [
-    watchOwnerId,
-  ]);
-  if (deletedUsers.length > 0) return null;
+  if (!watchOwnerId || (await isUserDeleted(database, watchOwnerId))) return null;
 
   const changes = await database.getAllAsync<{ userId: string | null }>(
     'SELECT user_id AS userId FROM session_changes WHERE changed_at <= ? ORDER BY id',
@@ -63,4 +65,7 @@ export async function releaseRecords(
     ]);
     await database.runAsync('DELETE FROM records WHERE owner_id = ?', [userId]);
   }
+  await database.execAsync(
+    'DELETE FROM match_labels WHERE match_id NOT IN (SELECT match_id FROM records WHERE match_id IS NOT NULL)',
+  );
 }

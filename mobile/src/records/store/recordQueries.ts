@@ -4,18 +4,18 @@ import type { RecordDatabase } from '@/services';
 
 import type { StoredRecord } from '../types';
 
-type RecordRow = Pick<
-  StoredRecord,
-  'id' | 'ownerId' | 'matchId' | 'source' | 'startedAt' | 'endedAt' | 'arrivedAt' | 'syncState'
-> &
-  Record<'segments' | 'events' | 'totals' | 'matchLabel', string> &
-  Record<'hasSamples' | 'healthIncluded', 0 | 1>;
+type JsonField = 'segments' | 'events' | 'totals' | 'matchLabel';
+type BooleanField = 'hasSamples' | 'healthIncluded';
+type RecordRow = Omit<StoredRecord, JsonField | BooleanField> &
+  Record<JsonField, string> &
+  Record<BooleanField, 0 | 1>;
 
 /** Selects the records that one user, or a guest, may read. `syncState` is derived from the sync queue. */
 const SELECT_VISIBLE_RECORDS = `
   SELECT id, owner_id AS ownerId, match_id AS matchId, source, started_at AS startedAt, ended_at AS endedAt,
     arrived_at AS arrivedAt, segments_json AS segments, events_json AS events, totals_json AS totals,
     coalesce(label_json, 'null') AS matchLabel, health_included AS healthIncluded,
+    sample_deletion_count AS sampleDeletionCount, server_created_at AS serverCreatedAt,
     id IN (SELECT record_id FROM record_samples) AS hasSamples,
     CASE
       WHEN owner_id IS NULL THEN 'local'

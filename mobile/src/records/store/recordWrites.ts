@@ -9,6 +9,7 @@ import {
 import type { RecordDatabase } from '@/services';
 
 import type { NewRecord, RecordTotals, StoredRecord, SyncTaskKind } from '../types';
+import { isUserDeleted } from './ownership';
 
 function computeTotals(record: MatchRecord, samples: SampleSeries | null): RecordTotals {
   const { goalCount, assistCount, playTimeMs, distanceMeters, sprintCount } = buildMatchReport(
@@ -106,6 +107,9 @@ export async function saveNewRecord(
 
 /** Stores the server's state of a record, and the record itself if this phone lacks it. */
 export async function saveServerRecord(database: RecordDatabase, record: ServerRecord): Promise<void> {
+  // A late response must not give records that were kept on this phone back to a deleted account.
+  if (await isUserDeleted(database, record.userId)) return;
+
   await insertRecord(database, { record, ownerId: record.userId, matchLabel: record.matchLabel }, null);
   await database.runAsync(
     `UPDATE records SET owner_id = ?2, match_id = ?3, server_created_at = ?4,

@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { useSchedule } from '@/schedule';
 import { useServices, type WatchStatus } from '@/services';
 import { useSession } from '@/session';
 
-import { fetchSchedule } from '../api';
 import { recordKeys } from '../queryKeys';
 import { useRecordServices } from '../recordsContext';
 import { logSessionChange } from '../store/ownership';
@@ -47,14 +47,10 @@ export function useInboxImport(): void {
 export function useWatchContextUpdates(): void {
   const { watchGateway } = useServices();
   const { store } = useRecordServices();
-  const { api, user } = useSession();
+  const { user } = useSession();
   const { data: watchStatus } = useWatchStatus();
   const isSupported = watchStatus !== undefined && watchStatus !== 'unsupported';
-  const { data: schedule } = useQuery({
-    queryKey: recordKeys.watchSchedule,
-    queryFn: () => fetchSchedule(api),
-    enabled: user !== null && isSupported,
-  });
+  const { data: schedule } = useSchedule();
 
   useEffect(() => {
     if (!isSupported) return;

@@ -30,6 +30,17 @@ export class InboxImporter {
     });
   }
 
+  /** Only the user may ask for this, because it deletes entries that were never imported. */
+  async discardMalformedEntries(): Promise<void> {
+    await this.mutex.runExclusive(async () => {
+      for (const entryId of await this.gateway.listInboxEntryIds()) {
+        const { status } = parseWatchRecordPayload(await this.gateway.readInboxEntry(entryId));
+        if (status === 'malformed') await this.gateway.deleteInboxEntry(entryId);
+      }
+    });
+    await this.importInbox();
+  }
+
   private async importEntries(): Promise<ImportFailure[]> {
     const failures: ImportFailure[] = [];
     for (const entryId of await this.gateway.listInboxEntryIds()) {

@@ -1,0 +1,1 @@
+export { useSchedule } from './hooks';

@@ -1,0 +1,1 @@
+export const scheduleKeys = { matches: ['schedule'] as const };

@@ -1,0 +1,28 @@
+import type { Interceptor, TestServer } from './testServer';
+
+/** Applies `interceptor` to the requests whose "METHOD /path" matches `pattern`. */
+export function interceptRequests(server: TestServer, pattern: RegExp, interceptor: Interceptor) {
+  server.setInterceptor((request, response, next) =>
+    pattern.test(`${request.method} ${request.url}`) ? interceptor(request, response, next) : next(),
+  );
+}
+
+export function failRequests(server: TestServer, pattern: RegExp) {
+  interceptRequests(server, pattern, (_request, response) =>
+    response.writeHead(503, { 'Access-Control-Allow-Origin': '*' }).end(),
+  );
+}
+
+/** Resolves when the next matching request arrives, with the function that lets the server handle it. */
+export function suspendNextRequest(server: TestServer, pattern: RegExp) {
+  return new Promise<() => void>((resolve) =>
+    interceptRequests(server, pattern, (_request, _response, next) => {
+      server.setInterceptor(null);
+      resolve(next);
+    }),
+  );
+}
+
+export function filterRequests(server: TestServer, pattern: RegExp) {
+  return server.requests.filter((request) => pattern.test(request));
+}
