@@ -12,6 +12,7 @@ function createProject(platform, testMatch) {
     testEnvironment: '<rootDir>/testing/environment.mjs',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/setUpTests.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -4,10 +4,12 @@ import { MINUTE_MS } from '@nearpost/domain';
 
 import { settleDueMatches } from './applications';
 import type { ServiceContext } from './context';
+import { purgeExpiredResetCodes } from './passwords';
 import { purgeExpiredSessions } from './sessions';
+import { purgeExpiredSocialSignIns } from './socialAuth';
 
 /** Each job is idempotent, and safe to run in several processes at once. */
-const JOBS = [settleDueMatches, purgeExpiredSessions];
+const JOBS = [settleDueMatches, purgeExpiredSessions, purgeExpiredResetCodes, purgeExpiredSocialSignIns];
 
 export type JobScheduler = { stop(): Promise<void> };
 

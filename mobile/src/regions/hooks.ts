@@ -1,4 +1,4 @@
-import { DAY_MS, type Region, type RegionQuery } from '@nearpost/domain';
+import { DAY_MS, type Region, type RegionQuery, roundToTenthDegree } from '@nearpost/domain';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDeviceLocation } from '@/location';
@@ -27,13 +27,8 @@ export function useRegions(query: RegionQuery | null): UseQueryResult<Region[]> 
   });
 }
 
-/** The device's position leaves the phone only at this precision, about 11 km. */
-function roundToTenthDegree(degrees: number): number {
-  return Math.round(degrees * 10) / 10;
-}
-
 export function useNearestRegion(): Region | undefined {
   const { position } = useDeviceLocation();
-  const query = position && { lat: roundToTenthDegree(position.lat), lng: roundToTenthDegree(position.lng) };
+  const query = position && roundToTenthDegree(position);
   return useRegions(query).data?.[0];
 }

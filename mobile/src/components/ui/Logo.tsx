@@ -11,14 +11,14 @@ const SIZES = {
   large: { markSize: 34, textVariant: 'pageTitle' },
 } as const;
 
-type Props = { size?: keyof typeof SIZES };
+type Props = { size?: keyof typeof SIZES; isMarkOnly?: boolean };
 
-export function Logo({ size = 'small' }: Props): ReactNode {
+export function Logo({ size = 'small', isMarkOnly }: Props): ReactNode {
   const palette = usePalette();
   const { markSize, textVariant } = SIZES[size];
 
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View accessible role="heading" aria-label="Nearpost" className="flex-row items-center gap-2.5">
       <Svg aria-hidden width={markSize} height={markSize} viewBox="0 0 32 32">
         <Path
           d="M3 29V3h26"
@@ -30,15 +30,11 @@ export function Logo({ size = 'small' }: Props): ReactNode {
         />
         <Circle cx={16.5} cy={16.5} r={6.8} fill={palette.accent} />
       </Svg>
-      <Text
-        role="heading"
-        variant={textVariant}
-        weight="extrabold"
-        color="on-chrome"
-        allowFontScaling={false}
-      >
-        Nearpost
-      </Text>
+      {!isMarkOnly && (
+        <Text variant={textVariant} weight="extrabold" color="on-chrome" allowFontScaling={false}>
+          Nearpost
+        </Text>
+      )}
     </View>
   );
 }
