@@ -11,3 +11,5 @@ export const reauthenticationSchema = z.union(
   'Confirm that it’s you to delete this account.',
 );
 export type Reauthentication = z.infer<typeof reauthenticationSchema>;
+
+export type DeletionStatus = { isDeleted: boolean };

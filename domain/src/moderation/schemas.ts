@@ -22,4 +22,5 @@ export const abuseReportSchema = z
     path: ['details'],
     message: 'Tell us what happened.',
   });
+export type AbuseReportInput = z.input<typeof abuseReportSchema>;
 export type AbuseReport = z.infer<typeof abuseReportSchema>;

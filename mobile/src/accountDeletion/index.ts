@@ -1,1 +1,2 @@
-export const DeleteAccountScreen = (_props: object): null => null;
+export { DeletionRecovery } from './components/DeletionRecovery';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';

@@ -1,4 +1,4 @@
-export const ProfileScreen = (_props: object): null => null;
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { PlayerProfileScreen } from './screens/PlayerProfileScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';
-export const EditProfileScreen = (_props: object): null => null;
-export const PlayerProfileScreen = (_props: object): null => null;

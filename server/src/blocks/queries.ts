@@ -29,15 +29,6 @@ export function deleteBlock(database: Database, { blockerId, blockedId }: Block)
   return executeStatement(database, sql, [blockerId, blockedId]);
 }
 
-/** A chat notification quotes a message, which the block must hide. */
-export function deleteBlockedChatNotifications(
-  database: Database,
-  { blockerId, blockedId }: Block,
-): Promise<void> {
-  const sql = `DELETE FROM notifications WHERE user_id = $1 AND named_user_id = $2 AND kind = 'chat'`;
-  return executeStatement(database, sql, [blockerId, blockedId]);
-}
-
 export function selectBlockedPlayers(
   database: Database,
   blockerId: string,

@@ -12,13 +12,7 @@ import { z } from 'zod';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { buildPage, decodeCursor } from '../http/pagination';
-import {
-  type Block,
-  deleteBlockedChatNotifications,
-  insertBlock,
-  lockBlockUsers,
-  selectBlockedPlayers,
-} from './queries';
+import { type Block, insertBlock, lockBlockUsers, selectBlockedPlayers } from './queries';
 
 const sortKeySchema = z.object({ blockedAt: instantSchema, id: idSchema });
 
@@ -29,7 +23,6 @@ export async function blockPlayer({ pool, clock }: ServiceContext, block: Block)
   await runInTransaction(pool, async (client) => {
     if (!(await lockBlockUsers(client, block))) throw new NotFoundError('player');
     await insertBlock(client, block, clock.now());
-    await deleteBlockedChatNotifications(client, block);
   });
 }
 

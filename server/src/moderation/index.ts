@@ -1,1 +1,2 @@
+export { runOperatorCommand } from './operatorCommand';
 export { createModerationRouter } from './routes';

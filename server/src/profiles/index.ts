@@ -1,1 +1,2 @@
+export { deleteAvatar } from './queries';
 export { createProfilesRouter } from './routes';

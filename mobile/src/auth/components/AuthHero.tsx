@@ -13,7 +13,7 @@ const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 const SIZES = {
   regular: { className: 'gap-4 pb-14 pt-7', textVariant: 'display', slopeHeight: 48 },
-  compact: { className: 'gap-1 pb-6', textVariant: 'pageTitle', slopeHeight: 28 },
+  compact: { className: 'gap-2 pb-6', textVariant: 'pageTitle', slopeHeight: 28 },
 } as const;
 
 export type AuthHeroProps = {

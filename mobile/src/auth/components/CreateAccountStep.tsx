@@ -29,7 +29,7 @@ export function CreateAccountStep({ defaultEmail, onBack }: Props): ReactNode {
   useBackHandler(leaveStep);
 
   return (
-    <AuthLayout title="Join Nearpost." accentTitle="Play this week." onBack={leaveStep}>
+    <AuthLayout title="Sign up today." accentTitle="Play this week." onBack={leaveStep}>
       <EmailField
         control={form.control}
         name="email"

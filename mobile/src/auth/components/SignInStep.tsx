@@ -22,6 +22,7 @@ type Props = {
   onCreateAccount(email: string): void;
   onForgotPassword(email: string): void;
   onBrowseAsGuest(): void;
+  onBack?(): void;
 };
 
 export function SignInStep({
@@ -30,6 +31,7 @@ export function SignInStep({
   onCreateAccount,
   onForgotPassword,
   onBrowseAsGuest,
+  onBack,
 }: Props): ReactNode {
   const { data: options } = useAuthOptions();
   const signIn = usePasswordSignIn();
@@ -42,7 +44,7 @@ export function SignInStep({
   );
 
   return (
-    <AuthLayout title="Find a match." accentTitle="Keep every goal.">
+    <AuthLayout title="Find a match." accentTitle="Keep every goal." onBack={onBack}>
       {prompt ? <Banner icon="log-in-outline" tone="primary" message={prompt} /> : null}
       <EmailField
         control={form.control}

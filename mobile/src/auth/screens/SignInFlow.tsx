@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+
+import { useSession } from '@/session';
 
 import { CreateAccountStep } from '../components/CreateAccountStep';
 import { ForgotPasswordStep } from '../components/ForgotPasswordStep';
@@ -16,6 +19,9 @@ type Props = {
 
 /** The steps are local state, not routes, because the flow renders inside the route that needs sign-in. */
 export function SignInFlow({ prompt, onBrowseAsGuest }: Props): ReactNode {
+  const navigation = useNavigation();
+  // For anyone but a guest, the previous screen would ask for sign-in too.
+  const canGoBack = useSession().status === 'guest';
   const [state, setState] = useState<FlowState>({ step: 'signIn', email: '' });
   const openSignIn = (email: string): void => setState({ step: 'signIn', email });
 
@@ -28,6 +34,7 @@ export function SignInFlow({ prompt, onBrowseAsGuest }: Props): ReactNode {
           onCreateAccount={(email) => setState({ step: 'createAccount', email })}
           onForgotPassword={(email) => setState({ step: 'forgotPassword', email })}
           onBrowseAsGuest={onBrowseAsGuest}
+          onBack={canGoBack ? navigation.goBack : undefined}
         />
       );
     case 'createAccount':

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { PositionsField } from '@/components/ui/PositionsField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { RegionField } from '@/regions';
 
 import { FreeAgentSwitch } from './FreeAgentSwitch';
-import { PositionsField } from './PositionsField';
 
 type Props = { control: Control<Profile> };
 
@@ -28,7 +28,14 @@ export function ProfileFields({ control }: Props): ReactNode {
       <Controller
         control={control}
         name="positions"
-        render={({ field }) => <PositionsField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PositionsField
+            label="Preferred positions"
+            hint="Choose any that you’re happy to play."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}
@@ -36,7 +43,7 @@ export function ProfileFields({ control }: Props): ReactNode {
         render={({ field, fieldState }) => (
           <RegionField
             label="Home region"
-            hint="Matches opens here."
+            hint="You’ll see matches here first."
             error={fieldState.error?.message}
             value={field.value}
             onChange={field.onChange}

@@ -1,0 +1,3 @@
+export const accountDeletionKeys = {
+  recovery: ['accountDeletion', 'recovery'] as const,
+};

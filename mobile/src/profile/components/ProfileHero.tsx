@@ -1,0 +1,36 @@
+import { POSITION_LABELS, type User } from '@nearpost/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/lib/textFormats';
+import { useRegion } from '@/regions';
+
+export const HERO_AVATAR_SIZE = 76;
+
+type Props = {
+  player: Pick<User, 'nickname' | 'positions' | 'homeRegion' | 'isFreeAgent'>;
+  avatar: ReactNode;
+};
+
+export function ProfileHero({ player, avatar }: Props): ReactNode {
+  const { data: region } = useRegion(player.homeRegion);
+  const positionLabels = player.positions.map((position) => POSITION_LABELS.soccer[position]);
+
+  return (
+    <View className="flex-row items-center gap-4 pb-2">
+      {avatar}
+      <View className="flex-1">
+        <Text role="heading" variant="title" weight="extrabold" color="on-chrome" numberOfLines={2}>
+          {player.nickname}
+        </Text>
+        <Text color="chrome-muted">{joinDetails(...positionLabels) || POSITION_LABELS.soccer.ANY}</Text>
+        <View className="flex-row flex-wrap gap-1.5 pt-2">
+          {region && <Chip icon="location" label={region.name} />}
+          {player.isFreeAgent && <Chip tone="accent" label="Free agent" />}
+        </View>
+      </View>
+    </View>
+  );
+}

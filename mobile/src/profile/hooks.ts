@@ -1,0 +1,21 @@
+import type { PlayerProfile, User } from '@nearpost/domain';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { PickedImage } from '@/services';
+import { useApi, useSession } from '@/session';
+
+import { fetchPlayerProfile, replaceAvatar } from './api';
+import { profileKeys } from './queryKeys';
+
+export function usePlayerProfile(userId: string): UseQueryResult<PlayerProfile> {
+  const api = useApi();
+  return useQuery({ queryKey: profileKeys.detail(userId), queryFn: () => fetchPlayerProfile(api, userId) });
+}
+
+export function useReplaceAvatar(): UseMutationResult<User, Error, PickedImage | null> {
+  const { api, manager } = useSession();
+  return useMutation({
+    mutationFn: (image) => replaceAvatar(api, image),
+    onSuccess: (user) => manager.setUser(user),
+  });
+}

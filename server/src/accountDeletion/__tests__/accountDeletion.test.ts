@@ -1,0 +1,154 @@
+import { DAY_MS } from '@nearpost/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { addParticipant, sendApplication } from '../../../testing/factories/applications';
+import { connectChatClient } from '../../../testing/factories/chat';
+import { createMatch, createTeamMatch, getMatchDetail } from '../../../testing/factories/matches';
+import { getNotificationKinds } from '../../../testing/factories/notifications';
+import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import { createSocialGrant, signInWithProvider } from '../../../testing/factories/socialAuth';
+import { addTeamMember, createTeam, getTeamDetail } from '../../../testing/factories/teams';
+import { setUpTestServer } from '../../../testing/setUpTestServer';
+
+const server = await setUpTestServer({ hasIdentityProvider: true });
+let user: TestPlayer;
+let otherUser: TestPlayer;
+
+beforeEach(async () => {
+  [user, otherUser] = await Promise.all([createPlayer(server), createPlayer(server)]);
+});
+
+const deleteUser = () => user.api.delete('/users/me').send({ password: user.password }).expect(204);
+const getIsDeleted = async (userId: string) =>
+  (await server.guest.get(`/users/${userId}/deletion`)).body.isDeleted;
+
+describe('reauthentication', () => {
+  it.each([
+    [{ password: 'wrong password' }, 403],
+    [undefined, 400],
+  ])('keeps the account for the body %j', async (body, expectedStatus) => {
+    const response = await user.api.delete('/users/me').send(body);
+
+    expect([response.status, await getIsDeleted(user.id)]).toEqual([expectedStatus, false]);
+  });
+
+  it('deletes a social account with a grant of its identity', async () => {
+    const session = await signInWithProvider(server);
+    const grant = await createSocialGrant(server);
+
+    await server.createClient(session.accessToken).delete('/users/me').send(grant);
+
+    expect(await getIsDeleted(session.user.id)).toBe(true);
+  });
+
+  it('refuses a grant of another identity', async () => {
+    const { accessToken } = await signInWithProvider(server);
+    const grant = await createSocialGrant(server, { email: 'other@example.com' });
+
+    const response = await server.createClient(accessToken).delete('/users/me').send(grant);
+
+    expect(response.body.error.code).toBe('wrong_identity');
+  });
+});
+
+describe('sessions', () => {
+  it('invalidates access tokens', async () => {
+    await deleteUser();
+
+    expect((await user.api.get('/notifications')).status).toBe(401);
+  });
+
+  it('invalidates refresh tokens', async () => {
+    await deleteUser();
+
+    expect((await server.guest.post('/auth/refresh').send(user.tokens)).status).toBe(401);
+  });
+
+  it('disconnects sockets', async () => {
+    const { socket } = await connectChatClient(server, user.accessToken);
+
+    await deleteUser();
+
+    await expect.poll(() => socket.connected, { timeout: 30_000 }).toBe(false);
+  });
+
+  it('frees the email for a new account', async () => {
+    await deleteUser();
+
+    const response = await server.guest
+      .post('/auth/register')
+      .send({ email: user.email, password: user.password });
+
+    expect(response.status).toBe(201);
+  });
+});
+
+describe('matches', () => {
+  it('frees a future slot', async () => {
+    const match = await createMatch(server, otherUser, { capacity: 1 });
+    await addParticipant(otherUser, user, match);
+
+    await deleteUser();
+
+    expect((await getMatchDetail(otherUser, match)).status).toBe('open');
+  });
+
+  it('cancels a future hosted match with a notification', async () => {
+    await addParticipant(user, otherUser, await createMatch(server, user));
+
+    await deleteUser();
+
+    expect(await getNotificationKinds(otherUser)).toContain('cancellation');
+  });
+
+  it('shows Deleted player in a past match', async () => {
+    const match = await createMatch(server, otherUser, { capacity: 1 });
+    await addParticipant(otherUser, user, match);
+    server.clock.advanceTime(2 * DAY_MS);
+
+    await deleteUser();
+
+    expect((await getMatchDetail(otherUser, match)).slots[0].player?.nickname).toBe('Deleted player');
+  });
+
+  it('leaves no pending application from concurrent requests', async () => {
+    const matches = await Promise.all(Array.from({ length: 5 }, () => createMatch(server, otherUser)));
+
+    await Promise.all([deleteUser(), ...matches.map((match) => sendApplication(user, match))]);
+
+    expect((await server.pool.query(`SELECT FROM applications WHERE status = 'pending'`)).rowCount).toBe(0);
+  });
+});
+
+describe('teams', () => {
+  it('passes leadership to the earliest member', async () => {
+    const team = await createTeam(user);
+    await addTeamMember(server, team, otherUser);
+    await addTeamMember(server, team, await createPlayer(server));
+
+    await deleteUser();
+
+    expect((await getTeamDetail(otherUser, team)).leaderId).toBe(otherUser.id);
+  });
+
+  it('passes a future team match to the new leader', async () => {
+    const team = await createTeam(user);
+    await addTeamMember(server, team, otherUser);
+    const match = await createTeamMatch(server, user, team);
+
+    await deleteUser();
+
+    expect(await getMatchDetail(otherUser, match)).toMatchObject({
+      status: 'open',
+      hostUserId: otherUser.id,
+    });
+  });
+
+  it('disbands a team without other members', async () => {
+    await createTeam(user);
+
+    await deleteUser();
+
+    expect((await server.pool.query('SELECT FROM teams WHERE disbanded_at IS NULL')).rowCount).toBe(0);
+  });
+});

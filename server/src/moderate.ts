@@ -1,0 +1,13 @@
+import { databaseConfigSchema, readEnvironment } from './config';
+import { systemClock } from './context';
+import { createPool } from './db/pool';
+import { createLogger } from './logger';
+import { runOperatorCommand } from './moderation';
+
+const { DATABASE_URL } = readEnvironment(databaseConfigSchema);
+const pool = createPool(DATABASE_URL, createLogger());
+const { exitCode, output } = await runOperatorCommand({ pool, clock: systemClock }, process.argv.slice(2));
+await pool.end();
+
+(exitCode === 0 ? process.stdout : process.stderr).write(`${output}\n`);
+process.exitCode = exitCode;
