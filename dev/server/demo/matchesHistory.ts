@@ -2,8 +2,13 @@ import type { Match } from '@nearpost/domain';
 
 import { listRegulars } from './matchesCalendar';
 import type { MatchSeeder, TeamMatchOptions } from './matchesSeeder';
+import type { DemoNickname } from './players';
 
-type Result = Omit<TeamMatchOptions, 'startAt'> & { dayOffset: number; goals: [home: number, away: number] };
+type Result = Omit<TeamMatchOptions, 'startAt'> & {
+  dayOffset: number;
+  goals: [home: number, away: number];
+  mercenaries?: DemoNickname[];
+};
 
 // prettier-ignore
 const EARLIER_RESULTS: Result[] = [
@@ -12,14 +17,18 @@ const EARLIER_RESULTS: Result[] = [
   { dayOffset: -34, home: 'Dockside', away: 'Marsh Rovers', stadium: 'Gasworks Ground', goals: [2, 1] },
   { dayOffset: -27, home: 'Holloway Athletic', away: 'Marsh Rovers', stadium: 'Northfield Park', goals: [1, 1] },
   { dayOffset: -26, home: 'Peckham Wanderers', away: 'Dockside', stadium: 'Brickfield Rec', goals: [2, 2] },
-  { dayOffset: -20, home: 'Peckham Wanderers', away: 'Marsh Rovers', stadium: 'Brickfield Rec', goals: [0, 4] },
+  { dayOffset: -20, home: 'Peckham Wanderers', away: 'Marsh Rovers', stadium: 'Brickfield Rec', goals: [0, 4], slots: [{ side: 'away', position: 'FW' }], mercenaries: ['Alex'] },
   { dayOffset: -16, home: 'Arches Five', away: 'Flyover FC', stadium: 'Arches Futsal Hall', durationMin: 60, goals: [6, 4] },
   { dayOffset: -12, home: 'Holloway Athletic', away: 'Dockside', stadium: 'Northfield Park', goals: [0, 1] },
 ];
 
-async function seedResult(seeder: MatchSeeder, { dayOffset, goals, ...options }: Result): Promise<Match> {
+async function seedResult(
+  seeder: MatchSeeder,
+  { dayOffset, goals, mercenaries = [], ...options }: Result,
+): Promise<Match> {
   const match = await seeder.postTeamMatch({ ...options, startAt: seeder.getInstant(dayOffset, '11:00') });
-  if (match.capacity > 0) await seeder.addParticipant(match, 'Theo', 0);
+  for (const [slotIndex, nickname] of mercenaries.entries())
+    await seeder.addParticipant(match, nickname, slotIndex);
   seeder.setTimeAfter(match);
   return seeder.updateMatch(match, { score: { home: goals[0], away: goals[1] } });
 }
@@ -46,7 +55,11 @@ export async function seedHistory(seeder: MatchSeeder): Promise<Record<'pastGene
     home: 'Marsh Rovers',
     away: 'Dockside',
     stadium: 'Lea Meadow',
-    slots: [{ side: 'home', position: 'MF' }],
+    slots: [
+      { side: 'home', position: 'MF' },
+      { side: 'home', position: 'FW' },
+    ],
+    mercenaries: ['Theo', 'Alex'],
     goals: [3, 2],
   });
 

@@ -64,7 +64,7 @@ function getApplicantActions(
 
   const notHostCheck = userId === match.hostUserId && refuseByRole('own_match');
   const acceptingChecks = [
-    checkNotCancelled(match),
+    checkUpcoming(match),
     hasActiveApplication && refuseByState('already_applied'),
     now >= getApplicationDeadline(match) && refuseByState('applications_closed'),
     !match.isAcceptingApplications && refuseByState('applications_paused'),

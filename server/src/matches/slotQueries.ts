@@ -1,21 +1,24 @@
 import type { Slot, SlotInput } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
-import { executeStatement } from '../db/query';
+import { executeStatement, queryRows } from '../db/query';
+import { createIdInUseError } from './errors';
 
-export function insertSlots(
+export async function insertSlots(
   client: PoolClient,
   matchId: string,
   slots: (SlotInput & { id?: string })[],
 ): Promise<void> {
-  return executeStatement(
+  const rows = await queryRows(
     client,
     `INSERT INTO slots (id, match_id, side, position)
      SELECT coalesce(id, gen_random_uuid()), $1, side, position
      FROM json_to_recordset($2) AS new_slots (id uuid, side text, position text)
-     ON CONFLICT (id) DO NOTHING`,
+     ON CONFLICT (id) DO NOTHING
+     RETURNING id`,
     [matchId, JSON.stringify(slots)],
   );
+  if (rows.length < slots.length) throw createIdInUseError();
 }
 
 export function deleteSlots(client: PoolClient, slots: Slot[]): Promise<void> {

@@ -73,3 +73,15 @@ export function sendMatchUpdate(actor: TestPlayer, match: { id: string }, update
 export function updateMatch(host: TestPlayer, match: { id: string }, update: MatchUpdate) {
   return getSuccessBody<MatchDetail>(sendMatchUpdate(host, match, update));
 }
+
+/** Returns the player's active application to the match, or else their latest one. */
+export async function getOwnApplication(player: TestPlayer, match: { id: string }) {
+  return (await getMatchDetail(player, match)).myApplication;
+}
+
+/** Creates a general match hosted by Priya, and Alex, who has not applied to it. */
+export async function createGeneralMatchWithPlayer(server: TestServer, overrides: Partial<NewMatch> = {}) {
+  const host = await createPlayer(server, { nickname: 'Priya' });
+  const player = await createPlayer(server, { nickname: 'Alex' });
+  return { host, player, match: await createMatch(server, host, overrides) };
+}
