@@ -23,6 +23,21 @@ export function suspendNextRequest(server: TestServer, pattern: RegExp) {
   );
 }
 
+/** Resolves when the server has handled the next matching request, with the function that sends the response. */
+export function suspendNextResponse(server: TestServer, pattern: RegExp) {
+  return new Promise<() => void>((resolve) =>
+    interceptRequests(server, pattern, (_request, response, next) => {
+      server.setInterceptor(null);
+      const endResponse = response.end.bind(response);
+      response.end = (body?: unknown) => {
+        resolve(() => endResponse(body));
+        return response;
+      };
+      next();
+    }),
+  );
+}
+
 export function filterRequests(server: TestServer, pattern: RegExp) {
   return server.requests.filter((request) => pattern.test(request));
 }

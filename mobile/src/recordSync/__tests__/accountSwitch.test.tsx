@@ -1,0 +1,108 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createMatch } from '../../../../server/testing/factories/matches';
+import { createPlayer } from '../../../../server/testing/factories/players';
+import { buildRecord, buildSamples, countServerRows } from '../../../../server/testing/factories/records';
+import { suspendNextResponse } from '../../../../server/testing/interceptors';
+import { launchApp } from '../../../testing/launchApp';
+import { setUpServer } from '../../../testing/setUpServer';
+import { createTestDevice } from '../../../testing/testDevice';
+import { openReports, signIn, signOut } from './syncActions';
+
+const server = setUpServer();
+
+describe('pending records and a delayed response', () => {
+  async function switchAccountsDuringUpload() {
+    const owner = await createPlayer(server, { healthSyncConsent: true });
+    const nextPlayer = await createPlayer(server, { healthSyncConsent: true });
+    const device = createTestDevice(server);
+    for (const record of [buildRecord(), buildRecord()]) {
+      device.watch.addRecord({ record, samples: buildSamples(), ownerId: owner.id });
+    }
+    const firstUpload = suspendNextResponse(server, /^POST \/records/);
+    await launchApp(server, { player: owner, device });
+    const sendResponse = await firstUpload;
+
+    await signOut();
+    await signIn(nextPlayer);
+    await openReports();
+    sendResponse();
+    const database = await device.services.openRecordDatabase();
+    const selectUploadedRecords = () =>
+      database.getAllAsync('SELECT id FROM records WHERE server_created_at IS NOT NULL', []);
+    await waitFor(async () => expect(await selectUploadedRecords()).toHaveLength(1));
+    return { owner, nextPlayer };
+  }
+
+  it('are neither shown to nor uploaded by the next user', async () => {
+    const { nextPlayer } = await switchAccountsDuringUpload();
+
+    expect(await screen.findByRole('heading', { name: 'No reports yet' })).toBeOnTheScreen();
+    expect((await nextPlayer.api.get('/records')).body.items).toEqual([]);
+    expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
+  });
+
+  it('are uploaded when their owner returns', async () => {
+    const { owner } = await switchAccountsDuringUpload();
+
+    await signOut();
+    await signIn(owner);
+
+    await waitFor(async () =>
+      expect((await owner.api.get('/records')).body.items).toMatchObject([
+        { healthIncluded: true },
+        { healthIncluded: true },
+      ]),
+    );
+  });
+});
+
+describe('the watch', () => {
+  async function launchWithScheduledMatch() {
+    const player = await createPlayer(server, { nickname: 'Alex' });
+    const match = await createMatch(server, player);
+    const app = await launchApp(server, { player });
+    await waitFor(() => expect(app.watch.store.getState().context.schedule).toHaveLength(1));
+    return { ...app, player, match };
+  }
+
+  it('receives the signed-in user and their schedule', async () => {
+    const { watch, player, match } = await launchWithScheduledMatch();
+
+    expect(watch.store.getState().context).toMatchObject({
+      user: { id: player.id, nickname: 'Alex' },
+      schedule: [{ id: match.id }],
+    });
+  });
+
+  it('delivers a record that is labeled with its stadium offline', async () => {
+    const { watch, match, setOnline } = await launchWithScheduledMatch();
+    await setOnline(false);
+
+    await act(async () => watch.addRecord({ record: buildRecord({ matchId: match.id }) }));
+    await openReports();
+
+    expect(await screen.findByRole('button', { name: /Lea Meadow/ })).toHaveTextContent(/Pending/);
+  });
+
+  it('loses the user and schedule at sign-out', async () => {
+    const { watch } = await launchWithScheduledMatch();
+
+    await signOut();
+
+    await waitFor(() => expect(watch.store.getState().context).toMatchObject({ user: null, schedule: [] }));
+  });
+
+  it('delivers a record that started after sign-out as local', async () => {
+    const { watch, player } = await launchWithScheduledMatch();
+    await act(async () => watch.setSwitches({ isConnected: false }));
+    await signOut();
+    watch.addRecord({ record: buildRecord({ startedAt: new Date().toISOString() }), ownerId: player.id });
+    await signIn(player);
+    await openReports();
+
+    await act(async () => watch.setSwitches({ isConnected: true }));
+
+    expect(await screen.findByText('Local only')).toBeOnTheScreen();
+  });
+});
