@@ -50,12 +50,12 @@ export const DARK_PALETTE: Palette = {
 
 /** Fills for a crest without a logo. White initials reach a contrast of 4.5:1 on each. */
 export const CREST_COLORS = [
-  '#0E7A57',
-  '#2F5BB7',
-  '#A63A3A',
-  '#6B45B0',
   '#9A5510',
   '#13707F',
   '#A1326F',
+  '#6B45B0',
+  '#0E7A57',
+  '#A63A3A',
+  '#2F5BB7',
   '#4B5F1E',
 ];

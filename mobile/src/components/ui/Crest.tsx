@@ -4,10 +4,10 @@ import { CREST_COLORS } from '@/theme/palettes';
 
 import { ImageOrInitials } from './ImageOrInitials';
 
-type Props = { team: { id: string; name: string; logoUrl: string | null }; size?: number };
+type Props = { team: { name: string; logoUrl: string | null }; size?: number };
 
 export function Crest({ team, size = 40 }: Props): ReactNode {
-  const colorIndex = parseInt(team.id.slice(-4), 16) % CREST_COLORS.length;
+  const nameChecksum = Array.from(team.name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
 
   return (
     <ImageOrInitials
@@ -15,7 +15,7 @@ export function Crest({ team, size = 40 }: Props): ReactNode {
       imageUrl={team.logoUrl}
       size={size}
       borderRadius={size * 0.32}
-      backgroundColor={CREST_COLORS[colorIndex]}
+      backgroundColor={CREST_COLORS[nameChecksum % CREST_COLORS.length]}
       color="on-chrome"
     />
   );

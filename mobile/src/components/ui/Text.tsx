@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/palettes';
 import { usePalette } from '@/theme/ThemeScope';
@@ -52,7 +52,8 @@ export function Text({
         WEIGHT_CLASSES[weight ?? VARIANTS[variant].weight],
         className,
       )}
-      style={[{ color: palette[color], fontVariant: ['tabular-nums'] }, style]}
+      // NativeWind mutates a style array, and React Compiler would reuse that array in the next render.
+      style={StyleSheet.flatten([{ color: palette[color], fontVariant: ['tabular-nums'] }, style])}
       {...textProps}
     />
   );
