@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { listParticipantIds, type Match, MINUTE_MS } from '@nearpost/domain';
+import { type Match, MINUTE_MS } from '@nearpost/domain';
 
 import { sendMessage } from '../../../server/src/chat';
 import type { ServiceContext } from '../../../server/src/context';
-import { markChatNotificationRead } from '../../../server/src/notifications';
 import type { DemoMatches } from './matches';
 import type { DemoNickname, DemoPlayers } from './players';
 
@@ -19,9 +18,7 @@ const TEAM_MATCH_MESSAGES: DemoMessage[] = [
   [9, 'Amara', 'Racks are behind the pavilion, next to the changing rooms.'],
   [8, 'Amara', 'I’ll bring the match balls ⚽'],
 ];
-const UNREAD_TEAM_MATCH_MESSAGES: DemoMessage[] = [
-  [3, 'Freya', 'Trains are slow this weekend, so leave early!'],
-];
+const UNREAD_TEAM_MATCH_MESSAGES: DemoMessage[] = [[0, 'Freya', 'Trains are slow tomorrow, so leave early!']];
 
 const GENERAL_MATCH_MESSAGES: DemoMessage[] = [
   [12, 'Priya', 'We’re on! The gate code is 4417.'],
@@ -42,12 +39,8 @@ export async function seedChat(
   }
 
   await sendMessages(matches.roversVersusDockside, TEAM_MATCH_MESSAGES);
+  await sendMessages(matches.startingSoon, GENERAL_MATCH_MESSAGES);
   // The list is in order of insertion, so a backdated notification would precede newer ones.
   await context.pool.query(`DELETE FROM notifications WHERE kind = 'chat'`);
-
-  await sendMessages(matches.startingSoon, GENERAL_MATCH_MESSAGES);
-  for (const userId of listParticipantIds(matches.startingSoon))
-    await markChatNotificationRead(context.pool, userId, matches.startingSoon.id);
-
   await sendMessages(matches.roversVersusDockside, UNREAD_TEAM_MATCH_MESSAGES);
 }

@@ -1,6 +1,7 @@
 import {
   addLocalDays,
   type ChatMessage,
+  convertToInstant,
   getLocalDate,
   MINUTE_MS,
   type NewChatMessage,
@@ -19,6 +20,24 @@ export type ChatRow =
   | { type: 'message'; key: string; message: ChatMessage; isGroupStart: boolean }
   | { type: 'outgoing'; key: string; message: OutgoingMessage };
 
+type MessageDay = { localDate: string; startAt: string; dayMessages: ChatMessage[] };
+
+/** Converts time zones once per day, not per message: each conversion is a slow `Intl` call. */
+function groupByDay(messages: ChatMessage[], timeZone: string): MessageDay[] {
+  const days: MessageDay[] = [];
+  for (const message of messages) {
+    const day = days.at(-1);
+    if (day && message.sentAt >= day.startAt) {
+      day.dayMessages.push(message);
+    } else {
+      const localDate = getLocalDate(message.sentAt, timeZone);
+      const startAt = convertToInstant({ date: localDate, time: '00:00' }, timeZone);
+      days.push({ localDate, startAt, dayMessages: [message] });
+    }
+  }
+  return days;
+}
+
 function continuesGroup(message: ChatMessage, previous: ChatMessage): boolean {
   const gapMs = Date.parse(message.sentAt) - Date.parse(previous.sentAt);
   return message.senderId === previous.senderId && gapMs <= MAX_GROUP_GAP_MS;
@@ -31,15 +50,15 @@ export function buildChatRows(
   timeZone: string,
 ): ChatRow[] {
   const rows = outbox.map((message): ChatRow => ({ type: 'outgoing', key: message.id, message })).reverse();
-  const entries = messages.map((message) => ({ message, localDate: getLocalDate(message.sentAt, timeZone) }));
 
-  entries.forEach(({ message, localDate }, index) => {
-    const previous = entries[index + 1];
-    const isSameDay = previous !== undefined && previous.localDate === localDate;
-    const isGroupStart = !isSameDay || !continuesGroup(message, previous.message);
-    rows.push({ type: 'message', key: message.id, message, isGroupStart });
-    if (!isSameDay) rows.push({ type: 'day', key: localDate, localDate });
-  });
+  for (const { localDate, dayMessages } of groupByDay(messages, timeZone)) {
+    dayMessages.forEach((message, index) => {
+      const previous = dayMessages[index + 1];
+      const isGroupStart = !previous || !continuesGroup(message, previous);
+      rows.push({ type: 'message', key: message.id, message, isGroupStart });
+    });
+    rows.push({ type: 'day', key: localDate, localDate });
+  }
   return rows;
 }
 

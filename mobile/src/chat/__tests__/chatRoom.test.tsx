@@ -140,7 +140,8 @@ describe('message menu', () => {
 
     await fireEventAsync(screen.getByText('Bring bibs'), 'longPress');
     await pressButton('Block player');
-    await pressButton('Block');
+    await screen.findByRole('heading', { name: 'Block Priya?' });
+    await pressButton('Block player');
 
     expect(await screen.findByText('No messages yet')).toBeVisible();
   });

@@ -12,7 +12,7 @@ type Props = { message: OutgoingMessage; onRetry(): void; onDelete(): void };
 
 export function OutgoingRow({ message: { body, status }, onRetry, onDelete }: Props): ReactNode {
   return (
-    <View className="pl-14 pt-1">
+    <View className="pl-14 pt-3">
       <View accessible aria-label={`${STATUS_LABELS[status]}: ${body}`} className="flex-row justify-end">
         <Bubble variant={status} body={body} caption={STATUS_LABELS[status]} />
       </View>

@@ -1,6 +1,6 @@
 import type { Notification } from '@nearpost/domain';
 import { type NavigationState, useNavigation } from '@react-navigation/native';
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/lib/toasts';
@@ -27,6 +27,11 @@ async function refreshScreens(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries();
 }
 
+/** Refetching a failed query that has no data would replace its error state with a skeleton. */
+function shouldRefreshOnConnect(query: Query): boolean {
+  return query.state.data !== undefined || matchQuery({ queryKey: notificationKeys.all }, query);
+}
+
 /** Refreshes the screens and shows a banner when a notification arrives. */
 export function NotificationListener(): null {
   const { queryClient } = useSession();
@@ -48,7 +53,7 @@ export function NotificationListener(): null {
 
   // Notifications that were created while the socket was disconnected are not pushed later.
   useEffect(() => {
-    if (connectionId) void queryClient.invalidateQueries();
+    if (connectionId) void queryClient.invalidateQueries({ predicate: shouldRefreshOnConnect });
   }, [connectionId, queryClient]);
   useForegroundEffect(() => void queryClient.invalidateQueries({ queryKey: notificationKeys.all }));
 
