@@ -8,6 +8,7 @@ import { createStadium } from '../../server/testing/factories/stadiums';
 import { createTeam } from '../../server/testing/factories/teams';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { setOnline } from '../support/phone';
 
 async function captureWithText(page: Page, text: string, name: string, height?: number) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -21,6 +22,8 @@ function pressButton(page: Page, name: string) {
 test('Match Detail for applicants', async ({ openApp, demo: { matches } }) => {
   const mercenary = await openApp({ player: 'Ingrid', path: `/matches/${matches.roversVersusDockside.id}` });
   await captureWithText(mercenary, 'Apply as away goalkeeper', 'match-mercenary');
+  await setOnline(mercenary, false);
+  await captureWithText(mercenary, 'Showing what’s saved', 'match-offline');
 
   const player = await openApp({ player: 'Alex', path: `/matches/${matches.withApplicants.id}` });
   await captureWithText(player, 'Apply to play', 'match-general', 1100);
@@ -116,7 +119,15 @@ test('My Activity', async ({ openApp, demo: _demo }) => {
 });
 
 test('My Activity without content', async ({ openApp, server }) => {
-  await captureWithText(await openApp({ path: '/activity' }), 'Keep track', 'activity-guest');
+  const guest = await openApp();
+  await pressButton(guest, 'Browse matches as a guest');
+  await guest.getByRole('tab', { name: 'My Activity' }).click();
+  await captureWithText(guest, 'Keep track', 'activity-guest');
   const player = await createPlayer(server);
   await captureWithText(await openApp({ player, path: '/activity' }), 'No matches yet', 'activity-empty');
+
+  server.setInterceptor((request, response, next) =>
+    request.url?.startsWith('/users/me/activity') ? response.destroy() : next(),
+  );
+  await captureWithText(await openApp({ player, path: '/activity' }), 'Retry', 'activity-error');
 });

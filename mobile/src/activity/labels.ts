@@ -4,6 +4,7 @@ import {
   APPLICATION_STATUS_LABELS,
   applyApplicationDeadlines,
   DAY_MS,
+  getAttendanceDeadline,
   getCurrentMatchStatus,
   getSlotLabel,
   HOUR_MS,
@@ -53,6 +54,8 @@ function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
   }
   if (isHost && match.awayTeam && !match.score)
     return { chip: { label: 'Add score', tone: 'accent' }, detail: role };
+  if (isHost && match.openSlotCount < match.capacity && now < getAttendanceDeadline(match))
+    return { chip: getMatchStatusChip('finished'), detail: 'Check attendance' };
 
   const detail = match.score ? `Ended ${match.score.home}–${match.score.away}` : role;
   if (application?.status === 'no_show')

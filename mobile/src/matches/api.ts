@@ -6,7 +6,6 @@ import type {
   MatchDetail,
   MatchInvitation,
   MatchPeriodQuery,
-  MatchSummary,
   MatchUpdate,
   NewApplication,
   NewInvitation,
@@ -18,10 +17,6 @@ import type { HttpClient } from '@/api/httpClient';
 
 export function fetchMatch(api: HttpClient, matchId: string): Promise<MatchDetail> {
   return api.get(`/matches/${encodeURIComponent(matchId)}`);
-}
-
-export async function fetchSchedule(api: HttpClient): Promise<MatchSummary[]> {
-  return (await api.get<Page<MatchSummary>>('/users/me/schedule')).items;
 }
 
 export function fetchActivity(api: HttpClient, params: MatchPeriodQuery): Promise<Page<ActivityItem>> {

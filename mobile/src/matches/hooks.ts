@@ -1,16 +1,10 @@
-import {
-  type ActivityItem,
-  type MatchDetail,
-  type MatchPeriod,
-  type MatchSummary,
-  MINUTE_MS,
-} from '@nearpost/domain';
+import { type ActivityItem, type MatchDetail, type MatchPeriod, MINUTE_MS } from '@nearpost/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useApi, useSession } from '@/session';
 
-import { fetchActivity, fetchMatch, fetchSchedule } from './api';
+import { fetchActivity, fetchMatch } from './api';
 import { matchKeys } from './queryKeys';
 
 export function useMatch(matchId: string | null | undefined): UseQueryResult<MatchDetail> {
@@ -21,13 +15,6 @@ export function useMatch(matchId: string | null | undefined): UseQueryResult<Mat
     // The permitted actions change with the server's clock.
     refetchInterval: MINUTE_MS,
   });
-}
-
-/** The user's hosted, approved and team matches, each until it finishes. Does not fetch for a guest. */
-export function useSchedule(): UseQueryResult<MatchSummary[]> {
-  const api = useApi();
-  const { user } = useSession();
-  return useQuery({ queryKey: matchKeys.schedule, queryFn: user ? () => fetchSchedule(api) : skipToken });
 }
 
 /** Upcoming matches come soonest first, past ones latest first. Does not fetch for a guest. */

@@ -1,6 +1,6 @@
 export { ApplicantDecisionRow } from './components/ApplicantDecisionRow';
 export { InvitationButtons } from './components/InvitationButtons';
-export { useActivity, useMatch, useSchedule } from './hooks';
+export { useActivity, useMatch } from './hooks';
 export { formatStartDateTime, formatStartTime } from './labels';
 export { ManageMatchScreen } from './screens/ManageMatchScreen';
 export { MatchDetailScreen } from './screens/MatchDetailScreen';

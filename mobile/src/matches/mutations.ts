@@ -64,14 +64,9 @@ export function useUpdateApplication(applicationId: string): MatchMutation<Appli
   );
 }
 
-export function useUpdateMatch(matchId: string, successMessage?: string): MatchMutation<MatchUpdate> {
+export function useUpdateMatch(matchId: string): MatchMutation<MatchUpdate> {
   const api = useApi();
-  return useMatchMutation(
-    (update) => updateMatch(api, matchId, update),
-    () => {
-      if (successMessage) showSuccessToast(successMessage);
-    },
-  );
+  return useMatchMutation((update) => updateMatch(api, matchId, update));
 }
 
 export function useAddSlot(matchId: string): MatchMutation<NewSlot> {

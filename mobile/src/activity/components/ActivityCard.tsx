@@ -36,7 +36,7 @@ export function ActivityCard({ item, section, now }: Props): ReactNode {
       >
         {!isLarge && <ActivityDate match={match} now={now} />}
         <View className="flex-1">
-          <Text variant={isLarge ? 'cardTitle' : 'body'} weight="bold" numberOfLines={2}>
+          <Text variant={isLarge ? 'cardTitle' : 'body'} weight="bold" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" color="muted">

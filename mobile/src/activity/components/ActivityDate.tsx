@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatLocalDate } from '@/lib/dateFormats';
 
 const WEEK_MS = 7 * DAY_MS;
+const HALF_YEAR_MS = 26 * WEEK_MS;
 
 type Props = { match: MatchSummary; now: Date };
 
@@ -13,8 +14,9 @@ type Props = { match: MatchSummary; now: Date };
 export function ActivityDate({ match: { startAt, stadium }, now }: Props): ReactNode {
   const date = getLocalDate(startAt, stadium.timeZone);
   const today = getLocalDate(now, stadium.timeZone);
-  const isInComingWeek = date > today && Date.parse(date) - Date.parse(today) < WEEK_MS;
-  const [year = '', , day] = date.split('-');
+  const offsetMs = Date.parse(date) - Date.parse(today);
+  const isInComingWeek = offsetMs > 0 && offsetMs < WEEK_MS;
+  const [year, , day] = date.split('-');
 
   return (
     <View className="min-w-9 items-center">
@@ -24,7 +26,7 @@ export function ActivityDate({ match: { startAt, stadium }, now }: Props): React
       <Text variant="header" weight="extrabold">
         {Number(day)}
       </Text>
-      {!today.startsWith(year) && (
+      {Math.abs(offsetMs) > HALF_YEAR_MS && (
         <Text variant="micro" weight="regular" color="muted">
           {year}
         </Text>

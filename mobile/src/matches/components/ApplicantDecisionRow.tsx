@@ -19,7 +19,7 @@ export function ApplicantDecisionRow({ application, sport }: Props): ReactNode {
 
   return (
     <ApplicantRow application={application} sport={sport}>
-      <View className="flex-row gap-2">
+      <View className="grow flex-row gap-2">
         {isUndecided && (
           <Button
             label="Reject"
@@ -29,6 +29,7 @@ export function ApplicantDecisionRow({ application, sport }: Props): ReactNode {
             isLoading={requestedStatus === 'rejected'}
             isDisabled={requestedStatus === 'approved'}
             onPress={() => setStatus('rejected')}
+            className="grow"
           />
         )}
         <Button
@@ -39,6 +40,7 @@ export function ApplicantDecisionRow({ application, sport }: Props): ReactNode {
           isLoading={requestedStatus === 'approved'}
           isDisabled={requestedStatus === 'rejected'}
           onPress={() => setStatus('approved')}
+          className="grow"
         />
       </View>
     </ApplicantRow>

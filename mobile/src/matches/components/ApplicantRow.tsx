@@ -27,11 +27,11 @@ export function ApplicantRow({ application, sport, children }: Props): ReactNode
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 py-2">
+    <View className="flex-row flex-wrap items-center gap-2 py-2">
       <Pressable
         role="button"
         onPress={openApplicant}
-        className="min-h-11 shrink grow basis-36 flex-row items-center gap-2.5 active:opacity-60"
+        className="min-h-11 shrink grow-[100] basis-36 flex-row items-center gap-2.5 active:opacity-60"
       >
         {team ? <Crest team={team} /> : <Avatar user={user} />}
         <View className="flex-1">

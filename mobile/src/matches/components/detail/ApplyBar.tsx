@@ -15,8 +15,8 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { formatDate, formatTime } from '@/lib/dateFormats';
 import { getMatchTitle } from '@/matchCards';
+import { useSchedule } from '@/schedule';
 
-import { useSchedule } from '../../hooks';
 import { formatStartTime } from '../../labels';
 import { useCreateApplication } from '../../mutations';
 import { ActionHint } from '../ActionHint';

@@ -17,6 +17,8 @@ export function HeroTeam({ team, side }: Props): ReactNode {
         weight="bold"
         color={team ? 'on-chrome' : 'chrome-muted'}
         numberOfLines={2}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
         className="pt-2 text-center"
       >
         {team?.name ?? 'Needs opponent'}

@@ -2,7 +2,7 @@ import { getSlotLabel, type Slot, type Sport } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +12,7 @@ import { getShortPositionLabel } from '../../labels';
 import type { SlotGroup } from '../../slotSelection';
 
 const TILE_CLASS_NAME =
-  'min-h-[52px] flex-row items-center gap-1.5 rounded-field px-2.5 py-1 active:opacity-70';
+  'min-h-[52px] flex-row items-center gap-2 rounded-field px-2.5 py-1 active:opacity-70';
 
 type Props = SlotGroup & {
   sport: Sport;
@@ -33,7 +33,7 @@ export function SlotTile({ slot, count, sport, isSelected, onSelect }: Props): R
         role="button"
         aria-label={`${slotLabel}, filled by ${player.nickname}`}
         onPress={() => navigation.navigate('PlayerProfile', { userId: player.id })}
-        className={clsx(TILE_CLASS_NAME, 'border border-solid border-inset bg-inset')}
+        className={clsx(TILE_CLASS_NAME, 'bg-inset')}
       >
         {slot.position === 'ANY' ? <Avatar user={player} size={28} /> : positionText}
         <Text variant="label" weight="regular" numberOfLines={1} className="flex-1">
@@ -58,15 +58,16 @@ export function SlotTile({ slot, count, sport, isSelected, onSelect }: Props): R
           : 'border border-dashed border-outline',
       )}
     >
-      {positionText}
-      <Text
-        variant="label"
-        weight={isSelected ? 'bold' : 'regular'}
-        color={isSelected ? 'text' : 'muted'}
-        className="flex-1"
-      >
-        {availability}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        {positionText}
+        <Text
+          variant="label"
+          weight={isSelected ? 'bold' : 'regular'}
+          color={isSelected ? 'primary' : 'muted'}
+        >
+          {availability}
+        </Text>
+      </View>
       {isSelected && <Icon name="checkmark-circle" color="primary" />}
     </Pressable>
   );

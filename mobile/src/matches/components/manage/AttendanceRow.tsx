@@ -28,7 +28,7 @@ export function AttendanceRow({ application, sport, isEditable }: Props): ReactN
           options={ATTENDANCE_OPTIONS}
           value={attendance}
           onChange={(value) => value && setStatus(value)}
-          className="w-40"
+          className="grow basis-40"
         />
       ) : (
         <Chip label={APPLICATION_STATUS_LABELS[status]} tone={status === 'no_show' ? 'danger' : 'primary'} />

@@ -20,7 +20,7 @@ type Props = { match: MatchDetail; onRefresh(): Promise<unknown> };
 
 /** The body of Manage Match until the match starts. */
 export function MatchPreparation({ match, onRefresh }: Props): ReactNode {
-  const { mutate: updateMatch, isPending } = useUpdateMatch(match.id, 'Match confirmed');
+  const { mutate: updateMatch, isPending } = useUpdateMatch(match.id);
   const isHost = match.viewer.userId === match.hostUserId;
   const isTeamMatch = match.type === 'team';
 
