@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
 import { buildStorageKey } from '@/lib/storageKeys';
+import { showErrorToast } from '@/lib/toasts';
 
 import { sessionKeys } from './queryKeys';
 import { useSession } from './sessionContext';
@@ -12,6 +13,8 @@ export type StoredValue<Value> = {
   value: Value | null;
   /** Null deletes the stored value. */
   saveValue(value: Value | null): void;
+  /** Applies `update` to the last saved value, which can be newer than `value`. Does nothing without one. */
+  updateValue(update: (value: Value) => Value): void;
 };
 
 /** A draft or preference of the current user. It survives a restart, sign-out and an expired session. */
@@ -28,14 +31,22 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
       JSON.parse((await AsyncStorage.getItem(storageKey)) ?? 'null'),
   });
 
+  function saveValue(value: Value | null): void {
+    queryClient.setQueryData(queryKey, value);
+    const write =
+      value === null
+        ? AsyncStorage.removeItem(storageKey)
+        : AsyncStorage.setItem(storageKey, JSON.stringify(value));
+    write.catch(() => showErrorToast('Couldn’t save on this phone. Free up some storage.'));
+  }
+
   return {
     isLoaded: !isPending,
     value: data ?? null,
-    saveValue(value) {
-      queryClient.setQueryData(queryKey, value);
-      void (value === null
-        ? AsyncStorage.removeItem(storageKey)
-        : AsyncStorage.setItem(storageKey, JSON.stringify(value)));
+    saveValue,
+    updateValue(update) {
+      const currentValue = queryClient.getQueryData<Value>(queryKey) ?? null;
+      if (currentValue !== null) saveValue(update(currentValue));
     },
   };
 }
