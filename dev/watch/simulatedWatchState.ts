@@ -15,14 +15,14 @@ export type WatchSwitches = {
   hasHeartRateSensor: boolean;
 };
 
-export type SimulatedRecording = {
+type SimulatedRecording = {
   id: string;
   matchId: string | null;
   ownerId: string | null;
   events: RecorderEvents;
 };
 
-export type SavedWatchRecord = { payload: WatchRecordPayload; isTransferred: boolean };
+type SavedWatchRecord = { payload: WatchRecordPayload; isTransferred: boolean };
 
 export type SimulatedWatchState = WatchSwitches & {
   /** The last context that reached the watch. */

@@ -4,7 +4,6 @@ export {
   applyRecorderAction,
   endRecorderIfExpired,
   getRecorderStatus,
-  MAX_RECORDING_DURATION_MS,
   type RecorderAction,
   type RecorderEvents,
   type RecorderStatus,

@@ -2,7 +2,7 @@
 import { HOUR_MS } from '../common';
 import { MAX_RECORD_EVENT_COUNT, type RecordEvent, type RecordEventType } from '../records';
 
-export const MAX_RECORDING_DURATION_MS = 4 * HOUR_MS;
+const MAX_RECORDING_DURATION_MS = 4 * HOUR_MS;
 
 export type RecorderStatus = 'playing' | 'on_break' | 'ended';
 export type RecorderAction = Exclude<RecordEventType, 'start'> | 'undo';

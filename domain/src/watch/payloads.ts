@@ -23,7 +23,7 @@ const watchRecordPayloadSchema = z.object({
 /** Watch to phone: one finished recording. */
 export type WatchRecordPayload = z.infer<typeof watchRecordPayloadSchema>;
 
-export type ParsedWatchRecordPayload =
+type ParsedWatchRecordPayload =
   { status: 'valid'; payload: WatchRecordPayload } | { status: 'newer_version' } | { status: 'malformed' };
 
 export type WatchMatch = {

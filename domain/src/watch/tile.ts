@@ -2,9 +2,9 @@
 import { DAY_MS } from '../common';
 import type { WatchMatch } from './payloads';
 
-export type TileStatus = 'ready' | 'not_paired' | 'no_match' | 'permissions_needed';
+type TileStatus = 'ready' | 'not_paired' | 'no_match' | 'permissions_needed';
 
-export type TileInput = {
+type TileInput = {
   schedule: readonly WatchMatch[];
   /** A paired phone need not be connected: it is usually in a bag during the match. */
   isPaired: boolean;
