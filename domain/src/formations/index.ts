@@ -1,1 +1,4 @@
-export {};
+export * from './lineup';
+export * from './presets';
+export * from './rules';
+export * from './schemas';

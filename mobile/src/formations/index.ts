@@ -1,1 +1,1 @@
-export const FormationScreen = (_props: object): null => null;
+export { FormationScreen } from './screens/FormationScreen';

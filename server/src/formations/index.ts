@@ -1,1 +1,2 @@
 export { createFormationsRouter } from './routes';
+export { saveFormation } from './service';

@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildLineup,
+  changeLineupPreset,
+  findEmptySpotIndex,
+  listPlacements,
+  moveLineupPlayer,
+  restrictLineup,
+} from '../lineup';
+import { formationPresetSchema, listFormationSpots } from '../presets';
+
+const LINEUP = { preset: '1-2-1', userIds: ['goalkeeper', null, 'left', null, 'pivot'] };
+const PROPERTY_OPTIONS = { seed: 1 };
+
+const presetArbitrary = fc.constantFrom(...formationPresetSchema.options);
+const lineupArbitrary = presetArbitrary.chain((preset) => {
+  const spotArbitraries = listFormationSpots(preset).map((_, index) =>
+    fc.constantFrom(`user-${index}`, null),
+  );
+  return fc.tuple(...spotArbitraries).map((userIds) => ({ preset, userIds }));
+});
+
+describe('moveLineupPlayer', () => {
+  it.each([
+    ['places a bench player on an empty spot', 'bench', 1, ['goalkeeper', 'bench', 'left', null, 'pivot']],
+    [
+      'benches the player whom a bench player replaces',
+      'bench',
+      4,
+      ['goalkeeper', null, 'left', null, 'bench'],
+    ],
+    ['empties the previous spot', 'left', 3, ['goalkeeper', null, null, 'left', 'pivot']],
+    ['swaps two placed players', 'left', 4, ['goalkeeper', null, 'pivot', null, 'left']],
+    ['moves a player to the bench', 'left', null, ['goalkeeper', null, null, null, 'pivot']],
+    ['keeps a player on their own spot', 'left', 2, LINEUP.userIds],
+  ])('%s', (_title, userId, targetIndex, expected) => {
+    expect(moveLineupPlayer(LINEUP, userId, targetIndex).userIds).toEqual(expected);
+  });
+});
+
+it('restores a lineup from its placements', () => {
+  const property = fc.property(lineupArbitrary, (lineup) => {
+    expect(buildLineup({ preset: lineup.preset, placements: listPlacements(lineup) })).toEqual(lineup);
+  });
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+describe('changeLineupPreset', () => {
+  it('keeps as many players as the preset has spots', () => {
+    const property = fc.property(lineupArbitrary, presetArbitrary, (lineup, preset) => {
+      const { userIds } = changeLineupPreset(lineup, preset);
+
+      expect(new Set(userIds.filter(Boolean)).size).toBe(
+        Math.min(listPlacements(lineup).length, userIds.length),
+      );
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('keeps a player in a position that the preset has', () => {
+    const { userIds } = changeLineupPreset(LINEUP, '3-1');
+
+    expect([userIds.at(0), userIds.at(-1)]).toEqual(['goalkeeper', 'pivot']);
+  });
+});
+
+describe('findEmptySpotIndex', () => {
+  it('prefers one of the player’s positions', () => {
+    expect(findEmptySpotIndex(LINEUP, { positions: ['DF'] })).toBe(1);
+  });
+
+  it('uses another position when the player’s are taken', () => {
+    expect(findEmptySpotIndex(LINEUP, { positions: ['GK'] })).toBe(3);
+  });
+
+  it('returns null for a full lineup', () => {
+    expect(findEmptySpotIndex({ preset: '2-2', userIds: [...'abcde'] }, { positions: [] })).toBeNull();
+  });
+});
+
+it('empties the spot of a player who has left', () => {
+  expect(restrictLineup(LINEUP, [{ id: 'pivot' }]).userIds).toEqual([null, null, null, null, 'pivot']);
+});

@@ -1,0 +1,76 @@
+import { buildLineup, type Formation } from '@nearpost/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { formatDate, formatTime } from '@/lib/dateFormats';
+import { useCurrentUser } from '@/session';
+
+import { Bench } from './Bench';
+import { BenchPlayer } from './BenchPlayer';
+import { EmptyMarker } from './EmptyMarker';
+import { Pitch } from './Pitch';
+import { PlayerMarker } from './PlayerMarker';
+
+type Props = { formation: Formation };
+
+/** The read-only pitch, with the reader's own marker highlighted. */
+export function FormationView({ formation }: Props): ReactNode {
+  const user = useCurrentUser();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { matchId, updatedAt } = formation;
+  const lineup = buildLineup(formation);
+
+  if (!updatedAt) {
+    return (
+      <EmptyState
+        icon="grid-outline"
+        title="No formation yet"
+        message="Your leader hasn’t shared one for this match."
+      >
+        <Button
+          label="Open the chat"
+          variant="secondary"
+          onPress={() => navigation.navigate('ChatRoom', { matchId })}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+      <View className="flex-row items-center justify-between gap-3 px-gutter py-3">
+        <Chip label={formation.preset} tone="accent" />
+        <Text variant="caption" color="muted" className="shrink">
+          Shared {formatDate(updatedAt, 'medium')}, {formatTime(updatedAt)}
+        </Text>
+      </View>
+      <View className="flex-1 px-gutter">
+        <Pitch
+          formation={formation}
+          lineup={lineup}
+          renderCell={({ label, player, position, markerSize }) => (
+            <View accessible aria-label={`${label}: ${player?.nickname ?? 'empty'}`}>
+              {player ? (
+                <PlayerMarker player={player} size={markerSize} isHighlighted={player.id === user.id} />
+              ) : (
+                <EmptyMarker position={position} size={markerSize} />
+              )}
+            </View>
+          )}
+        />
+      </View>
+      <Bench
+        title="Bench"
+        players={formation.players.filter(({ id }) => !lineup.userIds.includes(id))}
+        renderPlayer={(player) => <BenchPlayer player={player} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const formationKeys = {
+  detail: (matchId: string) => ['formations', matchId] as const,
+};
