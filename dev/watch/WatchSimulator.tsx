@@ -1,8 +1,9 @@
-import { SECOND_MS } from '@nearpost/domain';
+import { SECOND_MS, WATCH_PAYLOAD_VERSION } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
 
 import { WatchFace } from './face/WatchFace';
 import { FULL_MATCH_SCRIPT, getScriptDurationMs } from './generator/generateRecord';
@@ -33,6 +34,20 @@ export function WatchSimulator({ watch }: Props): ReactNode {
       />
       <SavedRecordList watch={watch} />
       <WatchSwitchList watch={watch} />
+      <Section title="Unreadable records">
+        <Button
+          label="Send a malformed record"
+          variant="secondary"
+          size="small"
+          onPress={() => watch.addInboxEntry('{')}
+        />
+        <Button
+          label="Send a newer-version record"
+          variant="secondary"
+          size="small"
+          onPress={() => watch.addInboxEntry(JSON.stringify({ version: WATCH_PAYLOAD_VERSION + 1 }))}
+        />
+      </Section>
     </>
   );
 }

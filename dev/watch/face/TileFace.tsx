@@ -8,8 +8,8 @@ import { WatchButton } from './WatchButton';
 import { WATCH_CLOCK_STYLE, WatchText } from './WatchText';
 
 const STATUS_TEXTS = {
-  ready: { title: 'Ready', advice: null },
-  not_paired: { title: 'Not paired', advice: 'Pair with your phone' },
+  ready: { title: '● Ready', advice: null },
+  not_paired: { title: 'Phone not paired', advice: 'Install Nearpost on your Android phone' },
   no_match: { title: 'No match in 24 hours', advice: null },
   permissions_needed: { title: 'Permissions needed', advice: 'Allow heart rate and location' },
 };
@@ -35,7 +35,7 @@ export function TileFace({ tile: { status, nextMatch }, now, onOpen }: Props): R
           {formatTime(nextMatch.startAt, nextMatch.timeZone)}
         </WatchText>
       )}
-      <WatchText color="muted">
+      <WatchText color="muted" numberOfLines={2}>
         {advice ?? (nextMatch ? describeMatch(nextMatch, now) : 'Find one on your phone')}
       </WatchText>
       <WatchButton

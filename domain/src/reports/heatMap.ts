@@ -53,5 +53,5 @@ export function buildHeatMap(pairs: FixPair[], pairsBySegment: FixPair[][]): Hea
     });
     return segmentGrid;
   });
-  return { cellSizeMeters, matchGrid, segmentGrids };
+  return segmentGrids.some((grid) => grid !== null) ? { cellSizeMeters, matchGrid, segmentGrids } : null;
 }

@@ -6,7 +6,7 @@ import { scaleLinear } from 'd3-scale';
 import { HEAT_MAP_COLORS } from '@/theme/heatMapColors';
 
 const LEVEL_COUNT = 20;
-const BLUR_RADIUS_CELLS = 1.3;
+const BLUR_RADIUS_CELLS = 0.9;
 /** Above 1, more levels go to rarely visited areas, which would otherwise be invisible beside the peak. */
 const LEVEL_EXPONENT = 1.6;
 

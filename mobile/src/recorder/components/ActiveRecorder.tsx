@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { playImpactHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/numberFormats';
 
-import { type PhoneRecording, useRunningRecording } from '../hooks';
+import { type PhoneRecording, useRunningRecording, useStoredRecording } from '../hooks';
 import { getStatusLabel } from '../statusLabels';
 import { RecordedEvents } from './RecordedEvents';
 import { RecorderControls } from './RecorderControls';
@@ -19,9 +19,10 @@ import { RecorderHeader } from './RecorderHeader';
 
 const STATUS_TONES = { playing: 'primary', on_break: 'accent', ended: 'neutral' } as const;
 
-type Props = { recording: PhoneRecording; onChange(recording: PhoneRecording): void; onSaved(): void };
+type Props = { recording: PhoneRecording; onSaved(): void };
 
-export function ActiveRecorder({ recording, onChange, onSaved }: Props): ReactNode {
+export function ActiveRecorder({ recording, onSaved }: Props): ReactNode {
+  const { updateValue: updateRecording } = useStoredRecording();
   const { view, hasSaveFailed, retrySave } = useRunningRecording(recording, onSaved);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   // Releasing the lock rejects on Android once the activity is destroyed.
@@ -30,7 +31,10 @@ export function ActiveRecorder({ recording, onChange, onSaved }: Props): ReactNo
   function applyAction(action: RecorderAction): void {
     if (action === 'goal' || action === 'assist') playSuccessHaptic();
     else playImpactHaptic();
-    onChange({ ...recording, events: applyRecorderAction(recording.events, action, Date.now()) });
+    updateRecording((latest) => ({
+      ...latest,
+      events: applyRecorderAction(latest.events, action, Date.now()),
+    }));
   }
 
   return (

@@ -32,6 +32,8 @@ export function RecorderControls({ view, onAction, onRequestEnd }: Props): React
       )}
       {isOnBreak && nextSegmentButton}
       <View className="min-h-14 flex-row gap-2">
+        {/* Not in the center, where a double tap on Kick off would press it: it cannot be undone. */}
+        {!isOnBreak && nextSegmentButton}
         {validActions.includes('break') && (
           <Button
             label="Break"
@@ -51,7 +53,6 @@ export function RecorderControls({ view, onAction, onRequestEnd }: Props): React
             onPress={() => onAction('resume')}
           />
         )}
-        {!isOnBreak && nextSegmentButton}
         <Button label="End" variant="danger" size="small" className="grow" onPress={onRequestEnd} />
       </View>
     </>

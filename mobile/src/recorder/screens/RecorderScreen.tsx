@@ -15,7 +15,6 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
   return (
     <ActiveRecorder
       recording={recording}
-      onChange={saveRecording}
       onSaved={() => navigation.replace('MatchReport', { recordId: recording.id })}
     />
   );

@@ -8,7 +8,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatDate, formatTime } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
-import { useActivity, useSchedule } from '@/matches';
+import { useActivity } from '@/matches';
+import { useSchedule } from '@/schedule';
 
 function formatMatchStart({ startAt, stadium: { timeZone } }: MatchSummary): string {
   return joinDetails(formatDate(startAt, 'medium', timeZone), formatTime(startAt, timeZone));

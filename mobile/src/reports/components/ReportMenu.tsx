@@ -55,7 +55,7 @@ export function ReportMenu({ record, samples, isDeleting, onDelete }: Props): Re
   if (samples && record.totals.distanceMeters !== null) {
     items.push({
       title: 'Export GPX',
-      subtitle: 'Your track and heart rate, for other fitness apps',
+      subtitle: 'Includes your track and heart rate',
       icon: 'share-outline',
       onPress: () => exportGpx.mutate(samples),
     });

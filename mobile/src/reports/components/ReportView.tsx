@@ -39,7 +39,7 @@ export function ReportView({ record, isDeleting, onDelete }: Props): ReactNode {
             />
           }
         >
-          <View className="-mb-2">
+          <View className="-mb-1.5 gap-1.5">
             <HeroFigures totals={record.totals} size="large" />
             <RecordSyncBadges record={record} />
           </View>
