@@ -1,16 +1,11 @@
 import type { PoolClient } from 'pg';
 
-import { type Database, executeStatement, queryOptionalRow, queryRow } from '../db/query';
+import { type Database, queryOptionalRow, queryRow } from '../db/query';
 
 /** Returns the id of the new image. */
 export async function insertImage(client: PoolClient, content: Buffer, now: Date): Promise<string> {
   const sql = 'INSERT INTO images (content, created_at) VALUES ($1, $2) RETURNING id';
   return (await queryRow<{ id: string }>(client, sql, [content, now])).id;
-}
-
-/** The column that references the image becomes null. Does nothing when `imageId` is null. */
-export function deleteImage(client: PoolClient, imageId: string | null): Promise<void> {
-  return executeStatement(client, 'DELETE FROM images WHERE id = $1', [imageId]);
 }
 
 export function selectImage(database: Database, imageId: string): Promise<{ content: Buffer } | null> {

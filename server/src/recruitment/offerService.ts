@@ -12,12 +12,12 @@ import {
   type OfferUpdate,
   type Page,
   type PageQuery,
+  RuleViolationError,
 } from '@nearpost/domain';
 import { z } from 'zod';
 
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { InvalidFieldError } from '../http/errors';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { insertNotifications } from '../notifications';
 import { decodeNewestFirstCursor, getTeam } from '../teams';
@@ -77,7 +77,7 @@ export function sendOffer(context: ServiceContext, leaderId: string, input: NewO
 
     assertCanReceiveOffer(team, await getOfferRecipient(client, team, input.userId, now));
     if (!(await insertOffer(client, { ...input, id, authorId: leaderId }, now)))
-      throw new InvalidFieldError('id', 'This id is already in use.');
+      throw new RuleViolationError('offer_exists', 'This offer has already been sent.');
 
     const offer = await getOffer(client, id, now);
     await insertNotifications(client, buildOfferNotification(offer, team), now);

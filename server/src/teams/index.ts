@@ -10,5 +10,5 @@ export {
   selectUserTeams,
 } from './queries';
 export { createTeamsRouter } from './routes';
-export { createTeam, getTeamDetail, replaceTeamLogo } from './service';
+export { createTeam, getTeamDetail } from './service';
 export { decodeNewestFirstCursor, type NewestFirstSortKey } from './sortKey';

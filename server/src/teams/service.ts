@@ -6,6 +6,7 @@ import {
   type NewTeam,
   NotFoundError,
   type Page,
+  RuleViolationError,
   type TeamDetail,
   type TeamListing,
   type TeamQuery,
@@ -16,7 +17,6 @@ import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context';
 import type { Database } from '../db/query';
 import { runInTransaction } from '../db/transaction';
-import { InvalidFieldError } from '../http/errors';
 import { buildPage } from '../http/pagination';
 import { insertImage } from '../images';
 import { assertRegionExists } from '../regions';
@@ -78,7 +78,7 @@ export async function createTeam(
     if (currentTeamId) throw createOneTeamPerSportError(team.sport);
 
     if (!(await insertTeam(client, team, now)))
-      throw new InvalidFieldError('id', 'This id is already in use.');
+      throw new RuleViolationError('team_exists', 'This team has already been created.');
     await addTeamMember(client, team, user, now);
     return getTeamDetail(client, team.id);
   });

@@ -1,7 +1,7 @@
 import type { NewTeam, Team, TeamDetail } from '@nearpost/domain';
 
 import type { TestServer } from '../testServer';
-import type { TestPlayer } from './players';
+import { createPlayer, type TestPlayer } from './players';
 import { LONDON } from './regions';
 import { getSuccessBody } from './responses';
 
@@ -12,11 +12,36 @@ export function createTeam(leader: TestPlayer, overrides: Partial<NewTeam> = {})
 }
 
 /** Writes the membership directly, so that it causes no notification. */
-export async function addTeamMember(server: TestServer, team: Team, player: TestPlayer) {
+export async function addTeamMember(server: TestServer, team: Team, player: { id: string }) {
   await server.pool.query(
     'INSERT INTO team_members (team_id, user_id, sport, joined_at) VALUES ($1, $2, $3, $4)',
     [team.id, player.id, team.sport, server.clock.now()],
   );
+}
+
+/** Creates Marsh Rovers, whose only member is its leader, Sam. */
+export async function createTeamWithLeader(server: TestServer, overrides?: Partial<NewTeam>) {
+  const leader = await createPlayer(server, { nickname: 'Sam' });
+  return { leader, team: await createTeam(leader, overrides) };
+}
+
+/** Creates Marsh Rovers with its leader, Sam, and one member, Amara. */
+export async function createTeamWithMember(server: TestServer) {
+  const { leader, team } = await createTeamWithLeader(server);
+  const member = await createPlayer(server, { nickname: 'Amara' });
+  await addTeamMember(server, team, member);
+  return { leader, member, team };
+}
+
+/** Inserts London free agents without credentials, which is much faster than registering them. Returns their ids. */
+export async function insertFreeAgents(server: TestServer, userCount: number) {
+  const { rows } = await server.pool.query<{ id: string }>(
+    `INSERT INTO users (email, home_region, is_free_agent, created_at)
+     SELECT gen_random_uuid() || '@example.com', $1, true, $2 FROM generate_series(1, $3)
+     RETURNING id`,
+    [LONDON.id, server.clock.now(), userCount],
+  );
+  return rows.map((row) => row.id);
 }
 
 export function getTeamDetail(viewer: TestPlayer, team: Team) {
