@@ -105,13 +105,12 @@ export function useUpdateOffer(offerId: string): UseMutationResult<Offer, Error,
   });
 }
 
-export function useSaveRecruitPost(): UseMutationResult<
-  RecruitPost,
-  Error,
-  RecruitPostKey & RecruitPostFields
-> {
+/** `onSuccess` also runs when the user has left the screen while the request was in progress. */
+export function useSaveRecruitPost(
+  onSuccess: () => void,
+): UseMutationResult<RecruitPost, Error, RecruitPostKey & RecruitPostFields> {
   const api = useApi();
-  return useMutation({ mutationFn: (post) => saveRecruitPost(api, post) });
+  return useMutation({ mutationFn: (post) => saveRecruitPost(api, post), onSuccess });
 }
 
 export function useCloseRecruitPost(): UseMutationResult<void, Error, RecruitPostKey> {

@@ -1,5 +1,4 @@
 export { JoinTeamBar } from './components/JoinTeamBar';
-export { PlayerRow } from './components/PlayerRow';
 export { RecruitPostsSection } from './components/RecruitPostsSection';
 export { TeamRequestRow } from './components/TeamRequestRow';
 export { useTeamApplicants, useTeamRequests } from './hooks';

@@ -1,17 +1,17 @@
 import {
   DAY_MS,
   HOUR_MS,
-  type Offer,
   type Position,
   POSITION_LABELS,
+  positionSchema,
+  type SlotPosition,
   type Sport,
   type TeamRequest,
 } from '@nearpost/domain';
 
+import type { Option } from '@/components/ui/options';
 import type { Tone } from '@/components/ui/tones';
-import { formatDate } from '@/lib/dateFormats';
 import { formatCount } from '@/lib/numberFormats';
-import { joinDetails } from '@/lib/textFormats';
 
 export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'accent' },
@@ -26,7 +26,17 @@ export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], { label: string
 
 export function listPositionLabels(positions: Position[], sport: Sport): string[] {
   const labels = POSITION_LABELS[sport];
-  return positions.length > 0 ? positions.map((position) => labels[position]) : [labels.ANY];
+  const isAnyPosition = positions.length === 0 || positions.length === positionSchema.options.length;
+  return isAnyPosition ? [labels.ANY] : positions.map((position) => labels[position]);
+}
+
+/** Options for a segmented control. Only futsal's outfield names are short enough to spell out. */
+export function buildPositionOptions(sport: Sport): Option<SlotPosition>[] {
+  const options = positionSchema.options.map((value) => ({
+    value,
+    label: sport === 'futsal' && value !== 'GK' ? POSITION_LABELS.futsal[value] : value,
+  }));
+  return [{ value: 'ANY', label: 'Any' }, ...options];
 }
 
 export function formatTimeLeft(expiresAt: string, now: Date): string {
@@ -34,12 +44,4 @@ export function formatTimeLeft(expiresAt: string, now: Date): string {
   if (remainingMs < HOUR_MS) return 'Under an hour left';
   if (remainingMs < 2 * DAY_MS) return `${formatCount(Math.floor(remainingMs / HOUR_MS), 'hour')} left`;
   return `${Math.round(remainingMs / DAY_MS)} days left`;
-}
-
-/** Returns a line such as "Forward · 6 days left". */
-export function describeOffer(offer: Offer, now: Date): string {
-  return joinDetails(
-    POSITION_LABELS[offer.sport][offer.position],
-    offer.status === 'sent' ? formatTimeLeft(offer.expiresAt, now) : formatDate(offer.createdAt, 'short'),
-  );
 }

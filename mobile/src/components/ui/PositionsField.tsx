@@ -16,7 +16,7 @@ export function PositionsField({ sport = 'soccer', value, onChange, ...fieldProp
     <Field {...fieldProps}>
       <View className="flex-row flex-wrap gap-2">
         {positionSchema.options.map((position) => (
-          <View key={position} className="min-w-[45%] grow">
+          <View key={position} className="basis-[45%] grow">
             <ChoiceChip
               role="checkbox"
               label={POSITION_LABELS[sport][position]}

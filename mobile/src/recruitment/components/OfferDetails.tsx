@@ -30,6 +30,13 @@ export function OfferDetails({ offer, onRefresh }: Props): ReactNode {
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
+        {offer.message !== '' && (
+          <Section title="From the leader">
+            <Card>
+              <Text selectable>{offer.message}</Text>
+            </Card>
+          </Section>
+        )}
         <RowGroup>
           {isRecipient ? (
             <Row
@@ -61,13 +68,6 @@ export function OfferDetails({ offer, onRefresh }: Props): ReactNode {
             />
           )}
         </RowGroup>
-        {offer.message !== '' && (
-          <Section title="From the leader">
-            <Card>
-              <Text selectable>{offer.message}</Text>
-            </Card>
-          </Section>
-        )}
       </ScrollBody>
       {status === 'sent' &&
         (isRecipient ? <OfferResponseBar offer={offer} /> : <OfferWithdrawalBar offer={offer} />)}

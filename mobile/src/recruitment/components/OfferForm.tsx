@@ -4,9 +4,7 @@ import {
   OFFER_LIFETIME_DAYS,
   type OfferFields,
   offerFieldsSchema,
-  POSITION_LABELS,
   type SlotPosition,
-  slotPositionSchema,
   type Team,
 } from '@nearpost/domain';
 import { randomUUID } from 'expo-crypto';
@@ -14,12 +12,13 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { type StoredValue, useDraftAutosave } from '@/session';
 
 import { useSendOffer } from '../hooks';
+import { buildPositionOptions } from '../labels';
 
 type Props = {
   team: Team;
@@ -39,11 +38,6 @@ export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: P
   const { field: positionField } = useController({ control: form.control, name: 'position' });
   useDraftAutosave(form, draft);
 
-  const positionOptions = slotPositionSchema.options.map((value) => ({
-    value,
-    label: POSITION_LABELS[team.sport][value],
-  }));
-
   function submitOffer(fields: OfferFields): void {
     mutation.mutate(
       { ...fields, id, teamId: team.id, userId: freeAgent.id },
@@ -59,9 +53,9 @@ export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: P
   return (
     <>
       <Field label="Position">
-        <ChoiceChips
+        <SegmentedControl
           label="Position"
-          options={positionOptions}
+          options={buildPositionOptions(team.sport)}
           value={positionField.value}
           onChange={positionField.onChange}
         />

@@ -1,13 +1,15 @@
-import { getOfferStatus, type Offer } from '@nearpost/domain';
+import { getOfferStatus, type Offer, POSITION_LABELS } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Crest } from '@/components/ui/Crest';
+import { formatDate } from '@/lib/dateFormats';
+import { joinDetails } from '@/lib/textFormats';
 import { useNow } from '@/lib/useNow';
 import { useCurrentUser } from '@/session';
 
-import { describeOffer } from '../labels';
+import { formatTimeLeft } from '../labels';
 import { RequestCard } from './RequestCard';
 
 type Props = { offer: Offer };
@@ -18,12 +20,17 @@ export function OfferRow({ offer }: Props): ReactNode {
   const isRecipient = useCurrentUser().id === offer.userId;
   const now = useNow();
   const status = getOfferStatus(offer, now);
+  const timing =
+    status === 'sent' ? formatTimeLeft(offer.expiresAt, now) : formatDate(offer.createdAt, 'short');
 
   return (
     <RequestCard
       leading={isRecipient ? <Crest team={offer.team} /> : <Avatar user={offer.user} />}
-      title={isRecipient ? `Offer from ${offer.team.name}` : offer.user.nickname}
-      subtitle={describeOffer({ ...offer, status }, now)}
+      title={isRecipient ? offer.team.name : offer.user.nickname}
+      subtitle={joinDetails(
+        isRecipient ? 'Offer to join' : POSITION_LABELS[offer.sport][offer.position],
+        timing,
+      )}
       status={status}
       onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
     />

@@ -33,7 +33,7 @@ type Props = { team: Team; post: RecruitPost | undefined; draft: StoredValue<Rec
 
 export function RecruitPostForm({ team, post, draft }: Props): ReactNode {
   const navigation = useNavigation();
-  const mutation = useSaveRecruitPost();
+  const mutation = useSaveRecruitPost(() => draft.saveValue(null));
   const form = useForm<RecruitPostDraft>({
     resolver: zodResolver(draftSchema),
     defaultValues: draft.value ?? post ?? { id: randomUUID(), positions: [], message: '' },

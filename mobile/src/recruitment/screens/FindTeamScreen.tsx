@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderTabs } from '@/components/ui/HeaderTabs';
@@ -35,6 +36,14 @@ export function FindTeamScreen({ navigation, route }: ScreenProps<'FindTeam'>): 
       <PagedList
         query={teamsQuery}
         items={teamsQuery.data}
+        header={
+          ownTeam && (
+            <Banner
+              icon="information-circle-outline"
+              message={`To apply to another ${sport} team, leave ${ownTeam.name} first.`}
+            />
+          )
+        }
         renderItem={(team) => <TeamListingCard team={team} ownTeam={ownTeam} />}
         emptyState={
           <EmptyState

@@ -1,9 +1,8 @@
-import { type FreeAgent, type Position, POSITION_LABELS, positionSchema, type Sport } from '@nearpost/domain';
+import type { FreeAgent, SlotPosition } from '@nearpost/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Option } from '@/components/ui/options';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -15,22 +14,15 @@ import { FreeAgentCard } from '../components/FreeAgentCard';
 import { OfferSheet } from '../components/OfferSheet';
 import { RegionHeader } from '../components/RegionHeader';
 import { useFreeAgents } from '../hooks';
-
-/** Only futsal's outfield names are short enough for five segments. */
-function buildPositionOptions(sport: Sport): Option<Position | undefined>[] {
-  const options = positionSchema.options.map((value) => ({
-    value,
-    label: sport === 'futsal' && value !== 'GK' ? POSITION_LABELS.futsal[value] : value,
-  }));
-  return [{ value: undefined, label: 'All' }, ...options];
-}
+import { buildPositionOptions } from '../labels';
 
 export function ScoutScreen({ navigation, route }: ScreenProps<'Scout'>): ReactNode {
   const { teamId } = route.params;
   const teamQuery = useTeam(teamId);
   const [region, setRegion] = useState<string>();
-  const [position, setPosition] = useState<Position>();
+  const [positionFilter, setPositionFilter] = useState<SlotPosition>('ANY');
   const [recipient, setRecipient] = useState<FreeAgent | null>(null);
+  const position = positionFilter === 'ANY' ? undefined : positionFilter;
   const freeAgentsQuery = useFreeAgents(teamId, { region, position });
 
   return (
@@ -53,8 +45,8 @@ export function ScoutScreen({ navigation, route }: ScreenProps<'Scout'>): ReactN
                 <SegmentedControl
                   label="Filter by position"
                   options={buildPositionOptions(team.sport)}
-                  value={position}
-                  onChange={setPosition}
+                  value={positionFilter}
+                  onChange={setPositionFilter}
                 />
               }
               renderItem={(freeAgent) => (

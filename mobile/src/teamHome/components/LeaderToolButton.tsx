@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
@@ -20,7 +19,11 @@ export function LeaderToolButton({ icon, label, waitingCount = 0, onPress }: Pro
         {label}
       </Text>
       {waitingCount > 0 && (
-        <Chip label={String(waitingCount)} tone="accent" className="absolute right-1 top-1" />
+        <View className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">
+          <Text variant="caption" weight="bold" color="on-accent">
+            {waitingCount}
+          </Text>
+        </View>
       )}
     </Pressable>
   );

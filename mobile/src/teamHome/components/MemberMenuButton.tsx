@@ -31,7 +31,7 @@ export function MemberMenuButton({ member: { teamId, userId, nickname } }: Props
         variant="plain"
         icon="ellipsis-horizontal"
         label={`Manage ${nickname}`}
-        className="-mr-2"
+        className="-mr-3"
         onPress={() => setOpenSheet('menu')}
       />
       {openSheet === 'menu' && (

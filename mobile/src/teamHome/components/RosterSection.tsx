@@ -2,14 +2,12 @@ import { groupRosterByPosition, POSITION_LABELS, type TeamDetail } from '@nearpo
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/textFormats';
-import { PlayerRow } from '@/recruitment';
 
-import { MemberMenuButton } from './MemberMenuButton';
+import { MemberRow } from './MemberRow';
 
 type Props = { team: TeamDetail; isLeader: boolean };
 
@@ -23,13 +21,7 @@ export function RosterSection({ team, isLeader }: Props): ReactNode {
               {POSITION_LABELS[team.sport][position]}
             </Text>
             {members.map((member) => (
-              <PlayerRow
-                key={member.userId}
-                player={{ ...member, id: member.userId }}
-                sport={team.sport}
-                trailing={member.role === 'leader' ? <Chip label="Leader" tone="accent" icon="star" /> : null}
-                action={isLeader && member.role === 'member' && <MemberMenuButton member={member} />}
-              />
+              <MemberRow key={member.userId} member={member} sport={team.sport} canManage={isLeader} />
             ))}
           </View>
         ))}

@@ -23,7 +23,7 @@ export function TeamHero({ team }: Props): ReactNode {
 
   return (
     <ThemeScope isAlwaysDark>
-      <View className="overflow-hidden rounded-hero border border-border">
+      <View className="overflow-hidden rounded-hero border border-inset bg-chrome">
         <Stripes />
         <View className="gap-4 p-4">
           <View className="flex-row items-center gap-3.5">
