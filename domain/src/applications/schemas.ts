@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../common';
 
-export const applicationKindSchema = z.enum(['general', 'team', 'mercenary']);
+const applicationKindSchema = z.enum(['general', 'team', 'mercenary']);
 export type ApplicationKind = z.infer<typeof applicationKindSchema>;
 
 export const newApplicationSchema = z

@@ -17,7 +17,7 @@ export function isRejectedByApprover({ rejectionReason }: Pick<Application, 'rej
   return rejectionReason === 'declined' || rejectionReason === 'removed';
 }
 
-/** Whether the application holds a place in the match, or an approval could still give it one. */
+/** Whether the application is active, or its approver could still reverse its rejection. */
 export function isApplicationOpen(application: Application): boolean {
   return isApplicationActive(application) || isRejectedByApprover(application);
 }

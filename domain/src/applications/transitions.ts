@@ -35,7 +35,7 @@ export function hasSpaceForApplication(match: Match, application: Application): 
     : findSlotForApplication(match, application) !== undefined;
 }
 
-/** Every refusal is a rule violation, that of a role too: any signed-in user may try to apply. */
+/** Throws `RuleViolationError` for a role refusal too, because any signed-in user may send an application. */
 export function assertCanApply(
   state: MatchState,
   viewer: MatchViewer,

@@ -30,7 +30,7 @@ export type TeamSide = z.infer<typeof teamSideSchema>;
 export const slotSideSchema = z.enum([...teamSideSchema.options, 'none']);
 export type SlotSide = z.infer<typeof slotSideSchema>;
 
-export const slotInputSchema = z.object({
+const slotInputSchema = z.object({
   side: slotSideSchema.default('none'),
   position: slotPositionSchema,
 });
@@ -48,7 +48,7 @@ const goalCountSchema = z
   .min(0, GOAL_COUNT_MESSAGE)
   .max(MAX_GOAL_COUNT, GOAL_COUNT_MESSAGE);
 
-export const matchScoreSchema = z.object({ home: goalCountSchema, away: goalCountSchema });
+const matchScoreSchema = z.object({ home: goalCountSchema, away: goalCountSchema });
 export type MatchScore = z.infer<typeof matchScoreSchema>;
 
 /** The fields that the host enters at creation and can edit later. */
@@ -89,7 +89,7 @@ export const matchUpdateSchema = matchFieldsSchema
   .partial();
 export type MatchUpdate = z.infer<typeof matchUpdateSchema>;
 
-export const matchPeriodSchema = z.enum(['upcoming', 'past']);
+const matchPeriodSchema = z.enum(['upcoming', 'past']);
 export type MatchPeriod = z.infer<typeof matchPeriodSchema>;
 
 export const matchPeriodQuerySchema = pageQuerySchema.extend({

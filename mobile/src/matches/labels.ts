@@ -7,7 +7,6 @@ import {
 } from '@nearpost/domain';
 
 import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
-import { formatCount } from '@/lib/numberFormats';
 import { joinDetails } from '@/lib/textFormats';
 
 type MatchStart = Pick<MatchSummary, 'startAt' | 'stadium'>;
@@ -27,7 +26,7 @@ export function getShortPositionLabel(position: SlotPosition, sport: Sport): str
   return sport === 'futsal' && position !== 'GK' ? POSITION_LABELS.futsal[position] : position;
 }
 
-/** For example "MF, FW · 12 played · 1 no-show". */
+/** For example "MF, FW · 12 played". */
 export function describeApplicant(
   { positions, playedCount, noShowCount }: ApplicationDetail['user'],
   sport: Sport,
@@ -35,7 +34,6 @@ export function describeApplicant(
   return joinDetails(
     positions.map((position) => getShortPositionLabel(position, sport)).join(', '),
     playedCount + noShowCount === 0 ? 'new player' : `${playedCount} played`,
-    noShowCount > 0 && formatCount(noShowCount, 'no-show'),
   );
 }
 

@@ -16,7 +16,7 @@ const APPLICATION_COLUMNS = `
   applications.id, match_id AS "matchId", user_id AS "userId", kind, team_id AS "teamId", slot_id AS "slotId",
   side, position, status, rejection_reason AS "rejectionReason", applications.created_at AS "createdAt"`;
 
-export type StatusChange =
+type StatusChange =
   | { status: 'rejected'; rejectionReason: RejectionReason }
   | { status: Exclude<Application['status'], 'rejected'>; rejectionReason?: never };
 

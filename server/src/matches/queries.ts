@@ -58,7 +58,7 @@ export async function lockMatch(client: PoolClient, matchId: string, now: Date):
   return getMatch(client, matchId, now);
 }
 
-export type EditableColumns = Pick<Match, 'id' | 'stadium' | 'startAt' | 'durationMin' | 'feeNote' | 'notes'>;
+type EditableColumns = Pick<Match, 'id' | 'stadium' | 'startAt' | 'durationMin' | 'feeNote' | 'notes'>;
 
 function listEditableValues({
   id,

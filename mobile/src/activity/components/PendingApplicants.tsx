@@ -13,8 +13,8 @@ export function PendingApplicants({ item: { match, pendingApplications, pendingC
   const navigation = useNavigation();
 
   return (
-    <View className="-mb-2">
-      <Divider className="mb-1 mt-3" />
+    <View className="-mb-2.5">
+      <Divider className="mt-3" />
       {pendingApplications.map((application) => (
         <ApplicantDecisionRow key={application.id} application={application} sport={match.sport} />
       ))}

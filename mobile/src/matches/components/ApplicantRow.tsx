@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/lib/numberFormats';
 
 import { describeApplicant, getApplicantName } from '../labels';
 
@@ -27,7 +28,7 @@ export function ApplicantRow({ application, sport, children }: Props): ReactNode
   }
 
   return (
-    <View className="flex-row flex-wrap items-center gap-2 py-2">
+    <View className="flex-row flex-wrap items-center gap-2 py-2.5">
       <Pressable
         role="button"
         onPress={openApplicant}
@@ -41,6 +42,11 @@ export function ApplicantRow({ application, sport, children }: Props): ReactNode
           <Text variant="caption" color="muted">
             {team ? `Led by ${user.nickname}` : describeApplicant(user, sport)}
           </Text>
+          {!team && user.noShowCount > 0 && (
+            <Text variant="caption" color="danger">
+              {formatCount(user.noShowCount, 'no-show')}
+            </Text>
+          )}
           {hasSpecificSlot && (
             <Text variant="caption" weight="semibold" color="primary">
               {getSlotLabel(application, sport)}

@@ -5,6 +5,7 @@ import { DetailHeader } from '@/components/ui/DetailHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { joinDetails } from '@/lib/textFormats';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { MatchOutcome } from '../components/manage/MatchOutcome';
@@ -14,6 +15,7 @@ import { formatStartDateTime } from '../labels';
 
 export function ManageMatchScreen({ route }: ScreenProps<'ManageMatch'>): ReactNode {
   const query = useMatch(route.params.matchId);
+  const subtitle = query.data && joinDetails(formatStartDateTime(query.data), query.data.stadium.name);
 
   function renderBody(match: MatchDetail): ReactNode {
     if (match.actions.manage.availability !== 'enabled') {
@@ -31,9 +33,7 @@ export function ManageMatchScreen({ route }: ScreenProps<'ManageMatch'>): ReactN
   }
 
   return (
-    <Screen
-      header={<DetailHeader title="Manage match" subtitle={query.data && formatStartDateTime(query.data)} />}
-    >
+    <Screen header={<DetailHeader title="Manage match" subtitle={subtitle} />}>
       <QueryView query={query}>{renderBody}</QueryView>
     </Screen>
   );
