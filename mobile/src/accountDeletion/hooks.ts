@@ -1,7 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { hasErrorStatus } from '@/api/errors';
 import { requestSocialGrant } from '@/auth';
 import { showSuccessToast } from '@/lib/toasts';
 import { useReleaseRecords } from '@/records';
@@ -35,6 +34,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, DeletionInput
     meta: { hasInlineError: true },
     async mutationFn({ password, shouldKeepRecords }) {
       const reauthentication = password === null ? await requestSocialGrant(api) : { password };
+      // If the response is lost, DeletionRecovery continues from this entry.
       await savePendingDeletion({ userId, shouldKeepRecords });
       await deleteAccount(api, reauthentication);
 
@@ -42,7 +42,5 @@ export function useDeleteAccount(): UseMutationResult<void, Error, DeletionInput
       navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Tabs' }] }));
       await eraseLocalData({ userId, shouldKeepRecords });
     },
-    // A refusal deleted nothing. After any other error, DeletionRecovery asks the server.
-    onError: (error) => hasErrorStatus(error, 400, 403, 429) && clearPendingDeletion(),
   });
 }

@@ -26,7 +26,7 @@ export function BlockedPlayersScreen({ navigation }: ScreenProps<'BlockedPlayers
             <Row
               leading={<Avatar user={player} />}
               title={player.nickname}
-              subtitle={`Blocked ${formatDate(player.blockedAt, 'withYear')}`}
+              subtitle={`Since ${formatDate(player.blockedAt, 'withYear')}`}
               // The list recycles rows; the key keeps a pending request with its player.
               action={<UnblockButton key={player.id} player={player} />}
               onPress={() => navigation.navigate('PlayerProfile', { userId: player.id })}

@@ -1,4 +1,4 @@
-import { POSITION_LABELS, type User } from '@nearpost/domain';
+import { type Position, POSITION_LABELS, type User } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +9,13 @@ import { useRegion } from '@/regions';
 
 export const HERO_AVATAR_SIZE = 76;
 
+/** Abbreviates three or more positions, so that they fit on one line. */
+function formatPositions(positions: Position[]): string {
+  if (positions.length === 0) return POSITION_LABELS.soccer.ANY;
+  if (positions.length > 2) return joinDetails(...positions);
+  return joinDetails(...positions.map((position) => POSITION_LABELS.soccer[position]));
+}
+
 type Props = {
   player: Pick<User, 'nickname' | 'positions' | 'homeRegion' | 'isFreeAgent'>;
   avatar: ReactNode;
@@ -16,7 +23,6 @@ type Props = {
 
 export function ProfileHero({ player, avatar }: Props): ReactNode {
   const { data: region } = useRegion(player.homeRegion);
-  const positionLabels = player.positions.map((position) => POSITION_LABELS.soccer[position]);
 
   return (
     <View className="flex-row items-center gap-4 pb-2">
@@ -25,7 +31,7 @@ export function ProfileHero({ player, avatar }: Props): ReactNode {
         <Text role="heading" variant="title" weight="extrabold" color="on-chrome" numberOfLines={2}>
           {player.nickname}
         </Text>
-        <Text color="chrome-muted">{joinDetails(...positionLabels) || POSITION_LABELS.soccer.ANY}</Text>
+        <Text color="chrome-muted">{formatPositions(player.positions)}</Text>
         <View className="flex-row flex-wrap gap-1.5 pt-2">
           {region && <Chip icon="location" label={region.name} />}
           {player.isFreeAgent && <Chip tone="accent" label="Free agent" />}
