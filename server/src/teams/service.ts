@@ -95,7 +95,7 @@ export async function updateTeam(
   return runInTransaction(context.pool, (client) => applyTeamUpdate(client, userId, teamId, update));
 }
 
-/** `content` is a result of `encodeImage`, or null to remove the logo. */
+/** `content` is a result of `readUploadedImage`, or null to remove the logo. */
 export function replaceTeamLogo(
   context: ServiceContext,
   userId: string,
