@@ -1,12 +1,12 @@
-import { DAY_MS, getLocalDate } from '@nearpost/domain';
 import type { Page } from '@playwright/test';
 
 import { addParticipant } from '../../server/testing/factories/applications';
-import { createMatch, createTeamMatch, getInstantAfter } from '../../server/testing/factories/matches';
+import { createMatch, createTeamMatch } from '../../server/testing/factories/matches';
 import { createPlayer } from '../../server/testing/factories/players';
 import { LOS_ANGELES } from '../../server/testing/factories/regions';
 import { createStadium } from '../../server/testing/factories/stadiums';
 import { createTeam } from '../../server/testing/factories/teams';
+import { failRequests } from '../../server/testing/interceptors';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
@@ -51,7 +51,6 @@ test('Matches when empty, with long names, and on an error', async ({ server, op
   await createTeam(rival, { name: 'Borussia Mönchengladbach Fans' });
   await addParticipant(host, rival, match, { kind: 'team' });
   await createMatch(server, host, { stadiumId });
-  const failingDate = getLocalDate(getInstantAfter(server, 3 * DAY_MS), LOS_ANGELES.timeZone);
 
   const page = await openApp({ player: host, locationPermission: 'denied' });
   await page.getByText('No matches on this date').waitFor();
@@ -60,10 +59,8 @@ test('Matches when empty, with long names, and on an error', async ({ server, op
   await page.getByRole('button', { name: /^Next match/ }).click();
   await captureScreen(page, 'matches-long-names');
 
-  await page.route(`**/matches?*date=${failingDate}*`, (route) =>
-    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-  await selectDate(page, 3);
+  failRequests(server, /^GET \/matches\?/);
+  await selectDate(page, 4);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'matches-error');
 });

@@ -16,6 +16,11 @@ test('Create Match', async ({ demo: _demo, openApp }) => {
   await captureScreen(page, 'create-match-type');
 
   await clickButton(page, 'Continue');
+  await page.getByLabel(/^Step 2 of/).waitFor();
+  await clickButton(page, 'Continue');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'create-match-error');
+
   await clickButton(page, /^Stadium:/);
   await page.getByRole('dialog').getByText('Foundry Courts').waitFor();
   await captureScreen(page, 'stadium-search');
@@ -35,6 +40,7 @@ test('Create Match', async ({ demo: _demo, openApp }) => {
   await captureScreen(page, 'create-match-date');
 
   await clickButton(page, 'Done');
+  await page.getByRole('alert').waitFor({ state: 'detached' });
   await captureScreen(page, 'create-match-venue');
 
   await clickButton(page, 'Continue');
@@ -44,6 +50,16 @@ test('Create Match', async ({ demo: _demo, openApp }) => {
 
   await clickButton(page, 'Continue');
   await captureScreen(page, 'create-match-review');
+
+  await clickButton(page, 'Close and keep the draft');
+  await clickButton(page, 'Create a match');
+  await clickButton(page, 'Discard');
+  await captureScreen(page, 'create-match-discard');
+
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Post match');
+  await page.getByRole('button', { name: 'Manage match' }).waitFor();
+  await captureScreen(page, 'create-match-posted');
 });
 
 test('Edit Match', async ({ demo, openApp }) => {

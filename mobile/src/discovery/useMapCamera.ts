@@ -12,6 +12,8 @@ import type { MapViewHandle } from '@/services';
 const DEFAULT_RADIUS_METERS = 6000;
 /** A map whose center is farther than this from where the app put it has been moved by the user. */
 const PAN_THRESHOLD_METERS = 500;
+/** Where a selected pin is clear of the banners and the sheet, in fractions of the visible area's spans. */
+const UNCOVERED_FRACTIONS = { northOffset: 0.22, height: 0.25, width: 0.8 };
 
 type MapCamera = {
   mapRef: RefObject<MapViewHandle | null>;
@@ -46,12 +48,12 @@ export function useMapCamera({ lat, lng }: Coordinates): MapCamera {
 
   function revealPin(pin: Coordinates): void {
     const { latSpan, lngSpan } = visibleArea;
-    const latOffset = latSpan * 0.22;
+    const latOffset = latSpan * UNCOVERED_FRACTIONS.northOffset;
     const uncoveredArea = {
       ...visibleArea,
       lat: visibleArea.lat + latOffset,
-      latSpan: latSpan * 0.25,
-      lngSpan: lngSpan * 0.8,
+      latSpan: latSpan * UNCOVERED_FRACTIONS.height,
+      lngSpan: lngSpan * UNCOVERED_FRACTIONS.width,
     };
     if (!isInArea(pin, uncoveredArea))
       mapRef.current?.showArea({ lat: pin.lat - latOffset, lng: pin.lng, latSpan, lngSpan });

@@ -9,6 +9,7 @@ import {
 
 import type { MatchFormValues } from './formSchema';
 import { convertToFormValues } from './formValues';
+import { sortSlots } from './slotCounts';
 
 function buildMatchFields(values: MatchFormValues): MatchFields {
   const { type, stadium, durationMin, capacity, slots, feeNote, notes } = values;
@@ -18,7 +19,7 @@ function buildMatchFields(values: MatchFormValues): MatchFields {
     startAt: convertToInstant(values, stadium.timeZone),
     durationMin,
     capacity: type === 'general' ? capacity : slots.length,
-    slots,
+    slots: sortSlots(slots),
     feeNote,
     notes,
   };

@@ -3,6 +3,7 @@ import {
   type SlotInput,
   slotPositionSchema,
   type SlotSide,
+  slotSideSchema,
   type Sport,
 } from '@nearpost/domain';
 
@@ -16,6 +17,15 @@ export function countSlots(slots: SlotInput[], kind: SlotInput): number {
 
 export function replaceSlotCount(slots: SlotInput[], kind: SlotInput, count: number): SlotInput[] {
   return [...slots.filter((slot) => !isSameKind(slot, kind)), ...Array.from({ length: count }, () => kind)];
+}
+
+/** Orders by side, then from `GK` to `ANY`, so that equal sets of slots are equal lists. */
+export function sortSlots(slots: SlotInput[]): SlotInput[] {
+  return slotSideSchema.options.flatMap((side) =>
+    slotPositionSchema.options.flatMap((position) =>
+      slots.filter((slot) => isSameKind(slot, { side, position })),
+    ),
+  );
 }
 
 /** Returns text such as "1 × Goalkeeper, 2 × Defender", which is empty when `side` has no slot. */

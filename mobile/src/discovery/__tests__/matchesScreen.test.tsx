@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStorageKey } from '@/lib/storageKeys';
 
@@ -107,6 +107,18 @@ describe('the match list', () => {
     expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
   });
 
+  it('loads the next page at the end of the list', async () => {
+    await Promise.all(Array.from({ length: 20 }, () => createMatch(server, player, { startAt })));
+    await createMatch(server, player, { startAt: getLondonInstant(server, 1, '21:00') });
+    await launchApp(server, { player });
+    await selectDate(tomorrow);
+    const [firstCard] = await screen.findAllByLabelText(/^Lea Meadow, 19:00/);
+
+    await fireEventAsync.scroll(firstCard, { nativeEvent: { contentOffset: { x: 0, y: 300 } } });
+
+    expect(await screen.findByLabelText(/^Lea Meadow, 21:00/)).toBeOnTheScreen();
+  });
+
   it('links from the empty state to a match 200 days later', async () => {
     await createMatch(server, player, { startAt: getLondonInstant(server, 200) });
     await launchApp(server, { player });
@@ -165,6 +177,18 @@ describe('a guest', () => {
     await pressButton(/as a guest/);
 
     expect(await screen.findByRole('button', { name: 'Region: London' })).toBeOnTheScreen();
+  });
+
+  it('starts on the region picker when the time zone has no region', async () => {
+    const getCalendarsSpy = jest
+      .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
+      .mockReturnValue([{ timeZone: 'Antarctica/Troll', uses24hourClock: true }]);
+    await launchApp(server);
+
+    await pressButton(/as a guest/);
+
+    expect(await screen.findByLabelText('Search cities')).toBeOnTheScreen();
+    getCalendarsSpy.mockRestore();
   });
 
   it('continues to the pressed match after sign-in', async () => {

@@ -1,4 +1,4 @@
-import { type MatchFilter, SPORT_LABELS, sportSchema } from '@nearpost/domain';
+import { type MatchFilter, SPORT_LABELS } from '@nearpost/domain';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Option } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPORT_OPTIONS } from '@/teams';
 
 const TYPE_OPTIONS: Option<MatchFilter['type']>[] = [
   { value: undefined, label: 'All' },
@@ -15,9 +16,9 @@ const TYPE_OPTIONS: Option<MatchFilter['type']>[] = [
   { value: 'mercenary', label: 'Mercenary' },
 ];
 
-const SPORT_OPTIONS: Option<MatchFilter['sport']>[] = [
+const SPORT_FILTER_OPTIONS: Option<MatchFilter['sport']>[] = [
   { value: undefined, label: 'Both' },
-  ...sportSchema.options.map((sport) => ({ value: sport, label: SPORT_LABELS[sport] })),
+  ...SPORT_OPTIONS,
 ];
 
 type Props = { filter: MatchFilter; onChange(filter: MatchFilter): void };
@@ -48,7 +49,12 @@ export function MatchFilterBar({ filter, onChange }: Props): ReactNode {
       />
       {isSheetOpen && (
         <Sheet title="Which sport?" onClose={() => setIsSheetOpen(false)}>
-          <ChoiceChips label="Sport" options={SPORT_OPTIONS} value={filter.sport} onChange={selectSport} />
+          <ChoiceChips
+            label="Sport"
+            options={SPORT_FILTER_OPTIONS}
+            value={filter.sport}
+            onChange={selectSport}
+          />
         </Sheet>
       )}
     </View>

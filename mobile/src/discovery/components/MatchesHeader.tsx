@@ -7,19 +7,20 @@ import { NotificationBell } from '@/notifications';
 
 import { RegionPill } from './RegionPill';
 
-const MIN_REGULAR_WIDTH = 360;
+/** On a narrower screen the wordmark would truncate the region's name. */
+const MIN_WORDMARK_SCREEN_WIDTH = 360;
 
 type Props = { children?: ReactNode };
 
 export function MatchesHeader({ children }: Props): ReactNode {
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width } = useWindowDimensions();
   return (
     <Chrome>
-      <View className={isCompact ? 'flex-row items-center gap-1' : 'flex-row items-center gap-2.5'}>
+      <View className="flex-row items-center gap-2.5">
         <View className="grow">
-          <Logo />
+          <Logo isMarkOnly={width < MIN_WORDMARK_SCREEN_WIDTH} />
         </View>
-        <RegionPill isCompact={isCompact} />
+        <RegionPill />
         <NotificationBell />
       </View>
       {children}

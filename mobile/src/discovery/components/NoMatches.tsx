@@ -24,7 +24,7 @@ export function NoMatches({
     <EmptyState
       icon="football-outline"
       title="No matches on this date"
-      message={isFiltered ? 'Nothing fits your filters.' : 'Post one, and players nearby can apply.'}
+      message={isFiltered ? 'Nothing fits your filters.' : 'Post one for players nearby.'}
     >
       <Button label="Create a match" icon="add" onPress={onCreate} />
       {isFiltered && <Button label="Clear filters" variant="secondary" onPress={onClearFilter} />}

@@ -7,12 +7,7 @@ import { RegionPickerSheet } from '@/regions';
 
 import { useSelectedRegion } from '../useSelectedRegion';
 
-type Props = {
-  /** Omits the pin icon, to leave room for the name. */
-  isCompact: boolean;
-};
-
-export function RegionPill({ isCompact }: Props): ReactNode {
+export function RegionPill(): ReactNode {
   const { region, selectRegion } = useSelectedRegion();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -22,16 +17,10 @@ export function RegionPill({ isCompact }: Props): ReactNode {
         role="button"
         aria-label={region ? `Region: ${region.name}` : 'Region'}
         onPress={() => setIsPickerOpen(true)}
-        className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-chrome-inset pl-3 pr-2.5 active:opacity-70"
+        className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-chrome-inset px-3 active:opacity-70"
       >
-        {!isCompact && <Icon name="location" size={16} color="accent" />}
-        <Text
-          variant={isCompact ? 'label' : 'body'}
-          weight="semibold"
-          color="on-chrome"
-          numberOfLines={1}
-          className="shrink"
-        >
+        <Icon name="location" size={16} color="accent" />
+        <Text weight="semibold" color="on-chrome" numberOfLines={1} className="shrink">
           {region?.name ?? 'Region'}
         </Text>
         <Icon name="chevron-down" size={14} color="on-chrome" />

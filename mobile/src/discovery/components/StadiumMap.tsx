@@ -51,7 +51,7 @@ export function StadiumMap({ region }: Props): ReactNode {
   const selectedPin = pins.find((pin) => pin.id === selectedId);
 
   const revealSelectedPin = useEffectEvent(() => {
-    if (selectedPin) revealPin(selectedPin);
+    if (selectedPin && !isListVisible) revealPin(selectedPin);
   });
   useEffect(() => revealSelectedPin(), [selectedId]);
 

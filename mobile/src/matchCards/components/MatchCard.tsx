@@ -88,7 +88,7 @@ export function MatchCard({
       </View>
       <View className="flex-1 gap-2">
         <View>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={3}>
             {title}
           </Text>
           {subtitle !== '' && (

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { getLondonDate } from '../../../../server/testing/factories/discovery';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createStadium } from '../../../../server/testing/factories/stadiums';
+import { interceptRequests } from '../../../../server/testing/interceptors';
 import { enterText, pressButton } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -20,10 +21,12 @@ beforeEach(async () => {
   await fillInMatch(getLondonDate(server, 3));
 });
 
-/** Presses Post match while the server processes `url` and then closes the connection instead of responding. */
-async function postWithLostResponse(url: string) {
-  server.setInterceptor((request, response, next) => {
-    if (request.url === url) response.end = () => response.destroy();
+/** Presses Post match. The server handles the request that matches `pattern`, then closes the connection. */
+async function postWithLostResponse(pattern: RegExp) {
+  interceptRequests(server, pattern, (request, response, next) => {
+    // A compressed response would send its first bytes before `end`.
+    request.headers['accept-encoding'] = 'identity';
+    response.end = () => response.destroy();
     next();
   });
   await pressButton('Post match');
@@ -87,7 +90,7 @@ describe('a Create Match draft', () => {
 
   it('survives a lost refresh response', async () => {
     server.clock.advanceTime(HOUR_MS);
-    await postWithLostResponse('/auth/refresh');
+    await postWithLostResponse(/^POST \/auth\/refresh$/);
 
     await postMatch();
 
@@ -97,7 +100,7 @@ describe('a Create Match draft', () => {
 
 describe('posting again after a lost response', () => {
   it('creates no duplicate', async () => {
-    await postWithLostResponse('/matches');
+    await postWithLostResponse(/^POST \/matches$/);
 
     await postMatch();
 
@@ -105,7 +108,7 @@ describe('posting again after a lost response', () => {
   });
 
   it('offers later changes as an edit of the posted match', async () => {
-    await postWithLostResponse('/matches');
+    await postWithLostResponse(/^POST \/matches$/);
     await pressButton(/£6 each/);
     await enterText('Fee (optional)', 'Free');
     await continueToStep(4);

@@ -1,5 +1,6 @@
 import type { Match } from '@nearpost/domain';
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addParticipant } from '../../../../server/testing/factories/applications';
 import { getLondonInstant } from '../../../../server/testing/factories/discovery';
@@ -59,6 +60,17 @@ describe('Edit Match', () => {
     ]);
   });
 
+  it('keeps the capacity when only a position slot is added', async () => {
+    const host = await createPlayer(server);
+    const match = await createMatch(server, host, { capacity: 10 });
+    await openFromManageMatch(host, match, /^Edit match/);
+
+    await pressButton('Increase Goalkeeper');
+    await saveChanges();
+
+    expect(await getMatchDetail(host, match)).toMatchObject({ capacity: 10, neededPositions: ['GK', 'ANY'] });
+  });
+
   it('keeps the opponent’s slots when a home slot is added', async () => {
     const { match, homeLeader } = await createTeamMatchWithOpponent(server, {
       slots: [{ side: 'away', position: 'GK' }],
@@ -69,6 +81,16 @@ describe('Edit Match', () => {
     await saveChanges();
 
     expect((await getMatchDetail(homeLeader, match)).neededPositions).toEqual(['GK', 'FW']);
+  });
+
+  it('stores no draft when nothing was changed', async () => {
+    const host = await createPlayer(server);
+    await openFromManageMatch(host, await createMatch(server, host), /^Edit match/);
+    await fireEventAsync(await screen.findByLabelText('Fee (optional)'), 'blur');
+
+    await pressButton('Back');
+
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('editMatchDraft'));
   });
 
   it('disables the removal of a filled slot', async () => {

@@ -1,17 +1,16 @@
-import { type MatchType, matchTypeSchema, type Sport, SPORT_LABELS, sportSchema } from '@nearpost/domain';
+import { type MatchType, matchTypeSchema, type Sport } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPORT_OPTIONS } from '@/teams';
 
 import type { MatchForm } from '../formSchema';
 import { SPORT_DEFAULTS } from '../formValues';
 import { MatchTypeOption } from './MatchTypeOption';
 import { TeamFields } from './TeamFields';
-
-const SPORT_OPTIONS = sportSchema.options.map((sport) => ({ value: sport, label: SPORT_LABELS[sport] }));
 
 type Props = { form: MatchForm };
 

@@ -11,7 +11,7 @@ export const MATCH_TYPE_CONTENT = {
   general: {
     icon: 'people-outline',
     title: 'General match',
-    description: 'Players apply one by one, and you choose.',
+    description: 'Players apply one by one, and you choose who plays.',
   },
   team: {
     icon: 'shield-outline',
@@ -32,8 +32,8 @@ export function MatchTypeOption({ type, isSelected, onPress }: Props): ReactNode
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center gap-3 rounded-row bg-surface active:opacity-70',
-        isSelected ? 'border-2 border-primary p-[15px]' : 'border border-border p-4',
+        'flex-row items-center gap-3 rounded-row border-2 bg-surface p-4 active:opacity-70',
+        isSelected ? 'border-primary' : 'border-border',
       )}
     >
       <IconTile icon={icon} />
