@@ -7,19 +7,28 @@ export const MAX_RECORD_SAMPLE_COUNT = 50_000;
 /** Sensors report values such as 0 and -10 without skin contact. They are stored, and the report ignores them. */
 const heartRateSchema = z.int().min(-9999).max(9999);
 
-/** Checks the length first, so that an oversized array is refused without validating its elements. */
-function createSampleArraySchema<Element>(elementSchema: z.ZodType<Element>): z.ZodType<Element[]> {
-  return z.array(z.unknown()).max(MAX_RECORD_SAMPLE_COUNT).pipe(z.array(elementSchema));
+/** Stops at the first violation, where `z.array` would build one issue for each invalid element. */
+function createSampleArraySchema<Element>(
+  elementSchema: z.ZodType<Element>,
+  elementDescription: string,
+): z.ZodType<Element[]> {
+  return z.custom<Element[]>(
+    (values) =>
+      Array.isArray(values) &&
+      values.length <= MAX_RECORD_SAMPLE_COUNT &&
+      values.every((value) => elementSchema.safeParse(value).success),
+    `Expected an array of at most ${MAX_RECORD_SAMPLE_COUNT} elements, each ${elementDescription}.`,
+  );
 }
 
 /** The activity samples of one record, as four arrays of equal length. */
 export const sampleSeriesSchema = z
   .object({
     /** Milliseconds since the record's `startedAt`. */
-    offsetsMs: createSampleArraySchema(z.int32().min(0)),
-    latitudes: createSampleArraySchema(latitudeSchema.nullable()),
-    longitudes: createSampleArraySchema(longitudeSchema.nullable()),
-    heartRates: createSampleArraySchema(heartRateSchema.nullable()),
+    offsetsMs: createSampleArraySchema(z.int32().min(0), 'a non-negative 32-bit integer'),
+    latitudes: createSampleArraySchema(latitudeSchema.nullable(), 'null or a number within ±90'),
+    longitudes: createSampleArraySchema(longitudeSchema.nullable(), 'null or a number within ±180'),
+    heartRates: createSampleArraySchema(heartRateSchema.nullable(), 'null or an integer within ±9999'),
   })
   .refine(
     ({ offsetsMs, latitudes, longitudes, heartRates }) =>

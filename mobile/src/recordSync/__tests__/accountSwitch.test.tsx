@@ -1,4 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildStorageKey } from '@/lib/storageKeys';
 
 import { createMatch } from '../../../../server/testing/factories/matches';
 import { createPlayer } from '../../../../server/testing/factories/players';
@@ -7,7 +10,7 @@ import { suspendNextResponse } from '../../../../server/testing/interceptors';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
-import { openReports, signIn, signOut } from './syncActions';
+import { launchWithWatch, openReports, signIn, signOut } from './syncActions';
 
 const server = setUpServer();
 
@@ -61,8 +64,7 @@ describe('the watch', () => {
   async function launchWithScheduledMatch() {
     const player = await createPlayer(server, { nickname: 'Alex' });
     const match = await createMatch(server, player);
-    const app = await launchApp(server, { player });
-    await waitFor(() => expect(app.watch.store.getState().context.schedule).toHaveLength(1));
+    const app = await launchWithWatch(server, player);
     return { ...app, player, match };
   }
 
@@ -83,6 +85,17 @@ describe('the watch', () => {
     await openReports();
 
     expect(await screen.findByRole('button', { name: /Lea Meadow/ })).toHaveTextContent(/Pending/);
+  });
+
+  it('keeps its schedule when the app launches offline without a cache', async () => {
+    const { watch, services, player, setOnline } = await launchWithScheduledMatch();
+    await setOnline(false);
+    await screen.unmountAsync();
+    await AsyncStorage.removeItem(buildStorageKey(player.id, 'queryCache'));
+
+    await launchApp(server, { device: { watch, services } });
+
+    expect(watch.store.getState().context.schedule).toHaveLength(1);
   });
 
   it('loses the user and schedule at sign-out', async () => {

@@ -14,7 +14,7 @@ import { createHeadlessPhone } from '../../../testing/headlessPhone';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
-import { openReports, openReportSync } from './syncActions';
+import { launchWithWatch, openReports, openReportSync } from './syncActions';
 
 const server = setUpServer();
 const HEART_RATE_CHART = { name: /^Heart rate chart/ };
@@ -44,7 +44,7 @@ async function cacheBrowsedDates(player: TestPlayer) {
 }
 
 it('keeps a record in the inbox while the database is full, and imports it later', async () => {
-  const { watch, services } = await launchApp(server, { player: await createPlayer(server) });
+  const { watch, services } = await launchWithWatch(server, await createPlayer(server));
   await openReportSync();
   await screen.findByText('No records yet');
   const database = await services.openRecordDatabase();

@@ -6,9 +6,8 @@ import { buildRecord, buildSamples, countServerRows } from '../../../../server/t
 import { filterRequests } from '../../../../server/testing/interceptors';
 import kotlinPayload from '../../../../wear/fixtures/offline-recording-payload.json';
 import { pressButton } from '../../../testing/actions';
-import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
-import { openReports } from './syncActions';
+import { launchWithWatch, openReports } from './syncActions';
 
 const server = setUpServer();
 
@@ -30,7 +29,7 @@ function captureRequestBodies() {
 
 describe('check 9', () => {
   it('shows a recording from a disconnected watch after it reconnects', async () => {
-    const { watch } = await launchApp(server, { player: await createPlayer(server) });
+    const { watch } = await launchWithWatch(server, await createPlayer(server));
     await openReports();
     await act(async () => watch.setSwitches({ isConnected: false }));
     const startMs = Date.now();
@@ -49,7 +48,7 @@ describe('check 9', () => {
 
   it('shows the same recording from the payload that the Kotlin recorder produces', async () => {
     const player = await createPlayer(server);
-    const { watch } = await launchApp(server, { player });
+    const { watch } = await launchWithWatch(server, player);
     await openReports();
 
     await act(async () => watch.addInboxEntry(JSON.stringify({ ...kotlinPayload, ownerId: player.id })));
@@ -61,7 +60,7 @@ describe('check 9', () => {
 
 describe('check 10', () => {
   async function syncRecordWithoutConsent() {
-    const { watch } = await launchApp(server, { player: await createPlayer(server) });
+    const { watch } = await launchWithWatch(server, await createPlayer(server));
     const getRequestBodies = captureRequestBodies();
     const record = buildRecord();
     await openReports();

@@ -19,7 +19,8 @@ type Props = { children: ReactNode };
 /** Renders `children` without waiting for the database: only the queries that read it can fail. */
 export function RecordsProvider({ children }: Props): ReactNode {
   const services = useServices();
-  const { user, queryClient } = useSession();
+  const { user, api, queryClient } = useSession();
+  const [launchApi] = useState(api);
   const [recordServices] = useState(() => createRecordServices(services));
 
   useEffect(
@@ -34,7 +35,7 @@ export function RecordsProvider({ children }: Props): ReactNode {
 
   return (
     <RecordsContext value={recordServices}>
-      <WatchConnector key={user?.id ?? 'guest'} />
+      <WatchConnector key={user?.id ?? 'guest'} isRestoredSession={api === launchApi} />
       {children}
     </RecordsContext>
   );

@@ -44,19 +44,19 @@ export function useInboxImport(): void {
 }
 
 /** Sends the watch the signed-in user and their schedule whenever either changes. */
-export function useWatchContextUpdates(): void {
+export function useWatchContextUpdates(isRestoredSession: boolean): void {
   const { watchGateway } = useServices();
   const { store } = useRecordServices();
   const { user } = useSession();
   const { data: watchStatus } = useWatchStatus();
-  const isSupported = watchStatus !== undefined && watchStatus !== 'unsupported';
   const { data: schedule } = useSchedule();
 
   useEffect(() => {
-    if (!isSupported) return;
+    // The watch has this user's schedule from an earlier launch. An empty one would clear its tile.
+    if (isRestoredSession && user && !schedule) return;
     // After a failure, the next change of watchStatus or the next launch sends it again.
     watchGateway.sendContext(buildWatchContext(user, schedule ?? [])).catch(() => undefined);
-  }, [watchGateway, isSupported, watchStatus, user, schedule]);
+  }, [watchGateway, isRestoredSession, watchStatus, user, schedule]);
 
   useEffect(() => {
     if (!schedule) return;
