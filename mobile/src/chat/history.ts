@@ -40,6 +40,11 @@ export function addMessages(history: ChatHistory, messages: ChatMessage[]): Chat
   };
 }
 
+/** Ignores a message in the synced range: a resend can return an old one, which paging would then skip to. */
+export function addLiveMessage(history: ChatHistory, message: ChatMessage): ChatHistory {
+  return message.sentAt > history.syncedSentAt ? addMessages(history, [message]) : history;
+}
+
 export function trimHistory(history: ChatHistory): ChatHistory {
   if (history.messages.length <= MAX_PERSISTED_MESSAGE_COUNT) return history;
   return {

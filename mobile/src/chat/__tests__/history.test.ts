@@ -2,7 +2,14 @@ import type { ChatMessagePage } from '@nearpost/domain';
 
 import { ApiError } from '@/api/errors';
 
-import { addMessages, type ChatHistory, EMPTY_HISTORY, extendHistory, syncHistory } from '../history';
+import {
+  addLiveMessage,
+  addMessages,
+  type ChatHistory,
+  EMPTY_HISTORY,
+  extendHistory,
+  syncHistory,
+} from '../history';
 import { buildMessage } from './testMessages';
 
 function buildHistory(indexes: number[], syncedIndex: number): ChatHistory {
@@ -76,6 +83,12 @@ describe('syncHistory', () => {
     const fetchPage = jest.fn().mockRejectedValue(error);
 
     await expect(syncHistory({ fetchPage, getHistory: () => buildHistory([1], 1) })).rejects.toBe(error);
+  });
+});
+
+describe('addLiveMessage', () => {
+  it('ignores a resent message that is older than the loaded pages', () => {
+    expect(listIndexes(addLiveMessage(buildHistory([900], 900), buildMessage(1)))).toEqual([900]);
   });
 });
 

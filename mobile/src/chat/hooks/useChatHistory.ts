@@ -8,7 +8,7 @@ import { useSession } from '@/session';
 
 import { fetchMessages } from '../api';
 import {
-  addMessages,
+  addLiveMessage,
   type ChatHistory,
   EMPTY_HISTORY,
   extendHistory,
@@ -20,7 +20,7 @@ import { chatKeys } from '../queryKeys';
 
 export function cacheMessage(queryClient: QueryClient, message: ChatMessage): void {
   queryClient.setQueryData<ChatHistory>(chatKeys.history(message.matchId), (history) =>
-    addMessages(history ?? EMPTY_HISTORY, [message]),
+    addLiveMessage(history ?? EMPTY_HISTORY, message),
   );
 }
 

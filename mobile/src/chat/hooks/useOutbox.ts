@@ -18,7 +18,7 @@ export type Outbox = {
   discardMessage(messageId: string): void;
 };
 
-/** Holds each message until it is in `history`. `stored` keeps them through a restart and an expired session. */
+/** Holds each message until the server has it. `stored` keeps them through a restart and an expired session. */
 export function useOutbox(stored: StoredValue<NewChatMessage[]>, history: ChatMessage[]): Outbox {
   const { queryClient } = useSession();
   const { socket } = useRealtime();
@@ -26,7 +26,7 @@ export function useOutbox(stored: StoredValue<NewChatMessage[]>, history: ChatMe
     (stored.value ?? []).map((message): OutgoingMessage => ({ ...message, status: 'failed' })),
   );
 
-  // This also settles a message whose acknowledgement was lost.
+  // A message in `history` is stored, even if its acknowledgement was lost.
   const unconfirmedMessages = messages.filter(({ id }) => !history.some((message) => message.id === id));
   if (unconfirmedMessages.length < messages.length) setMessages(unconfirmedMessages);
 
@@ -35,13 +35,20 @@ export function useOutbox(stored: StoredValue<NewChatMessage[]>, history: ChatMe
   );
   useEffect(() => saveMessages(messages), [messages]);
 
+  function discardMessage(messageId: string): void {
+    setMessages((current) => current.filter(({ id }) => id !== messageId));
+  }
+
   function submitMessage({ id, matchId, body }: NewChatMessage): void {
     setMessages((current) => [
       ...current.filter((message) => message.id !== id),
       { id, matchId, body, status: 'sending' },
     ]);
     sendMessage(socket, { id, matchId, body }).then(
-      (message) => cacheMessage(queryClient, message),
+      (message) => {
+        cacheMessage(queryClient, message);
+        discardMessage(id);
+      },
       (error: unknown) => {
         setMessages((current) =>
           current.map((message) => (message.id === id ? { ...message, status: 'failed' } : message)),
@@ -54,6 +61,6 @@ export function useOutbox(stored: StoredValue<NewChatMessage[]>, history: ChatMe
   return {
     messages: unconfirmedMessages,
     submitMessage,
-    discardMessage: (messageId) => setMessages((current) => current.filter(({ id }) => id !== messageId)),
+    discardMessage,
   };
 }
