@@ -1,3 +1,4 @@
+import type { Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
@@ -32,12 +33,17 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** A deep link to the screen on top only changes its params. A new key resets the previous item's state. */
+function getContentKey({ name, params }: Route<string>): string {
+  return name === 'Tabs' ? name : JSON.stringify(params);
+}
+
 export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <ScreenErrorBoundary>
+        <ScreenErrorBoundary key={getContentKey(route)}>
           <SheetHost>
             <AuthGate routeName={route.name}>{children}</AuthGate>
           </SheetHost>
