@@ -58,7 +58,12 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="CreateMatch" component={CreateMatchScreen} />
       <Stack.Screen name="EditMatch" component={EditMatchScreen} />
       <Stack.Screen name="ChatRoom" component={ChatRoomScreen} />
-      <Stack.Screen name="Formation" component={FormationScreen} />
+      {/* From iOS 26, a swipe anywhere goes back by default, which competes with dragging a player. */}
+      <Stack.Screen
+        name="Formation"
+        component={FormationScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="TeamDetail" component={TeamDetailScreen} />
       <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
       <Stack.Screen name="EditTeam" component={EditTeamScreen} />

@@ -13,8 +13,11 @@ export type StoredValue<Value> = {
   value: Value | null;
   /** Null deletes the stored value. */
   saveValue(value: Value | null): void;
-  /** Applies `update` to the last saved value, which can be newer than `value`. Does nothing without one. */
-  updateValue(update: (value: Value) => Value): void;
+  /**
+   * Applies `update` to the last saved value, which can be newer than `value`, or else to `defaultValue`.
+   * Does nothing without either.
+   */
+  updateValue(update: (value: Value) => Value, defaultValue?: Value): void;
 };
 
 /** A draft or preference of the current user. It survives a restart, sign-out and an expired session. */
@@ -44,8 +47,8 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
     isLoaded: !isPending,
     value: data ?? null,
     saveValue,
-    updateValue(update) {
-      const currentValue = queryClient.getQueryData<Value>(queryKey) ?? null;
+    updateValue(update, defaultValue) {
+      const currentValue = queryClient.getQueryData<Value>(queryKey) ?? defaultValue ?? null;
       if (currentValue !== null) saveValue(update(currentValue));
     },
   };
