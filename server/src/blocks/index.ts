@@ -1,2 +1,2 @@
-export { hasBlock } from './queries';
+export { type Block, hasBlock, insertBlock, lockBlockUsers } from './queries';
 export { createBlocksRouter } from './routes';

@@ -10,9 +10,12 @@ export async function hasBlock(database: Database, { blockerId, blockedId }: Blo
   return (await queryOptionalRow(database, sql, [blockerId, blockedId])) !== null;
 }
 
-/** Delays the deletion of either account until the transaction ends. Returns false when one is missing. */
+/**
+ * Serializes the transaction with an application or offer between the users, and with the deletion of
+ * either account. Returns false when one is missing.
+ */
 export async function lockBlockUsers(database: Database, { blockerId, blockedId }: Block): Promise<boolean> {
-  const sql = 'SELECT 1 FROM users WHERE id IN ($1, $2) AND deleted_at IS NULL FOR SHARE';
+  const sql = 'SELECT 1 FROM users WHERE id IN ($1, $2) AND deleted_at IS NULL ORDER BY id FOR NO KEY UPDATE';
   return (await queryRows(database, sql, [blockerId, blockedId])).length === 2;
 }
 

@@ -4,20 +4,15 @@ import { Router } from 'express';
 import type { ServiceContext } from '../context';
 import { authenticateRequest } from '../sessions';
 import { deleteBlock } from './queries';
-import { blockPlayer, listBlockedPlayers } from './service';
+import { listBlockedPlayers } from './service';
 
+/** PUT /blocks/:id is in moderation/, because it depends on features that import this one. */
 export function createBlocksRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.get('/blocks', async (request, response) => {
     const { userId } = await authenticateRequest(context, request);
     response.json(await listBlockedPlayers(context, userId, pageQuerySchema.parse(request.query)));
-  });
-
-  router.put('/blocks/:id', async (request, response) => {
-    const { userId } = await authenticateRequest(context, request);
-    await blockPlayer(context, { blockerId: userId, blockedId: idParamsSchema.parse(request.params).id });
-    response.status(204).end();
   });
 
   router.delete('/blocks/:id', async (request, response) => {

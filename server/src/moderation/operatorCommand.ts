@@ -1,51 +1,29 @@
 import { idSchema } from '@nearpost/domain';
 import { z } from 'zod';
 
-import { removeMessage } from '../chat';
-import {
-  type OpenAbuseReport,
-  resolveAbuseReport,
-  selectOpenAbuseReports,
-  updateSuspendedAt,
-} from './queries';
-import { type OperatorContext, suspendAccount } from './service';
+import type { ServiceContext } from '../context';
+import { runInTransaction } from '../db/transaction';
+import { OPERATOR_ACTIONS, type OperatorAction } from './operatorActions';
+import { lockResource, type OpenAbuseReport, selectOpenAbuseReports } from './operatorQueries';
 
-const USAGE = `Usage: npm run moderate -- <command>
+type OperatorContext = Pick<ServiceContext, 'pool' | 'clock'>;
+type CommandResult = { exitCode: number; output: string };
 
-  list                         Show the oldest open reports
-  resolve <report id>          Close a report
-  remove-message <message id>  Delete a chat message for everyone
-  suspend <user id>            End an account's sessions and refuse its sign-ins
-  reinstate <user id>          Let a suspended account sign in again`;
+const SYNTAX_COLUMN_WIDTH = 29;
 
-const actionNameSchema = z.enum(['resolve', 'remove-message', 'suspend', 'reinstate']);
-const actionArgumentsSchema = z.tuple([actionNameSchema, idSchema]);
+const actionArgumentsSchema = z.tuple([z.string(), idSchema]);
 
-type Action = {
-  resourceName: string;
-  successMessage: string;
-  /** Resolves with false when no resource has `id`. */
-  applyAction(context: OperatorContext, id: string): Promise<boolean>;
-};
+function formatUsageLine(syntax: string, description: string): string {
+  return `  ${syntax.padEnd(SYNTAX_COLUMN_WIDTH)}${description}`;
+}
 
-const ACTIONS: Record<z.infer<typeof actionNameSchema>, Action> = {
-  resolve: {
-    resourceName: 'open report',
-    successMessage: 'Report resolved.',
-    applyAction: ({ pool, clock }, id) => resolveAbuseReport(pool, id, clock.now()),
-  },
-  'remove-message': {
-    resourceName: 'message',
-    successMessage: 'Message removed.',
-    applyAction: ({ pool }, id) => removeMessage(pool, id),
-  },
-  suspend: { resourceName: 'account', successMessage: 'Account suspended.', applyAction: suspendAccount },
-  reinstate: {
-    resourceName: 'account',
-    successMessage: 'Account reinstated.',
-    applyAction: ({ pool }, id) => updateSuspendedAt(pool, id, null),
-  },
-};
+const USAGE = [
+  'Usage: npm run moderate -- <command>\n',
+  formatUsageLine('list', 'Show the oldest open reports'),
+  ...OPERATOR_ACTIONS.map(({ name, resourceName, description }) =>
+    formatUsageLine(`${name} <${resourceName} id>`, description),
+  ),
+].join('\n');
 
 /** Users' text is quoted as JSON, so that a line break in it cannot imitate another report. */
 function formatReport({ responsibleUser, ...report }: OpenAbuseReport): string {
@@ -55,28 +33,38 @@ function formatReport({ responsibleUser, ...report }: OpenAbuseReport): string {
   reason    ${report.reason}
   details   ${JSON.stringify(report.details)}
   ${report.targetType.padEnd(9)} ${report.targetId} ${JSON.stringify(report.content)}
-  user      ${responsibleUser.id} ${JSON.stringify(responsibleUser.nickname)}${suspensionLabel}
+  account   ${responsibleUser.id} ${JSON.stringify(responsibleUser.nickname)}${suspensionLabel}
+  image     ${report.imageUrl ?? '(none)'}
   reporter  ${report.reporterId ?? '(deleted account)'}`;
 }
 
-async function listOpenReports({ pool }: OperatorContext): Promise<string> {
+async function listOpenReports({ pool }: OperatorContext): Promise<CommandResult> {
   const reports = await selectOpenAbuseReports(pool);
   const summary = `Open reports: ${reports[0]?.openCount ?? 0} (${reports.length} shown)`;
-  return [...reports.map(formatReport), summary].join('\n\n');
+  return { exitCode: 0, output: [...reports.map(formatReport), summary].join('\n\n') };
+}
+
+function runAction(
+  { pool, clock }: OperatorContext,
+  { resourceName, applyAction }: OperatorAction,
+  id: string,
+): Promise<CommandResult> {
+  return runInTransaction(pool, async (client) => {
+    const isFound = await lockResource(client, resourceName, id);
+    if (!isFound) return { exitCode: 1, output: `No ${resourceName} has the id ${id}.` };
+
+    await applyAction(client, id, clock.now());
+    return { exitCode: 0, output: 'Done.' };
+  });
 }
 
 export async function runOperatorCommand(
   context: OperatorContext,
   commandArguments: string[],
-): Promise<{ exitCode: number; output: string }> {
-  if (commandArguments.join(' ') === 'list') return { exitCode: 0, output: await listOpenReports(context) };
+): Promise<CommandResult> {
+  if (commandArguments.join(' ') === 'list') return listOpenReports(context);
 
-  const actionArguments = actionArgumentsSchema.safeParse(commandArguments).data;
-  if (!actionArguments) return { exitCode: 2, output: USAGE };
-
-  const [actionName, id] = actionArguments;
-  const { resourceName, successMessage, applyAction } = ACTIONS[actionName];
-  return (await applyAction(context, id))
-    ? { exitCode: 0, output: successMessage }
-    : { exitCode: 1, output: `No ${resourceName} has the id ${id}.` };
+  const [actionName, id] = actionArgumentsSchema.safeParse(commandArguments).data ?? [];
+  const action = OPERATOR_ACTIONS.find(({ name }) => name === actionName);
+  return action && id ? runAction(context, action, id) : { exitCode: 2, output: USAGE };
 }

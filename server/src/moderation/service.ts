@@ -1,15 +1,13 @@
-import { type AbuseReport, RuleViolationError } from '@nearpost/domain';
+import { type AbuseReport, NotFoundError, RuleViolationError } from '@nearpost/domain';
 
+import { type Block, insertBlock, lockBlockUsers } from '../blocks';
 import { getReadableMessage } from '../chat';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { deleteUserSessions } from '../sessions';
 import { getTeam } from '../teams';
 import { getUser, lockUserForShare } from '../users';
-import { insertAbuseReport, type ReportedTarget, updateSuspendedAt } from './queries';
-
-/** The part of the context that the operator command provides. */
-export type OperatorContext = Pick<ServiceContext, 'pool' | 'clock'>;
+import { closeBlockedRequests } from './blockedRequests';
+import { insertAbuseReport, type ReportedTarget } from './queries';
 
 async function getReportedTarget(
   context: ServiceContext,
@@ -45,11 +43,14 @@ export async function createAbuseReport(
   });
 }
 
-/** Ends the account's sessions and sockets, and refuses new ones. Returns false when no account has `userId`. */
-export function suspendAccount({ pool, clock }: OperatorContext, userId: string): Promise<boolean> {
-  return runInTransaction(pool, async (client) => {
-    const isFound = await updateSuspendedAt(client, userId, clock.now());
-    await deleteUserSessions(client, userId);
-    return isFound;
+export async function blockPlayer({ pool, clock }: ServiceContext, block: Block): Promise<void> {
+  if (block.blockerId === block.blockedId)
+    throw new RuleViolationError('self_block', 'You can’t block yourself.');
+
+  await runInTransaction(pool, async (client) => {
+    if (!(await lockBlockUsers(client, block))) throw new NotFoundError('player');
+    const now = clock.now();
+    await insertBlock(client, block, now);
+    await closeBlockedRequests(client, block, now);
   });
 }
