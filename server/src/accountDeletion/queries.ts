@@ -11,8 +11,8 @@ const ERASURE_STATEMENTS = [
   'DELETE FROM abuse_reports WHERE reported_user_id = $1',
   // The operator can still act on the reports that the user sent.
   `UPDATE abuse_reports SET reporter_id = NULL, details = '' WHERE reporter_id = $1`,
-  // Hosts put phone numbers and payment details in these columns.
-  `UPDATE matches SET notes = '', fee_note = '' WHERE host_user_id = $1`,
+  `UPDATE matches SET notes = '' WHERE notes_author_id = $1`,
+  `UPDATE matches SET fee_note = '' WHERE fee_note_author_id = $1`,
 ];
 
 /** Erases the rows that need no rule of their own feature. */

@@ -11,7 +11,7 @@ import { deleteAvatar } from '../profiles';
 import { eraseUserRecords } from '../records';
 import { removeUserFromTeams } from '../rosters';
 import { deleteUserSessions } from '../sessions';
-import { confirmSocialIdentity } from '../socialAuth';
+import { confirmSocialIdentity, deleteSocialGrants } from '../socialAuth';
 import { lockUserForUpdate } from '../users';
 import { anonymizeUser, eraseRemainingRows } from './queries';
 
@@ -26,6 +26,7 @@ async function eraseAccount(context: ServiceContext, client: PoolClient, userId:
   await eraseUserRecords(client, userId);
   await deleteAvatar(client, userId);
   await revokeResetCode(context, client, email);
+  await deleteSocialGrants(client, email);
   await deleteUserSessions(client, userId);
 
   // Changing the unique email strengthens the lock to FOR UPDATE. That waits for every transaction that has

@@ -62,6 +62,10 @@ export function consumeGrant(
   );
 }
 
+export function deleteSocialGrants(database: Database, email: string): Promise<void> {
+  return executeStatement(database, 'DELETE FROM social_grants WHERE email = $1', [email]);
+}
+
 export async function findIdentityUserId(
   database: Database,
   { issuer, subject }: VerifiedIdentity,

@@ -1,9 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS } from '@nearpost/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { addParticipant, sendApplication } from '../../../testing/factories/applications';
 import { connectChatClient } from '../../../testing/factories/chat';
-import { createMatch, createTeamMatch, getMatchDetail } from '../../../testing/factories/matches';
+import {
+  createMatch,
+  createTeamMatch,
+  getMatchDetail,
+  updateMatch,
+} from '../../../testing/factories/matches';
 import { getNotificationKinds } from '../../../testing/factories/notifications';
 import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
 import { createSocialGrant, signInWithProvider } from '../../../testing/factories/socialAuth';
@@ -48,6 +55,12 @@ describe('reauthentication', () => {
     const response = await server.createClient(accessToken).delete('/users/me').send(grant);
 
     expect(response.body.error.code).toBe('wrong_identity');
+  });
+});
+
+describe('GET /users/:id/deletion', () => {
+  it('does not distinguish an existing account from an unknown id', async () => {
+    expect([await getIsDeleted(user.id), await getIsDeleted(randomUUID())]).toEqual([false, false]);
   });
 });
 
@@ -142,6 +155,18 @@ describe('teams', () => {
       status: 'open',
       hostUserId: otherUser.id,
     });
+  });
+
+  it('erases only the match text that a former leader wrote', async () => {
+    const team = await createTeam(user);
+    await addTeamMember(server, team, otherUser);
+    const match = await createTeamMatch(server, user, team, { notes: 'Call 07700 900123', feeNote: '£5' });
+    await user.api.put(`/teams/${team.id}/leader`).send({ userId: otherUser.id }).expect(200);
+    await updateMatch(otherUser, match, { feeNote: '£6' });
+
+    await deleteUser();
+
+    expect(await getMatchDetail(otherUser, match)).toMatchObject({ notes: '', feeNote: '£6' });
   });
 
   it('disbands a team without other members', async () => {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@nearpost/domain';
 import { expect, it } from 'vitest';
 
-import { addParticipant } from '../../../testing/factories/applications';
+import { addParticipant, setApplicationStatus } from '../../../testing/factories/applications';
 import { sendMessage } from '../../../testing/factories/chat';
 import { buildFormationInput, saveFormation } from '../../../testing/factories/formations';
 import {
@@ -13,11 +13,18 @@ import {
 import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
 import { uploadAvatar } from '../../../testing/factories/profiles';
 import { createRecord, createRecordWithSamples } from '../../../testing/factories/records';
-import { applyToTeam, createRecruitPost, sendOffer } from '../../../testing/factories/recruitment';
-import { addTeamMember, createTeam } from '../../../testing/factories/teams';
+import {
+  applyToTeam,
+  createRecruitPost,
+  patchOffer,
+  patchTeamApplication,
+  sendOffer,
+} from '../../../testing/factories/recruitment';
+import { createSocialGrant } from '../../../testing/factories/socialAuth';
+import { addTeamMember, createTeam, createTeamWithMember } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ hasIdentityProvider: true });
 
 /** These keep referencing the anonymized row, so that past matches and disbanded teams stay whole. */
 const RETAINED_REFERENCES = [
@@ -54,7 +61,8 @@ async function findTablesContaining(text: string) {
     `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
   );
   const statements = tables.map(
-    ({ tablename }) => `SELECT '${tablename}' AS name FROM ${tablename} t WHERE strpos(t::text, $1) > 0`,
+    ({ tablename }) =>
+      `SELECT '${tablename}' AS name FROM ${tablename} t WHERE strpos(lower(t::text), lower($1)) > 0`,
   );
   return (await server.pool.query(statements.join(' UNION '), [text])).rows.map((row) => row.name);
 }
@@ -64,10 +72,24 @@ async function addMatchActivity(user: TestPlayer, host: TestPlayer) {
   await addParticipant(user, host, hostedMatch);
   await updateMatch(user, hostedMatch, { feeNote: PERSONAL_TEXT });
 
+  const application = await addParticipant(host, user, await createMatch(server, host));
+  await setApplicationStatus(user, application, 'withdrawn');
+
   const pastMatch = await createMatch(server, host, { startAt: getInstantAfter(server, HOUR_MS) });
   await addParticipant(host, user, pastMatch);
   await sendMessage(server, user, pastMatch.id, PERSONAL_TEXT);
   server.clock.advanceTime(3 * HOUR_MS);
+}
+
+/** Applies to, joins, leads and leaves a team, whose members are notified of each step by name. */
+async function addFormerTeam(user: TestPlayer) {
+  const { leader, team } = await createTeamWithMember(server);
+  await patchTeamApplication(user, await applyToTeam(user, team), 'withdrawn').expect(200);
+  await patchOffer(user, await sendOffer(leader, team, user), 'accepted').expect(200);
+  await leader.api.put(`/teams/${team.id}/leader`).send({ userId: user.id }).expect(200);
+  await user.api.put(`/teams/${team.id}/leader`).send({ userId: leader.id }).expect(200);
+  await user.api.delete(`/teams/${team.id}/members/${user.id}`).expect(204);
+  await user.api.patch('/users/me').send({ isFreeAgent: true }).expect(200);
 }
 
 async function addTeamActivity(user: TestPlayer, otherLeader: TestPlayer) {
@@ -80,7 +102,11 @@ async function addTeamActivity(user: TestPlayer, otherLeader: TestPlayer) {
   await addTeamMember(server, team, await createPlayer(server));
   await createRecruitPost(user, team, { message: PERSONAL_TEXT });
   await sendOffer(user, team, await createPlayer(server, { isFreeAgent: true }), { message: PERSONAL_TEXT });
-  await saveFormation(user, await createTeamMatch(server, user, team), buildFormationInput([user]));
+  const teamMatch = await createTeamMatch(server, user, team, {
+    notes: PERSONAL_TEXT,
+    feeNote: PERSONAL_TEXT,
+  });
+  await saveFormation(user, teamMatch, buildFormationInput([user]));
 }
 
 async function blockAndReport(actor: TestPlayer, target: TestPlayer) {
@@ -97,6 +123,7 @@ async function createUserInEveryTable() {
   });
   const otherUser = await createPlayer(server);
   await addMatchActivity(user, otherUser);
+  await addFormerTeam(user);
   await addTeamActivity(user, otherUser);
   await blockAndReport(user, otherUser);
   await blockAndReport(otherUser, user);
@@ -104,6 +131,7 @@ async function createUserInEveryTable() {
   await createRecordWithSamples(user);
   await user.api.delete(`/records/${(await createRecord(user)).id}`);
   await server.guest.post('/auth/password-reset').send({ email: user.email });
+  await createSocialGrant(server, { email: user.email });
   await server.pool.query(`INSERT INTO social_identities VALUES ('issuer', 'subject', $1)`, [user.id]);
   return user;
 }
