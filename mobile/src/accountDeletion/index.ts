@@ -1,2 +1,2 @@
-export { DeletionRecovery } from './components/DeletionRecovery';
+export { DeletionCleanup } from './components/DeletionCleanup';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';

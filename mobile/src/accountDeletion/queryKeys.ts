@@ -1,3 +1,3 @@
 export const accountDeletionKeys = {
-  recovery: ['accountDeletion', 'recovery'] as const,
+  cleanup: ['accountDeletion', 'cleanup'] as const,
 };

@@ -24,6 +24,10 @@ export type HttpClient = {
   patch<Body = void>(url: string, data?: unknown, options?: RequestOptions): Promise<Body>;
 };
 
+export function assertIsOnline(): void {
+  if (!onlineManager.isOnline()) throw new ApiError('offline', OFFLINE_MESSAGE);
+}
+
 /** Creates a client for one session, or for a guest when `tokenSource` is null. */
 export function createHttpClient(baseURL: string, tokenSource: AccessTokenSource | null): HttpClient {
   const instance = axios.create({
@@ -33,7 +37,7 @@ export function createHttpClient(baseURL: string, tokenSource: AccessTokenSource
   });
 
   async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
-    if (!onlineManager.isOnline()) throw new ApiError('offline', OFFLINE_MESSAGE);
+    assertIsOnline();
     const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
     try {
       return (await instance.request<Body>({ ...config, headers })).data;

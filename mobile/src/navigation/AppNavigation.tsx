@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { DeletionRecovery } from '@/accountDeletion';
+import { DeletionCleanup } from '@/accountDeletion';
 import { SelectedDateProvider } from '@/discovery';
 import { NotificationListener } from '@/notifications';
 import { useSession } from '@/session';
@@ -28,7 +28,7 @@ export function AppNavigation(): ReactNode {
       <SelectedDateProvider>
         <RootStack />
       </SelectedDateProvider>
-      {user ? <NotificationListener key={user.id} /> : <DeletionRecovery />}
+      {user ? <NotificationListener key={user.id} /> : <DeletionCleanup />}
     </NavigationContainer>
   );
 }

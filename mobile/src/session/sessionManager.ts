@@ -7,6 +7,7 @@ import { type CachePersistence, startCachePersistence } from '@/api/cachePersist
 import { type AccessTokenSource, createHttpClient, type HttpClient } from '@/api/httpClient';
 import { createQueryClient } from '@/api/queryClient';
 import { buildStorageKey } from '@/lib/storageKeys';
+import { showErrorToast } from '@/lib/toasts';
 import type { Services } from '@/services';
 
 import { ActiveSession } from './activeSession';
@@ -75,7 +76,10 @@ export class SessionManager {
   /** Deletes the tokens and the cache. Drafts and records stay, for the user's next sign-in. */
   private async discardSession(status: 'signedOut' | 'expired'): Promise<void> {
     this.closeSession();
-    await Promise.all([this.services.tokenStore.clearSession(), this.cachePersistence?.deleteCache()]);
+    // A storage failure must not leave the app on a closed session, whose every request fails.
+    await Promise.all([this.services.tokenStore.clearSession(), this.cachePersistence?.deleteCache()]).catch(
+      () => showErrorToast('Couldn’t remove your saved data from this phone.'),
+    );
     await this.openSession(status, null);
   }
 

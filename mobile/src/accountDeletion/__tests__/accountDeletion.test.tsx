@@ -8,6 +8,7 @@ import { createRecord } from '../../../../server/testing/factories/records';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
+import { loadPendingDeletion } from '../storage';
 
 const server = setUpServer();
 let player: TestPlayer;
@@ -32,6 +33,12 @@ async function deleteAccount() {
   await screen.findByText('Your account has been deleted');
 }
 
+async function signIn({ email, password }: TestPlayer) {
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton('Sign in');
+}
+
 async function getLocalRecords() {
   const database = await app.services.openRecordDatabase();
   return database.getAllAsync('SELECT owner_id AS ownerId FROM records', []);
@@ -44,12 +51,9 @@ it('shows a wrong password as a field error', async () => {
 });
 
 it('opens the Matches tab for the next user who signs in', async () => {
-  const nextPlayer = await createPlayer(server);
   await deleteAccount();
 
-  await enterText('Email', nextPlayer.email);
-  await enterText('Password', nextPlayer.password);
-  await pressButton('Sign in');
+  await signIn(await createPlayer(server));
 
   expect(await screen.findByRole('tab', { name: 'Matches' })).toBeSelected();
 });
@@ -78,14 +82,43 @@ it('erases local records on request', async () => {
   expect(await getLocalRecords()).toEqual([]);
 });
 
-it('erases local records when the response is lost', async () => {
-  server.setInterceptor((request, response, next) => {
-    if (request.method === 'DELETE') response.end = () => response.destroy();
-    next();
+it('stores no pending deletion after a wrong password', async () => {
+  await confirmDeletion('wrong password');
+  await screen.findByRole('alert');
+
+  expect(await loadPendingDeletion()).toBeNull();
+});
+
+it('stores no pending deletion when offline', async () => {
+  await app.setOnline(false);
+
+  await confirmDeletion(player.password);
+  await screen.findByText("You're offline");
+
+  expect(await loadPendingDeletion()).toBeNull();
+});
+
+describe('when the response is lost', () => {
+  beforeEach(() => {
+    server.setInterceptor((request, response, next) => {
+      if (request.method === 'DELETE') response.end = () => response.destroy();
+      next();
+    });
   });
-  await pressControl('switch', 'Keep my reports');
 
-  await deleteAccount();
+  it('erases local records on request', async () => {
+    await pressControl('switch', 'Keep my reports');
 
-  expect(await getLocalRecords()).toEqual([]);
+    await deleteAccount();
+
+    expect(await getLocalRecords()).toEqual([]);
+  });
+
+  it('opens the Matches tab for the next user who signs in', async () => {
+    await deleteAccount();
+
+    await signIn(await createPlayer(server));
+
+    expect(await screen.findByRole('tab', { name: 'Matches' })).toBeSelected();
+  });
 });

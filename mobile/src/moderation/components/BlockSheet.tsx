@@ -12,7 +12,7 @@ export function BlockSheet({ player, onClose }: Props): ReactNode {
   return (
     <ConfirmSheet
       title={`Block ${player.nickname}?`}
-      message="You won’t see their messages, and they can’t send you offers or apply to your matches or team. We don’t notify them. You can unblock them from your profile."
+      message="You won’t see their messages. Their offers and applications to you are declined, and they can’t send more. We don’t notify them, and you can unblock them from your profile."
       confirmLabel="Block player"
       isLoading={block.isPending}
       onConfirm={() => block.mutate(undefined, { onSuccess: onClose })}

@@ -84,6 +84,24 @@ describe('signOut', () => {
     expect(await AsyncStorage.getItem(cacheKey)).toBeNull();
   });
 
+  it('ends the session on the server', async () => {
+    const { tokenSource } = await signInNewPlayer();
+    const client = server.createClient(tokenSource.getAccessToken());
+
+    await manager.signOut();
+
+    await waitFor(async () => expect((await client.get('/users/me')).status).toBe(401));
+  });
+
+  it('signs out when the keystore fails', async () => {
+    await signInNewPlayer();
+    jest.spyOn(storageTokenStore, 'clearSession').mockRejectedValueOnce(new Error('keystore failure'));
+
+    await manager.signOut();
+
+    expect(manager.store.getState().status).toBe('signedOut');
+  });
+
   it('deletes the tokens while offline', async () => {
     await signInNewPlayer();
     onlineManager.setOnline(false);
