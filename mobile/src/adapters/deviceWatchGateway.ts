@@ -27,6 +27,7 @@ async function readStatus(bridge: WatchBridgeModule): Promise<WatchStatus> {
 export function createDeviceWatchGateway(bridge: WatchBridgeModule | null = watchBridgeModule): WatchGateway {
   if (!bridge) return UNSUPPORTED_GATEWAY;
 
+  let latestContextJson = '';
   return {
     getStatus: () => readStatus(bridge),
     onStatusChange(listener) {
@@ -41,7 +42,9 @@ export function createDeviceWatchGateway(bridge: WatchBridgeModule | null = watc
       return () => subscription.remove();
     },
     async sendContext(context) {
-      if ((await readStatus(bridge)) !== 'unsupported') await bridge.putContext(JSON.stringify(context));
+      // Status checks can resolve out of order, and an earlier context must not overwrite a sign-out.
+      latestContextJson = JSON.stringify(context);
+      if ((await readStatus(bridge)) !== 'unsupported') await bridge.putContext(latestContextJson);
     },
   };
 }

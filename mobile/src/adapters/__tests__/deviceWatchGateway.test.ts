@@ -3,7 +3,7 @@ import { buildWatchContext } from '@nearpost/domain';
 import type { WatchBridgeEventName, WatchCounts } from '../../../modules/watch-bridge';
 import { createDeviceWatchGateway } from '../deviceWatchGateway';
 
-const CONTEXT = buildWatchContext(null, []);
+const SIGNED_OUT_CONTEXT = buildWatchContext(null, []);
 
 function createFakeBridge(counts: WatchCounts | null = { pairedCount: 1, nearbyCount: 1 }) {
   const inbox = new Map([['first', 'payload']]);
@@ -81,15 +81,29 @@ describe('with the native module', () => {
   it('stores the context as JSON before any watch is paired', async () => {
     const bridge = createFakeBridge({ pairedCount: 0, nearbyCount: 0 });
 
-    await createDeviceWatchGateway(bridge).sendContext(CONTEXT);
+    await createDeviceWatchGateway(bridge).sendContext(SIGNED_OUT_CONTEXT);
 
     expect(bridge.putContext).toHaveBeenCalledWith('{"version":1,"user":null,"schedule":[]}');
+  });
+
+  it('stores the latest context last when an earlier status check resolves late', async () => {
+    const bridge = createFakeBridge();
+    const gateway = createDeviceWatchGateway(bridge);
+    let resolveFirstCounts = (_counts: WatchCounts) => {};
+    bridge.countWatches.mockReturnValueOnce(new Promise((resolve) => (resolveFirstCounts = resolve)));
+    const firstSend = gateway.sendContext(buildWatchContext({ id: 'user', nickname: 'Zoe' }, []));
+
+    await gateway.sendContext(SIGNED_OUT_CONTEXT);
+    resolveFirstCounts({ pairedCount: 1, nearbyCount: 1 });
+    await firstSend;
+
+    expect(bridge.putContext).toHaveBeenLastCalledWith(JSON.stringify(SIGNED_OUT_CONTEXT));
   });
 
   it('sends no context without the Wearable API', async () => {
     const bridge = createFakeBridge(null);
 
-    await createDeviceWatchGateway(bridge).sendContext(CONTEXT);
+    await createDeviceWatchGateway(bridge).sendContext(SIGNED_OUT_CONTEXT);
 
     expect(bridge.putContext).not.toHaveBeenCalled();
   });
