@@ -9,6 +9,7 @@
     <string name="status_not_paired">Phone not paired</string>
     <string name="status_permissions_needed">Permissions needed</string>
     <string name="hint_no_match">Find one on your phone</string>
+    <string name="hint_sign_in">Sign in on your phone</string>
     <string name="hint_not_paired">Install Nearpost on your Android phone</string>
     <string name="hint_allow_sensors">Allow heart rate and location</string>
     <string name="hint_allow_heart_rate">Allow heart rate</string>
