@@ -1,3 +1,3 @@
 export { eraseUserMessages, removeMessage } from './queries';
 export { createChatRouter } from './routes';
-export { authorizeChatAccess, getReadableMessage, hasChatAccess, sendMessage } from './service';
+export { authorizeChatAccess, getReadableMessage, listChatUserIds, sendMessage } from './service';

@@ -28,13 +28,12 @@ export async function authorizeChatAccess(
   return match;
 }
 
-export async function hasChatAccess(
-  { pool, clock }: ServiceContext,
-  userId: string,
-  matchId: string,
-): Promise<boolean> {
-  const match = await selectMatch(pool, matchId, clock.now());
-  return match !== null && getMatchChatAccess(match, userId, clock.now()) === 'granted';
+/** Returns the users who may read and write the match's chat now. */
+export async function listChatUserIds({ pool, clock }: ServiceContext, matchId: string): Promise<string[]> {
+  const now = clock.now();
+  const match = await selectMatch(pool, matchId, now);
+  if (!match) return [];
+  return listParticipantIds(match).filter((userId) => getMatchChatAccess(match, userId, now) === 'granted');
 }
 
 /** A resend of `newMessage.id` returns the stored message, and delivers nothing. */
@@ -77,7 +76,7 @@ export async function getReadableMessage(
   messageId: string,
 ): Promise<ChatMessage> {
   const message = await selectMessage(context.pool, messageId);
-  if (!message || !(await hasChatAccess(context, userId, message.matchId)))
+  if (!message || !(await listChatUserIds(context, message.matchId)).includes(userId))
     throw new NotFoundError('message');
   return message;
 }

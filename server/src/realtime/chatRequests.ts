@@ -10,40 +10,34 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { authorizeChatAccess, sendMessage } from '../chat';
 import type { ServiceContext } from '../context';
-import { evictSockets } from './databaseEvents';
 import { convertToRefusal } from './errors';
+import { evictSockets } from './eviction';
 import { getMatchRoom, type SocketServer, type UserSocket } from './rooms';
 
 /** The default `API_RATE_LIMIT_PER_MINUTE` of 1,200 allows a user 60 messages a minute. */
 const POINTS_PER_MESSAGE = 20;
 
-type RequestHandler = (context: ServiceContext, socket: UserSocket, payload: unknown) => Promise<unknown>;
+type SocketRequest = { context: ServiceContext; io: SocketServer; socket: UserSocket; payload: unknown };
+type RequestHandler = (request: SocketRequest) => Promise<unknown>;
 
-async function joinRoom(
-  context: ServiceContext,
-  socket: UserSocket,
-  payload: unknown,
-): Promise<ChatRoomRequest> {
+async function joinRoom({ context, socket, payload }: SocketRequest): Promise<ChatRoomRequest> {
   const { matchId } = chatRoomRequestSchema.parse(payload);
   await authorizeChatAccess(context, socket.data.userId, matchId);
   await socket.join(getMatchRoom(matchId));
   return { matchId };
 }
 
-async function leaveRoom(_context: ServiceContext, socket: UserSocket, payload: unknown): Promise<void> {
+async function leaveRoom({ socket, payload }: SocketRequest): Promise<void> {
   await socket.leave(getMatchRoom(chatRoomRequestSchema.parse(payload).matchId));
 }
 
-async function sendToRoom(
-  context: ServiceContext,
-  socket: UserSocket,
-  payload: unknown,
-): Promise<ChatMessage> {
+async function sendToRoom({ context, io, socket, payload }: SocketRequest): Promise<ChatMessage> {
+  const message = newChatMessageSchema.parse(payload);
   try {
-    return await sendMessage(context, socket.data.userId, newChatMessageSchema.parse(payload));
+    return await sendMessage(context, socket.data.userId, message);
   } catch (error) {
-    // No database event marks the end of access by the clock.
-    if (error instanceof ForbiddenError) await evictSockets(context, [socket]);
+    // The chat can have expired since the last periodic eviction.
+    if (error instanceof ForbiddenError) await evictSockets(context, io, [message.matchId]);
     throw error;
   }
 }
@@ -61,7 +55,7 @@ export function handleChatRequests(context: ServiceContext, io: SocketServer): v
     function addHandler(eventName: keyof ClientSocketEvents, handler: RequestHandler, points = 1): void {
       async function runRequest(payload: unknown): Promise<unknown> {
         await rateLimiter.consume(`${eventName}:${socket.data.userId}`, points);
-        const request = previousRequest.then(() => handler(context, socket, payload));
+        const request = previousRequest.then(() => handler({ context, io, socket, payload }));
         previousRequest = request.catch(() => undefined);
         return request;
       }

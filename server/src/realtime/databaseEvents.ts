@@ -1,7 +1,7 @@
 import type { ChatMessage, Notification } from '@nearpost/domain';
 
-import { hasChatAccess } from '../chat';
 import type { ServiceContext } from '../context';
+import { evictSockets } from './eviction';
 import {
   getMatchRoom,
   getSessionRoom,
@@ -9,11 +9,10 @@ import {
   listJoinedMatchIds,
   listRoomSockets,
   type SocketServer,
-  type UserSocket,
 } from './rooms';
 
 /** The argument of the SQL function `publish_event`. */
-export type DatabaseEvent =
+type DatabaseEvent =
   | { type: 'message_sent'; message: ChatMessage; recipientIds: string[] }
   | { type: 'notification_created'; notification: Notification }
   | {
@@ -28,17 +27,6 @@ function deliverMessage(io: SocketServer, message: ChatMessage, recipientIds: st
     .filter((socket) => !recipientIds.includes(socket.data.userId))
     .map((socket) => socket.id);
   io.to(room).except(excludedSocketIds).emit('message:new', message);
-}
-
-/** Removes each socket from the match rooms that its user can no longer access. */
-export async function evictSockets(context: ServiceContext, sockets: UserSocket[]): Promise<void> {
-  for (const socket of sockets) {
-    for (const matchId of listJoinedMatchIds(socket)) {
-      if (await hasChatAccess(context, socket.data.userId, matchId)) continue;
-      await socket.leave(getMatchRoom(matchId));
-      socket.emit('match:evicted', { matchId });
-    }
-  }
 }
 
 /** Applies `event` to the sockets of this process. */
@@ -61,10 +49,10 @@ export async function applyDatabaseEvent(
       io.in(getSessionRoom(event.id)).disconnectSockets(true);
       break;
     case 'user_access_changed':
-      await evictSockets(context, listRoomSockets(io, getUserRoom(event.id)));
+      await evictSockets(context, io, listJoinedMatchIds(listRoomSockets(io, getUserRoom(event.id))));
       break;
     case 'match_access_changed':
-      await evictSockets(context, listRoomSockets(io, getMatchRoom(event.id)));
+      await evictSockets(context, io, [event.id]);
       break;
   }
 }

@@ -4,8 +4,8 @@ import pg from 'pg';
 import type { ServiceContext } from '../context';
 
 const RECONNECT_DELAY_MS = 500;
-const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
-const TIMEOUT_MS = 10 * SECOND_MS;
+export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+export const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 const LISTEN_STATEMENT = 'LISTEN nearpost_events';
 
 type Handlers = {
@@ -30,8 +30,8 @@ export class DatabaseListener {
     const { config, logger } = this.context;
     const client = new pg.Client({
       connectionString: config.DATABASE_URL,
-      connectionTimeoutMillis: TIMEOUT_MS,
-      query_timeout: TIMEOUT_MS,
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
     });
     this.client = client;
     client.on('error', (error) => this.handleFailure(client, error));

@@ -23,8 +23,9 @@ export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
-export function listJoinedMatchIds(socket: UserSocket): string[] {
-  return [...socket.rooms]
+export function listJoinedMatchIds(sockets: UserSocket[]): string[] {
+  const rooms = new Set(sockets.flatMap((socket) => [...socket.rooms]));
+  return [...rooms]
     .filter((room) => room.startsWith(MATCH_ROOM_PREFIX))
     .map((room) => room.slice(MATCH_ROOM_PREFIX.length));
 }

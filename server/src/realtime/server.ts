@@ -8,11 +8,12 @@ import { requireAuthentication } from './authentication';
 import { handleChatRequests } from './chatRequests';
 import { applyDatabaseEvent } from './databaseEvents';
 import { DatabaseListener } from './databaseListener';
+import { scheduleEviction } from './eviction';
 import type { SocketServer } from './rooms';
 
 const MAX_PACKET_BYTES = 100_000;
 
-export type Realtime = {
+type Realtime = {
   /** Disconnects every socket and releases the database connection that carries events. */
   close(): Promise<void>;
 };
@@ -46,8 +47,10 @@ export async function attachRealtime(context: ServiceContext, httpServer: HttpSe
   });
 
   await listener.connect();
+  const evictionInterval = scheduleEviction(context, io);
   return {
     async close() {
+      clearInterval(evictionInterval);
       // A WebSocket's closing handshake would wait 30 seconds for a phone that has lost its signal.
       for (const connection of upgradedConnections) connection.destroy();
       await Promise.all([listener.close(), io.close()]);

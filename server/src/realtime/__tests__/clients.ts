@@ -15,7 +15,11 @@ export async function connectClient(server: ServerAddress, accessToken: string) 
   return client;
 }
 
-export async function connectToRoom(server: ServerAddress, player: TestPlayer, matchId: string) {
+export async function connectToRoom(
+  server: ServerAddress,
+  player: Pick<TestPlayer, 'accessToken'>,
+  matchId: string,
+) {
   const client = await connectClient(server, player.accessToken);
   expect(await client.joinRoom(matchId)).toEqual({ matchId });
   return client;
