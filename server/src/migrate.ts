@@ -1,6 +1,8 @@
 import { databaseConfigSchema, readEnvironment } from './config';
 import { runMigrations } from './db/migrations';
+import { exitWithError } from './exitWithError';
 import { createLogger } from './logger';
 
 const { DATABASE_URL } = readEnvironment(databaseConfigSchema);
-createLogger().info({ appliedMigrations: await runMigrations(DATABASE_URL) }, 'database is up to date');
+const appliedMigrations = await runMigrations(DATABASE_URL).catch(exitWithError);
+createLogger().info({ appliedMigrations }, 'database is up to date');

@@ -19,7 +19,11 @@ export type RunningServer = {
 export async function startServer(context: ServiceContext, app: RequestListener): Promise<RunningServer> {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const realtime = await attachRealtime(context, httpServer);
-  await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
+  const { HOST, PORT } = context.config;
+  await once(httpServer.listen(PORT, HOST), 'listening').catch(async (cause: Error) => {
+    await realtime.close();
+    throw new Error(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${cause.message}`, { cause });
+  });
 
   return {
     port: (httpServer.address() as AddressInfo).port,

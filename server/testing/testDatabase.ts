@@ -6,11 +6,16 @@ import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/server/d
 import { runMigrations } from '../src/db/migrations';
 import { runInTransaction } from '../src/db/transaction';
 
+/** Creates a database with a unique name and no tables. */
+export async function createUnmigratedDatabase() {
+  const name = `nearpost_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+}
+
 /** Creates a migrated, empty database with a unique name. */
 export async function createTestDatabase() {
-  const name = `nearpost_test_${randomBytes(6).toString('hex')}`;
-  const database = { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
-  await createDatabase(name);
+  const database = await createUnmigratedDatabase();
   await runMigrations(database.url);
   return database;
 }

@@ -11,7 +11,9 @@ async function attemptTransaction<Result>(pool: pg.Pool, body: TransactionBody<R
   try {
     await client.query('BEGIN');
     const result = await body(client);
-    await client.query('COMMIT');
+    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK instead of an error.
+    const { command } = await client.query('COMMIT');
+    if (command !== 'COMMIT') throw new Error('The transaction rolled back: body caught a database error.');
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {

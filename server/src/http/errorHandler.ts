@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
-import { HttpError } from './errors';
+import { convertToServerError, HttpError } from './errors';
 
 function convertValidationError({ issues }: ZodError): HttpError {
   const fields: Record<string, string> = {};
@@ -13,7 +13,7 @@ function convertValidationError({ issues }: ZodError): HttpError {
 }
 
 /** Returns null for an error that the request did not cause. */
-function convertToHttpError(error: unknown): HttpError | null {
+function convertToClientError(error: unknown): HttpError | null {
   if (error instanceof HttpError) return error;
   if (error instanceof ZodError) return convertValidationError(error);
   if (error instanceof ForbiddenError) return new HttpError(403, error.code, error.message);
@@ -30,12 +30,9 @@ function convertToHttpError(error: unknown): HttpError | null {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const httpError = convertToHttpError(error);
-    if (!httpError)
+    const { status, code, message, fields } = convertToClientError(error) ?? convertToServerError(error);
+    if (status >= 500)
       logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
-
-    const { status, code, message, fields } =
-      httpError ?? new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
     response.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
   };
 }

@@ -1,3 +1,5 @@
+import { isDatabaseUnavailable } from '../db/availability';
+
 export class HttpError extends Error {
   constructor(
     readonly status: number,
@@ -20,4 +22,11 @@ export class UnauthenticatedError extends HttpError {
   constructor() {
     super(401, 'unauthenticated', 'Sign in to continue.');
   }
+}
+
+/** Describes to the client an error that its request did not cause. */
+export function convertToServerError(error: unknown): HttpError {
+  return isDatabaseUnavailable(error)
+    ? new HttpError(503, 'database_unavailable', 'Nearpost is unavailable right now. Try again in a moment.')
+    : new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
 }
