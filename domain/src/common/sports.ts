@@ -15,3 +15,8 @@ export const POSITION_LABELS: Record<Sport, Record<SlotPosition, string>> = {
   soccer: { GK: 'Goalkeeper', DF: 'Defender', MF: 'Midfielder', FW: 'Forward', ANY: 'Any position' },
   futsal: { GK: 'Goalkeeper', DF: 'Fixo', MF: 'Ala', FW: 'Pivot', ANY: 'Any position' },
 };
+
+export const SHORT_POSITION_LABELS: Record<Sport, Record<SlotPosition, string>> = {
+  soccer: { GK: 'GK', DF: 'DF', MF: 'MF', FW: 'FW', ANY: 'Any' },
+  futsal: { GK: 'GK', DF: 'Fixo', MF: 'Ala', FW: 'Pivot', ANY: 'Any' },
+};

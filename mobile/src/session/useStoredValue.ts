@@ -13,11 +13,10 @@ export type StoredValue<Value> = {
   value: Value | null;
   /** Null deletes the stored value. */
   saveValue(value: Value | null): void;
-  /**
-   * Applies `update` to the last saved value, which can be newer than `value`, or else to `defaultValue`.
-   * Does nothing without either.
-   */
-  updateValue(update: (value: Value) => Value, defaultValue?: Value): void;
+  /** For event handlers: the last saved value, which is newer than `value` until the next render. */
+  getLatestValue(): Value | null;
+  /** Applies `update` to the latest value. Does nothing without one. */
+  updateValue(update: (value: Value) => Value): void;
 };
 
 /** A draft or preference of the current user. It survives a restart, sign-out and an expired session. */
@@ -34,6 +33,10 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
       JSON.parse((await AsyncStorage.getItem(storageKey)) ?? 'null'),
   });
 
+  function getLatestValue(): Value | null {
+    return queryClient.getQueryData<Value>(queryKey) ?? null;
+  }
+
   function saveValue(value: Value | null): void {
     queryClient.setQueryData(queryKey, value);
     const write =
@@ -47,9 +50,10 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
     isLoaded: !isPending,
     value: data ?? null,
     saveValue,
-    updateValue(update, defaultValue) {
-      const currentValue = queryClient.getQueryData<Value>(queryKey) ?? defaultValue ?? null;
-      if (currentValue !== null) saveValue(update(currentValue));
+    getLatestValue,
+    updateValue(update) {
+      const latestValue = getLatestValue();
+      if (latestValue !== null) saveValue(update(latestValue));
     },
   };
 }
