@@ -2,6 +2,8 @@ import { getLocales } from 'expo-localization';
 
 const KILOMETER = { meters: 1000, distanceUnit: 'km', speedUnit: 'km/h' };
 const MILE = { meters: 1609.344, distanceUnit: 'mi', speedUnit: 'mph' };
+const METER = { meters: 1, symbol: 'm' };
+const YARD = { meters: 0.9144, symbol: 'yd' };
 const SECONDS_PER_HOUR = 3600;
 
 const decimalFormatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
@@ -11,9 +13,18 @@ const decimalFormatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
 
 export type Measurement = { value: string; unit: string };
 
-function getLengthUnit(): typeof KILOMETER {
+function isImperialLocale(): boolean {
   const { measurementSystem } = getLocales()[0];
-  return measurementSystem === 'us' || measurementSystem === 'uk' ? MILE : KILOMETER;
+  return measurementSystem === 'us' || measurementSystem === 'uk';
+}
+
+function getLengthUnit(): typeof KILOMETER {
+  return isImperialLocale() ? MILE : KILOMETER;
+}
+
+/** The unit for lengths within a pitch. */
+export function getPitchLengthUnit(): typeof METER {
+  return isImperialLocale() ? YARD : METER;
 }
 
 export function convertDistance(distanceMeters: number): Measurement {

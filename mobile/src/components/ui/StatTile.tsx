@@ -5,15 +5,27 @@ import type { ColorToken } from '@/theme/palettes';
 
 import { Text } from './Text';
 
-type Props = { label: string; value: string | number; unit?: string; color?: ColorToken };
+const VARIANT_CLASSES = {
+  card: 'flex-1 rounded-row border border-border bg-surface p-3',
+  /** Shares a card with its siblings, which leaves more width for a long label or unit. */
+  column: 'shrink grow items-center px-2',
+};
 
-/** One figure. Tiles in a `flex-row` share its width equally. */
-export function StatTile({ label, value, unit, color }: Props): ReactNode {
+type Props = {
+  label: string;
+  value: string | number;
+  unit?: string;
+  color?: ColorToken;
+  variant?: keyof typeof VARIANT_CLASSES;
+};
+
+/** One figure. Tiles in a `flex-row` share its width. */
+export function StatTile({ label, value, unit, color, variant = 'card' }: Props): ReactNode {
   return (
     <View
       accessible
       aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`}
-      className="flex-1 rounded-row border border-border bg-surface p-3"
+      className={VARIANT_CLASSES[variant]}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text variant="title" weight="extrabold" color={color}>
