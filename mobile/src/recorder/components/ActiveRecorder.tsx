@@ -1,4 +1,4 @@
-import { applyRecorderAction, type RecorderAction } from '@nearpost/domain';
+import type { RecorderAction } from '@nearpost/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 
@@ -11,6 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { playImpactHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/numberFormats';
 
+import { applyTap } from '../applyTap';
 import { type PhoneRecording, useRunningRecording, useStoredRecording } from '../hooks';
 import { getStatusLabel } from '../statusLabels';
 import { RecordedEvents } from './RecordedEvents';
@@ -31,10 +32,7 @@ export function ActiveRecorder({ recording, onSaved }: Props): ReactNode {
   function applyAction(action: RecorderAction): void {
     if (action === 'goal' || action === 'assist') playSuccessHaptic();
     else playImpactHaptic();
-    updateRecording((latest) => ({
-      ...latest,
-      events: applyRecorderAction(latest.events, action, Date.now()),
-    }));
+    updateRecording((latest) => ({ ...latest, events: applyTap(latest.events, action, Date.now()) }));
   }
 
   return (
