@@ -10,13 +10,13 @@ import { getUser, lockUserForUpdate } from '../users';
 import { deleteAvatar, updateAvatar } from './queries';
 
 export async function getPlayerProfile(
-  { pool }: ServiceContext,
+  { pool, clock }: ServiceContext,
   readerId: string,
   playerId: string,
 ): Promise<PlayerProfile> {
   const [user, attendanceCounts, teams, isBlocked] = await Promise.all([
     getUser(pool, playerId),
-    selectAttendanceCounts(pool, playerId),
+    selectAttendanceCounts(pool, playerId, clock.now()),
     selectUserTeams(pool, playerId),
     hasBlock(pool, { blockerId: readerId, blockedId: playerId }),
   ]);
