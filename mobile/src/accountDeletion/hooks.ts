@@ -27,7 +27,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, DeletionInput
     },
     async onError(error) {
       // A refused attempt must not erase this phone's records if another phone deletes the account later.
-      if (hasErrorStatus(error, 400, 403, 429)) await clearPendingDeletion();
+      if (hasErrorStatus(error, 400, 403)) await clearPendingDeletion();
     },
   });
 }

@@ -31,6 +31,7 @@ export class SessionManager {
   readonly store = createStore<SessionState | null>(() => null);
   private session: ActiveSession | null = null;
   private cachePersistence: CachePersistence | null = null;
+  private isSigningIn = false;
 
   constructor(private readonly services: Pick<Services, 'apiUrl' | 'tokenStore'>) {}
 
@@ -41,11 +42,18 @@ export class SessionManager {
     return this.openSession((await AsyncStorage.getItem(GUEST_CHOICE_KEY)) ? 'guest' : 'signedOut', null);
   }
 
+  /** Keeps the first of overlapping sign-ins, because mounted screens stay subscribed to its query cache. */
   async signIn(authResult: AuthResult): Promise<void> {
-    this.closeSession();
-    await this.services.tokenStore.saveSession(authResult);
-    await AsyncStorage.removeItem(GUEST_CHOICE_KEY);
-    await this.openSession('signedIn', authResult);
+    if (this.isSigningIn || this.session) return;
+    this.isSigningIn = true;
+    try {
+      await this.services.tokenStore.saveSession(authResult);
+      await AsyncStorage.removeItem(GUEST_CHOICE_KEY);
+      this.closeSession();
+      await this.openSession('signedIn', authResult);
+    } finally {
+      this.isSigningIn = false;
+    }
   }
 
   async signOut(): Promise<void> {

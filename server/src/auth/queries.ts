@@ -2,10 +2,17 @@ import type { PoolClient } from 'pg';
 
 import { type Database, queryOptionalRow, queryRow } from '../db/query';
 
-export type Account = { userId: string; passwordHash: string | null; isSuspended: boolean };
+export type Account = {
+  userId: string;
+  passwordHash: string | null;
+  isSuspended: boolean;
+  isDeleted: boolean;
+};
 
 const SELECT_ACCOUNT = `
-  SELECT id AS "userId", password_hash AS "passwordHash", suspended_at IS NOT NULL AS "isSuspended" FROM users`;
+  SELECT id AS "userId", password_hash AS "passwordHash", suspended_at IS NOT NULL AS "isSuspended",
+         deleted_at IS NOT NULL AS "isDeleted"
+  FROM users`;
 
 export function findAccountByEmail(database: Database, email: string): Promise<Account | null> {
   return queryOptionalRow(database, `${SELECT_ACCOUNT} WHERE email = $1`, [email]);

@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { HttpError } from '../http/errors';
+import { HttpError, UnauthenticatedError } from '../http/errors';
 import { startSession } from '../sessions';
 import { getUser, insertUser } from '../users';
 import { hashPassword, verifyPassword } from './passwordHashes';
@@ -74,11 +74,13 @@ export async function runWithConfirmedPassword(
 ): Promise<void> {
   const account = await getAccount(pool, userId);
   const isPasswordCorrect = await verifyPassword(account.passwordHash, password);
-  if (!isPasswordCorrect) throw new InvalidCredentialsError(403, WRONG_PASSWORD_MESSAGE);
 
   await runInTransaction(pool, async (client) => {
-    const { passwordHash } = await lockAccount(client, userId);
-    if (passwordHash !== account.passwordHash) throw new InvalidCredentialsError(403, WRONG_PASSWORD_MESSAGE);
+    // A deletion or a password change can have committed during the verification.
+    const { passwordHash, isDeleted } = await lockAccount(client, userId);
+    if (isDeleted) throw new UnauthenticatedError();
+    if (!isPasswordCorrect || passwordHash !== account.passwordHash)
+      throw new InvalidCredentialsError(403, WRONG_PASSWORD_MESSAGE);
     await body(client);
   });
 }

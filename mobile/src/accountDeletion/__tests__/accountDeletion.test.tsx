@@ -5,6 +5,7 @@ import { buildStorageKey } from '@/lib/storageKeys';
 
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
+import { suspendNextRequest } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -80,6 +81,17 @@ it('erases local records on request', async () => {
   await deleteAccount();
 
   expect(await getLocalRecords()).toEqual([]);
+});
+
+it('disables the cancel button during the request', async () => {
+  const suspendedRequest = suspendNextRequest(server, /^DELETE /);
+
+  await confirmDeletion(player.password);
+
+  expect(await screen.findByRole('button', { name: 'Keep my account', disabled: true })).toBeOnTheScreen();
+  const resumeRequest = await suspendedRequest;
+  resumeRequest();
+  await screen.findByText('Your account has been deleted');
 });
 
 it('stores no pending deletion after a wrong password', async () => {

@@ -35,7 +35,8 @@ export function ConfirmSheet({
       </Text>
       {children}
       <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={onConfirm} />
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      {/* A request that has been sent cannot be cancelled. */}
+      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
     </Sheet>
   );
 }

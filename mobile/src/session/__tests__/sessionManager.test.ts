@@ -64,6 +64,22 @@ describe('an expired access token', () => {
   });
 });
 
+describe('signIn', () => {
+  it('keeps the first of two concurrent sign-ins', async () => {
+    const players = [await createPlayer(server), await createPlayer(server)];
+
+    await Promise.all(players.map(({ id, tokens }) => manager.signIn({ ...tokens, user: { id } })));
+
+    expect(manager.store.getState().user.id).toBe(players[0].id);
+  });
+
+  it('ignores a response that arrives after a sign-in', async () => {
+    const firstSession = await signInNewPlayer();
+
+    expect(await signInNewPlayer()).toBe(firstSession);
+  });
+});
+
 describe('signOut', () => {
   it('stops the previous client from sending the next account’s token', async () => {
     const firstSession = await signInNewPlayer();

@@ -39,6 +39,14 @@ describe('reauthentication', () => {
     expect([response.status, await getIsDeleted(user.id)]).toEqual([expectedStatus, false]);
   });
 
+  it('responds 401, not 403, to the second of two concurrent deletions', async () => {
+    const sendDeletion = () => user.api.delete('/users/me').send({ password: user.password });
+
+    const responses = await Promise.all([sendDeletion(), sendDeletion()]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 401]);
+  });
+
   it('deletes a social account with a grant of its identity', async () => {
     const session = await signInWithProvider(server);
     const grant = await createSocialGrant(server);
