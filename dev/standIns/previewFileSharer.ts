@@ -9,4 +9,6 @@ export const previewFileSharer: FileSharer = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // A download leaves no copy in the app's storage.
+  deleteSharedFiles: async () => undefined,
 };

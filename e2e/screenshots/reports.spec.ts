@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 
 import { createMatch, getInstantAfter } from '../../server/testing/factories/matches';
 import { createPlayer } from '../../server/testing/factories/players';
+import { createRecord } from '../../server/testing/factories/records';
 import { createStadium } from '../../server/testing/factories/stadiums';
+import { failRequests } from '../../server/testing/interceptors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
@@ -71,6 +73,48 @@ test('empty list and a report without an owner', async ({ openApp }) => {
   await clickButton(page, 'Report options');
   await clickButton(page, 'Delete report');
   await captureScreen(page, 'report-delete');
+});
+
+test('unreadable watch record', async ({ server, openApp }) => {
+  const player = await createPlayer(server);
+  await createRecord(player);
+  const page = await openApp({ player, path: REPORTS_PATH });
+  await expect(page.getByText('Watch recording')).toBeVisible();
+  await openWatchSimulator(page);
+  await clickButton(page, 'Send a malformed record');
+  await closeWatchSimulator(page);
+  await expect(page.getByText(/couldn’t be read/)).toBeVisible();
+  await captureScreen(page, 'reports-import-failure');
+  await clickButton(page, 'Discard');
+  await captureScreen(page, 'reports-discard');
+});
+
+test('failed restore', async ({ server, openApp }) => {
+  failRequests(server, /^GET \/records/);
+  const page = await openApp({ player: await createPlayer(server), path: REPORTS_PATH });
+  await expect(page.getByText('No reports on this phone')).toBeVisible();
+  await captureScreen(page, 'reports-restore-failure');
+});
+
+test('database that does not open', async ({ server, openApp }) => {
+  const player = await createPlayer(server);
+  const record = await createRecord(player);
+  const page = await openApp({ player, path: REPORTS_PATH });
+  const listUrl = new URL(REPORTS_PATH, page.url()).href;
+  // Another tab takes the database's file lock.
+  await page.goto('about:blank');
+  const lockingPage = await page.context().newPage();
+  await lockingPage.goto(listUrl);
+  await expect(lockingPage.getByText('Watch recording')).toBeVisible();
+
+  for (const [name, path] of Object.entries({
+    'reports-error': REPORTS_PATH,
+    'report-error': `/reports/${record.id}`,
+  })) {
+    await page.goto(new URL(path, listUrl).href);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, name);
+  }
 });
 
 test('phone recorder', async ({ server, openApp }) => {

@@ -9,6 +9,7 @@ import { SyncEngine } from '@/recordSync/engine/syncEngine';
 import { createSimulatedWatch } from '../../dev/watch/simulatedWatch';
 import type { TestPlayer } from '../../server/testing/factories/players';
 import { buildRecord, buildSamples } from '../../server/testing/factories/records';
+import { createFakeFileSharer } from './fakeFileSharer';
 import { createRecordDatabaseOpener } from './sqlJsRecordDatabase';
 
 export function createPlayerHttpClient(server: { url: string }, { accessToken }: TestPlayer) {
@@ -30,7 +31,13 @@ export function createHeadlessPhone(
 ) {
   const store = new RecordStore(openDatabase);
   const importer = new InboxImporter(store, watch.gateway);
-  const engine = new SyncEngine({ store, api, userId: player.id, setUser: async () => undefined });
+  const engine = new SyncEngine({
+    store,
+    fileSharer: createFakeFileSharer(),
+    api,
+    userId: player.id,
+    setUser: async () => undefined,
+  });
 
   return {
     watch,

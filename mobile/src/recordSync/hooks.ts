@@ -1,11 +1,14 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { use } from 'react';
+import { useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
 import { useRecordServices } from '@/records';
-import { useCurrentUser } from '@/session';
+import { useCurrentUser, useSession } from '@/session';
 
 import { hasPendingOptOut } from './engine/queueQueries';
-import { useSyncEngine } from './engineContext';
+import type { RestoreStatus } from './engine/syncEngine';
+import { SyncEngineContext, useSyncEngine } from './engineContext';
 import { recordSyncKeys } from './queryKeys';
 
 type HealthConsent = {
@@ -53,4 +56,16 @@ export function useDeleteServerCopies(): UseMutationResult<void, Error, void> {
 export function useRetryFailedTasks(): UseMutationResult<void, Error, void> {
   const engine = useSyncEngine();
   return useMutation({ mutationFn: () => engine.retryFailedTasks() });
+}
+
+/** Returns the pull-to-refresh handler, which imports the watch inbox and, unless for a guest, syncs. */
+export function useRefreshRecords(): () => Promise<unknown> {
+  const { queryClient } = useSession();
+  const { importer } = useRecordServices();
+  const engine = use(SyncEngineContext);
+  return () => Promise.all([importer.importInbox(), engine?.synchronize(), queryClient.invalidateQueries()]);
+}
+
+export function useRestoreStatus(): RestoreStatus {
+  return useStore(useSyncEngine().restoreStatus);
 }

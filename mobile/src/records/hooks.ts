@@ -3,19 +3,21 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { hasErrorCode } from '@/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useServices } from '@/services';
 import { useApi, useSession } from '@/session';
 
 import { deleteServerRecord, linkServerRecord, uploadRecord } from './api';
+import { deleteLocalRecord, releaseLocalRecords } from './localDeletion';
 import { recordKeys } from './queryKeys';
 import { useRecordServices } from './recordsContext';
-import { type RecordRelease, releaseRecords } from './store/ownership';
+import type { RecordRelease } from './store/ownership';
 import {
   selectSamples,
   selectVisibleRecord,
   selectVisibleRecordOfMatch,
   selectVisibleRecords,
 } from './store/recordQueries';
-import { assignRecordOwner, deleteStoredRecord, saveNewRecord, saveServerRecord } from './store/recordWrites';
+import { assignRecordOwner, saveNewRecord, saveServerRecord } from './store/recordWrites';
 import type { NewRecord, StoredRecord } from './types';
 
 function useUserId(): string | null {
@@ -91,6 +93,7 @@ export function useLinkRecord(): UseMutationResult<void, Error, RecordLink> {
 /** Deletes a record from the server if it has an owner, and then from this phone. */
 export function useDeleteRecord(): UseMutationResult<void, Error, StoredRecord> {
   const { store } = useRecordServices();
+  const { fileSharer } = useServices();
   const api = useApi();
 
   async function deleteFromServer(record: StoredRecord): Promise<void> {
@@ -107,7 +110,7 @@ export function useDeleteRecord(): UseMutationResult<void, Error, StoredRecord> 
   return useMutation({
     async mutationFn(record) {
       if (record.ownerId) await deleteFromServer(record);
-      await store.write((database) => deleteStoredRecord(database, record.id));
+      await deleteLocalRecord({ store, fileSharer }, record.id);
     },
   });
 }
@@ -126,5 +129,6 @@ export function useAddRecordToAccount(): UseMutationResult<void, Error, StoredRe
 /** Returns the function that account deletion calls once the server has deleted the account. */
 export function useReleaseRecords(): (release: RecordRelease) => Promise<void> {
   const { store } = useRecordServices();
-  return (release) => store.write((database) => releaseRecords(database, release));
+  const { fileSharer } = useServices();
+  return (release) => releaseLocalRecords({ store, fileSharer }, release);
 }

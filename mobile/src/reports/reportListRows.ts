@@ -3,6 +3,8 @@ import { groups } from 'd3-array';
 
 import type { StoredRecord } from '@/records';
 
+import { getRecordLocalDate } from './recordLabels';
+
 export type ReportListRow =
   | { kind: 'season'; id: string; year: number; totals: SeasonTotals }
   | { kind: 'unownedHeading'; id: string }
@@ -13,18 +15,20 @@ function buildRecordRow(record: StoredRecord): ReportListRow {
 }
 
 /** A season is a calendar year, because amateur leagues share no other boundary. */
+function getSeasonYear(record: StoredRecord): number {
+  return Number(getRecordLocalDate(record).slice(0, 4));
+}
+
 function buildSeasonRows(records: StoredRecord[]): ReportListRow[] {
-  return groups(records, ({ startedAt }) => new Date(startedAt).getFullYear()).flatMap(
-    ([year, seasonRecords]) => [
-      {
-        kind: 'season',
-        id: `season-${year}`,
-        year,
-        totals: computeSeasonTotals(seasonRecords.map(({ totals }) => totals)),
-      },
-      ...seasonRecords.map(buildRecordRow),
-    ],
-  );
+  return groups(records, getSeasonYear).flatMap(([year, seasonRecords]) => [
+    {
+      kind: 'season',
+      id: `season-${year}`,
+      year,
+      totals: computeSeasonTotals(seasonRecords.map(({ totals }) => totals)),
+    },
+    ...seasonRecords.map(buildRecordRow),
+  ]);
 }
 
 /** `records` are newest first. One without an owner may be someone else's, so it counts toward no season. */

@@ -8,6 +8,8 @@ export type SharedFile = {
 };
 
 export type FileSharer = {
-  /** Opens the system's share sheet for `file`. */
+  /** Opens the system's share sheet for `file`. A copy stays on the phone, for the receiving app to read. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` has left. */
+  deleteSharedFiles(): Promise<void>;
 };

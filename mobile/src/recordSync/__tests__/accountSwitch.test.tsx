@@ -5,8 +5,14 @@ import { buildStorageKey } from '@/lib/storageKeys';
 
 import { createMatch } from '../../../../server/testing/factories/matches';
 import { createPlayer } from '../../../../server/testing/factories/players';
-import { buildRecord, buildSamples, countServerRows } from '../../../../server/testing/factories/records';
+import {
+  buildRecord,
+  buildSamples,
+  countServerRows,
+  createRecord,
+} from '../../../../server/testing/factories/records';
 import { suspendNextResponse } from '../../../../server/testing/interceptors';
+import { returnToForeground } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
@@ -60,6 +66,19 @@ describe('pending records and a delayed response', () => {
   });
 });
 
+it('hides an open report from the user who signs in after its session expires', async () => {
+  const owner = await createPlayer(server);
+  const record = await createRecord(owner);
+  await launchApp(server, { player: owner, path: `/reports/${record.id}` });
+  await screen.findByLabelText('1 goal');
+  await server.pool.query('DELETE FROM sessions');
+  await returnToForeground();
+
+  await signIn(await createPlayer(server));
+
+  expect(await screen.findByText('This report isn’t on this phone')).toBeOnTheScreen();
+});
+
 describe('the watch', () => {
   async function launchWithScheduledMatch() {
     const player = await createPlayer(server, { nickname: 'Alex' });
@@ -96,6 +115,19 @@ describe('the watch', () => {
     await launchApp(server, { device: { watch, services } });
 
     expect(watch.store.getState().context.schedule).toHaveLength(1);
+  });
+
+  it('receives no empty schedule between sign-in and the schedule response', async () => {
+    const player = await createPlayer(server);
+    const match = await createMatch(server, player);
+    const { watch } = await launchApp(server);
+    const sendSpy = jest.spyOn(watch.gateway, 'sendContext');
+
+    await signIn(player);
+    await waitFor(() => expect(watch.store.getState().context.user).not.toBeNull());
+
+    const firstUserContext = sendSpy.mock.calls.map(([context]) => context).find(({ user }) => user);
+    expect(firstUserContext).toMatchObject({ schedule: [{ id: match.id }] });
   });
 
   it('loses the user and schedule at sign-out', async () => {

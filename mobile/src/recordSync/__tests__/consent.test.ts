@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@nearpost/domain';
 import { onlineManager } from '@tanstack/react-query';
 
-import { createPlayer } from '../../../../server/testing/factories/players';
+import { assignRecordOwner } from '@/records/store/recordWrites';
+
+import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import {
   buildRecord,
   buildSamples,
@@ -10,7 +12,7 @@ import {
   setConsent,
 } from '../../../../server/testing/factories/records';
 import { filterRequests, suspendNextRequest } from '../../../../server/testing/interceptors';
-import { createHeadlessPhone } from '../../../testing/headlessPhone';
+import { createHeadlessPhone, type HeadlessPhone } from '../../../testing/headlessPhone';
 import { setUpServer } from '../../../testing/setUpServer';
 
 const server = setUpServer();
@@ -81,6 +83,41 @@ describe('an opt-in', () => {
     await phone.synchronize();
 
     expect((await countServerRows(server)).sampleSeries).toBe(1);
+  });
+});
+
+describe('adding a record without an owner to an account', () => {
+  async function receiveUnownedRecord({ watch, importer }: HeadlessPhone) {
+    watch.addRecord({ record: buildRecord(), samples: buildSamples(), ownerId: null });
+    await importer.importInbox();
+  }
+
+  async function addToAccount(phone: HeadlessPhone, player: TestPlayer) {
+    const [record] = await phone.readRecords();
+    await phone.store.write((database) => assignRecordOwner(database, record, player.id, server.clock.now()));
+    await phone.synchronize();
+  }
+
+  it('uploads no samples if it arrived before the opt-in', async () => {
+    const player = await createPlayer(server);
+    const phone = createHeadlessPhone(server, player);
+    await receiveUnownedRecord(phone);
+    server.clock.advanceTime(HOUR_MS);
+    await phone.engine.grantConsent();
+
+    await addToAccount(phone, player);
+
+    expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
+  });
+
+  it('uploads the samples if it arrived after the opt-in', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const phone = createHeadlessPhone(server, player);
+    await receiveUnownedRecord(phone);
+
+    await addToAccount(phone, player);
+
+    expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 1 });
   });
 });
 

@@ -10,7 +10,12 @@ import {
   createRecord,
   createRecordWithSamples,
 } from '../../../../server/testing/factories/records';
-import { failRequests, filterRequests, suspendNextRequest } from '../../../../server/testing/interceptors';
+import {
+  failRequests,
+  filterRequests,
+  suspendNextRequest,
+  suspendNextResponse,
+} from '../../../../server/testing/interceptors';
 import { createHeadlessPhone } from '../../../testing/headlessPhone';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -44,6 +49,21 @@ describe('restore', () => {
     await phone.synchronize();
 
     expect(await phone.readRecords()).toHaveLength(PAGE_SIZE + 1);
+  });
+
+  it('runs again when it is requested while a response is in flight', async () => {
+    const player = await createPlayer(server);
+    const phone = createHeadlessPhone(server, player);
+    const listResponse = suspendNextResponse(server, /^GET \/records/);
+    const synchronization = phone.synchronize();
+    const sendResponse = await listResponse;
+    await createRecord(player);
+
+    void phone.engine.synchronize();
+    sendResponse();
+    await synchronization;
+
+    expect(await phone.readRecords()).toHaveLength(1);
   });
 
   it('applies a match link from another phone', async () => {

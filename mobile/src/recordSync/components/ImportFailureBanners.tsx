@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatCount } from '@/lib/numberFormats';
-import { type ImportFailure, useRecordServices } from '@/records';
+import { type ImportFailure, useImportFailures, useRecordServices } from '@/records';
 
 /** Reports the entries that are still in the watch inbox. */
 export function ImportFailureBanners(): ReactNode {
   const { importer } = useRecordServices();
-  const failures = useStore(importer.failures);
+  const failures = useImportFailures();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const discard = useMutation({
     mutationFn: () => importer.discardMalformedEntries(),

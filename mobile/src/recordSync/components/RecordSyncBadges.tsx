@@ -16,19 +16,20 @@ type Props = { record: StoredRecord };
 /** Shows where a record's events and samples are, and opens Report Sync. */
 export function RecordSyncBadges({ record: { syncState, hasSamples, healthIncluded } }: Props): ReactNode {
   const navigation = useNavigation();
-  const hasHealthData = hasSamples || healthIncluded;
+  // "Local only" already says that nothing is uploaded.
+  const hasHealthChip = syncState !== 'local' && (hasSamples || healthIncluded);
   const healthChip = healthIncluded ? UPLOADED_CHIP : NOT_UPLOADED_CHIP;
 
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(SYNC_STATE_CHIPS[syncState].label, hasHealthData && healthChip.label)}
+      aria-label={joinDetails(SYNC_STATE_CHIPS[syncState].label, hasHealthChip && healthChip.label)}
       accessibilityHint="Opens report sync"
       onPress={() => navigation.navigate('ReportSync')}
-      className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-1.5 active:opacity-70"
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-1.5 py-2 active:opacity-70"
     >
       <SyncStateChip syncState={syncState} />
-      {hasHealthData && <Chip {...healthChip} />}
+      {hasHealthChip && <Chip {...healthChip} />}
     </Pressable>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useIsOnline } from '@/api/useIsOnline';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import { useRecordServices } from '@/records';
+import { useServices } from '@/services';
 import { useSession } from '@/session';
 
 import { SyncEngine } from '../engine/syncEngine';
@@ -13,6 +14,7 @@ type Props = { children: ReactNode };
 /** Runs the signed-in user's sync queue while the phone is online. */
 export function RecordSyncProvider({ children }: Props): ReactNode {
   const { store } = useRecordServices();
+  const { fileSharer } = useServices();
   const { user, api, manager } = useSession();
   const isOnline = useIsOnline();
   const userId = user?.id;
@@ -20,9 +22,9 @@ export function RecordSyncProvider({ children }: Props): ReactNode {
   const engine = useMemo(
     () =>
       userId
-        ? new SyncEngine({ store, api, userId, setUser: (nextUser) => manager.setUser(nextUser) })
+        ? new SyncEngine({ store, fileSharer, api, userId, setUser: (nextUser) => manager.setUser(nextUser) })
         : null,
-    [store, api, userId, manager],
+    [store, fileSharer, api, userId, manager],
   );
 
   useEffect(() => (isOnline ? engine?.start() : undefined), [engine, isOnline]);

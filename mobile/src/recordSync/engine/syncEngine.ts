@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@nearpost/domain';
+import { createStore } from 'zustand';
 
 import { Mutex } from '@/lib/mutex';
 
@@ -12,18 +13,22 @@ import { attemptTask } from './taskHandlers';
 /** After a failure that no task is charged for, such as an unreachable server. */
 const INTERRUPTION_RETRY_DELAY_MS = 30 * SECOND_MS;
 
+export type RestoreStatus = 'pending' | 'succeeded' | 'failed';
+
 /**
  * Runs one user's sync queue, one step at a time. The queue is in the record store, so a new engine
  * continues where the last one stopped. A user's action never overlaps a step.
  */
 export class SyncEngine {
+  /** The result of the latest restore, or `pending` before the first. */
+  readonly restoreStatus = createStore<RestoreStatus>(() => 'pending');
   private readonly mutex = new Mutex();
   private stepAbortController = new AbortController();
   private currentRun: Promise<void> | null = null;
   private retryTimeout: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
   private isRunRequested = false;
-  private isRestoreRequested = false;
+  private pendingRestoreCount = 0;
 
   constructor(private readonly context: SyncContext) {}
 
@@ -43,7 +48,7 @@ export class SyncEngine {
 
   /** Runs the due tasks and restores the server's records. Never rejects: a failure schedules a retry. */
   synchronize(): Promise<void> {
-    this.isRestoreRequested = true;
+    this.pendingRestoreCount += 1;
     return this.runQueue();
   }
 
@@ -113,11 +118,23 @@ export class SyncEngine {
       return 0;
     }
 
-    if (this.isRestoreRequested) {
-      await restoreRecords(this.context);
-      this.isRestoreRequested = false;
+    if (this.pendingRestoreCount > 0) {
+      await this.runRestore();
       return 0;
     }
     return task && task.nextAttemptAtMs - nowMs;
+  }
+
+  /** A request made during the restore stays pending, because this restore may have read older data. */
+  private async runRestore(): Promise<void> {
+    const requestCount = this.pendingRestoreCount;
+    try {
+      await restoreRecords(this.context);
+    } catch (error) {
+      this.restoreStatus.setState('failed');
+      throw error;
+    }
+    this.pendingRestoreCount -= requestCount;
+    this.restoreStatus.setState('succeeded');
   }
 }

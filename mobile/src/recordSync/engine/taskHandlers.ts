@@ -2,7 +2,7 @@ import { isCoveredByConsent } from '@nearpost/domain';
 
 import { hasErrorCode } from '@/api/errors';
 import {
-  deleteStoredRecord,
+  deleteLocalRecord,
   saveServerRecord,
   selectSamples,
   selectVisibleRecord,
@@ -19,13 +19,14 @@ import type { SyncContext } from './syncContext';
 
 type TaskInput = { task: SyncTask; record: StoredRecord; signal: AbortSignal };
 
-async function handleRecordUpload({ store, api }: SyncContext, { record }: TaskInput): Promise<void> {
+async function handleRecordUpload(context: SyncContext, { record }: TaskInput): Promise<void> {
+  const { store, api } = context;
   try {
     const serverRecord = await uploadRecord(api, record);
     await store.write((database) => saveServerRecord(database, serverRecord));
   } catch (error) {
     if (!hasErrorCode(error, 'record_deleted')) throw error;
-    await store.write((database) => deleteStoredRecord(database, record.id));
+    await deleteLocalRecord(context, record.id);
   }
 }
 

@@ -5,29 +5,22 @@ import { DetailHeader } from '@/components/ui/DetailHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useRecords, useRecordServices } from '@/records';
-import { useSession } from '@/session';
+import { useRecords } from '@/records';
 
 import { ConsentSection } from '../components/ConsentSection';
 import { DataDeletionSection } from '../components/DataDeletionSection';
 import { ImportFailureBanners } from '../components/ImportFailureBanners';
 import { SyncStatusCard } from '../components/SyncStatusCard';
-import { useSyncEngine } from '../engineContext';
+import { useRefreshRecords } from '../hooks';
 
 /** It does not use `QueryView`: opting out and account deletion must stay available if the database fails. */
 export function ReportSyncScreen(): ReactNode {
-  const { queryClient } = useSession();
-  const { importer } = useRecordServices();
-  const engine = useSyncEngine();
   const { data: records = [], isPending, isError, refetch } = useRecords();
-
-  function refreshAll(): Promise<unknown> {
-    return Promise.all([importer.importInbox(), engine.synchronize(), queryClient.invalidateQueries()]);
-  }
+  const refreshRecords = useRefreshRecords();
 
   return (
     <Screen header={<DetailHeader title="Report sync" />}>
-      <ScrollBody onRefresh={refreshAll}>
+      <ScrollBody onRefresh={refreshRecords}>
         {isPending ? (
           <Skeleton />
         ) : (

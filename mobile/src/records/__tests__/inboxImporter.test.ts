@@ -162,7 +162,32 @@ describe('record ownership', () => {
     expect(await selectSamples(phone.database, record.id)).toBeNull();
   });
 
-  it('imports a late record of a deleted account without an owner', async () => {
+  it('discards a late record of a deleted account whose records were erased', async () => {
+    const phone = await createPhone();
+    await phone.store.write((database) =>
+      releaseRecords(database, { userId: OWNER_ID, shouldKeepRecords: false }),
+    );
+
+    await phone.receiveRecord();
+
+    expect(await phone.readRecords()).toEqual([]);
+    expect(await phone.watch.gateway.listInboxEntryIds()).toEqual([]);
+  });
+
+  it('imports a record that started after the erasure without an owner', async () => {
+    const phone = await createPhone();
+    await phone.store.write(async (database) => {
+      await logSessionChange(database, OWNER_ID, new Date('2026-05-02T10:00Z'));
+      await logSessionChange(database, null, new Date('2026-05-02T11:00Z'));
+      await releaseRecords(database, { userId: OWNER_ID, shouldKeepRecords: false });
+    });
+
+    await phone.receiveRecord(buildRecord({ startedAt: '2026-05-02T11:30:00.000Z' }));
+
+    expect(await phone.readRecords(null)).toMatchObject([{ syncState: 'local' }]);
+  });
+
+  it('imports a late record of a deleted account whose records were kept without an owner', async () => {
     const phone = await createPhone();
     await phone.store.write((database) =>
       releaseRecords(database, { userId: OWNER_ID, shouldKeepRecords: true }),

@@ -19,8 +19,7 @@ type Props = { children: ReactNode };
 /** Renders `children` without waiting for the database: only the queries that read it can fail. */
 export function RecordsProvider({ children }: Props): ReactNode {
   const services = useServices();
-  const { user, api, queryClient } = useSession();
-  const [launchApi] = useState(api);
+  const { user, queryClient } = useSession();
   const [recordServices] = useState(() => createRecordServices(services));
 
   useEffect(
@@ -35,7 +34,7 @@ export function RecordsProvider({ children }: Props): ReactNode {
 
   return (
     <RecordsContext value={recordServices}>
-      <WatchConnector key={user?.id ?? 'guest'} isRestoredSession={api === launchApi} />
+      <WatchConnector key={user?.id ?? 'guest'} />
       {children}
     </RecordsContext>
   );

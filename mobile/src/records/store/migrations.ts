@@ -49,7 +49,8 @@ const MIGRATIONS = [
    -- One row for each change of the signed-in user. A null user_id is a sign-out.
    CREATE TABLE session_changes (id INTEGER PRIMARY KEY, user_id TEXT, changed_at TEXT NOT NULL);
 
-   CREATE TABLE deleted_users (id TEXT PRIMARY KEY);`,
+   -- Accounts deleted on this phone. The user's choice also applies to records that arrive later.
+   CREATE TABLE deleted_users (id TEXT PRIMARY KEY, should_keep_records INTEGER NOT NULL);`,
 ];
 
 export async function migrateDatabase(database: RecordDatabase): Promise<void> {

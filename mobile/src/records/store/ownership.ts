@@ -1,8 +1,18 @@
 import type { RecordDatabase } from '@/services';
 
-export async function isUserDeleted(database: RecordDatabase, userId: string): Promise<boolean> {
-  const rows = await database.getAllAsync('SELECT id FROM deleted_users WHERE id = ?', [userId]);
-  return rows.length > 0;
+/** What a user chose for this phone's records when they deleted their account. */
+export type RecordRelease = { userId: string; shouldKeepRecords: boolean };
+
+/** Returns null unless `userId` deleted their account on this phone. */
+export async function selectRecordRelease(
+  database: RecordDatabase,
+  userId: string,
+): Promise<RecordRelease | null> {
+  const [row] = await database.getAllAsync<{ shouldKeepRecords: 0 | 1 }>(
+    'SELECT should_keep_records AS shouldKeepRecords FROM deleted_users WHERE id = ?',
+    [userId],
+  );
+  return row ? { userId, shouldKeepRecords: row.shouldKeepRecords === 1 } : null;
 }
 
 /** Logs a sign-in, or a sign-out when `userId` is null, unless the log already ends with it. */
@@ -20,15 +30,15 @@ export async function logSessionChange(
 
 /**
  * A disconnected watch keeps naming the last user that it knew. Returns null when that user had signed out
- * on this phone by `startedAt`, or has deleted their account. A record that precedes their first sign-in
- * here, as after a reinstall, stays theirs.
+ * on this phone by `startedAt`. A record that precedes their first sign-in here, as after a reinstall,
+ * stays theirs.
  */
 export async function resolveRecordOwner(
   database: RecordDatabase,
   watchOwnerId: string | null,
   startedAt: string,
 ): Promise<string | null> {
-  if (!watchOwnerId || (await isUserDeleted(database, watchOwnerId))) return null;
+  if (!watchOwnerId) return null;
 
   const changes = await database.getAllAsync<{ userId: string | null }>(
     'SELECT user_id AS userId FROM session_changes WHERE changed_at <= ? ORDER BY id',
@@ -39,14 +49,15 @@ export async function resolveRecordOwner(
   return hadSignedOut ? null : watchOwnerId;
 }
 
-export type RecordRelease = { userId: string; shouldKeepRecords: boolean };
-
 /** After an account's deletion, erases its records from this phone, or keeps them without an owner. */
 export async function releaseRecords(
   database: RecordDatabase,
   { userId, shouldKeepRecords }: RecordRelease,
 ): Promise<void> {
-  await database.runAsync('INSERT INTO deleted_users VALUES (?) ON CONFLICT DO NOTHING', [userId]);
+  await database.runAsync('INSERT INTO deleted_users VALUES (?, ?) ON CONFLICT DO NOTHING', [
+    userId,
+    Number(shouldKeepRecords),
+  ]);
   await database.runAsync('DELETE FROM pending_opt_outs WHERE user_id = ?', [userId]);
 
   if (shouldKeepRecords) {

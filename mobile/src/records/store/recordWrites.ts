@@ -4,12 +4,13 @@ import {
   type RecordMatchLabel,
   type SampleSeries,
   type ServerRecord,
+  type WatchRecordPayload,
 } from '@nearpost/domain';
 
 import type { RecordDatabase } from '@/services';
 
 import type { NewRecord, RecordTotals, StoredRecord, SyncTaskKind } from '../types';
-import { isUserDeleted } from './ownership';
+import { resolveRecordOwner, selectRecordRelease } from './ownership';
 
 function computeTotals(record: MatchRecord, samples: SampleSeries | null): RecordTotals {
   const { goalCount, assistCount, playTimeMs, distanceMeters, sprintCount } = buildMatchReport(
@@ -24,13 +25,13 @@ export async function enqueueSyncTask(
   database: RecordDatabase,
   recordId: string,
   kind: SyncTaskKind,
-  now: Date,
+  requestedAt: Date,
 ): Promise<void> {
   await database.runAsync(
     `INSERT INTO sync_tasks (record_id, kind, requested_at)
      SELECT id, ?, ? FROM records WHERE id = ? AND owner_id IS NOT NULL
      ON CONFLICT DO NOTHING`,
-    [kind, now.toISOString(), recordId],
+    [kind, requestedAt.toISOString(), recordId],
   );
 }
 
@@ -105,10 +106,23 @@ export async function saveNewRecord(
   if (areSamplesNew) await enqueueSyncTask(database, record.id, 'upload_samples', now);
 }
 
+/** A record of a deleted account is discarded or stored without an owner, as that user chose. */
+export async function saveWatchRecord(
+  database: RecordDatabase,
+  { record, samples, ownerId: watchOwnerId }: WatchRecordPayload,
+  now: Date,
+): Promise<void> {
+  const userId = await resolveRecordOwner(database, watchOwnerId, record.startedAt);
+  const release = userId ? await selectRecordRelease(database, userId) : null;
+  if (release && !release.shouldKeepRecords) return;
+
+  await saveNewRecord(database, { record, ownerId: release ? null : userId, matchLabel: null }, samples, now);
+}
+
 /** Stores the server's state of a record, and the record itself if this phone lacks it. */
 export async function saveServerRecord(database: RecordDatabase, record: ServerRecord): Promise<void> {
   // A late response must not give records that were kept on this phone back to a deleted account.
-  if (await isUserDeleted(database, record.userId)) return;
+  if (await selectRecordRelease(database, record.userId)) return;
 
   await insertRecord(database, { record, ownerId: record.userId, matchLabel: record.matchLabel }, null);
   await database.runAsync(
@@ -129,7 +143,7 @@ export async function saveServerRecord(database: RecordDatabase, record: ServerR
 /** Gives a record without an owner to `userId`, and queues its upload. */
 export async function assignRecordOwner(
   database: RecordDatabase,
-  record: Pick<StoredRecord, 'id' | 'hasSamples'>,
+  record: Pick<StoredRecord, 'id' | 'hasSamples' | 'arrivedAt'>,
   userId: string,
   now: Date,
 ): Promise<void> {
@@ -138,7 +152,10 @@ export async function assignRecordOwner(
     record.id,
   ]);
   await enqueueSyncTask(database, record.id, 'upload_record', now);
-  if (record.hasSamples) await enqueueSyncTask(database, record.id, 'upload_samples', now);
+  // Dated by the record's arrival, because an opt-in does not cover what was already on this phone.
+  if (record.hasSamples && record.arrivedAt) {
+    await enqueueSyncTask(database, record.id, 'upload_samples', new Date(record.arrivedAt));
+  }
 }
 
 export async function deleteStoredRecord(database: RecordDatabase, recordId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { buildWatchContext } from '@nearpost/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
@@ -12,6 +13,7 @@ import { recordKeys } from '../queryKeys';
 import { useRecordServices } from '../recordsContext';
 import { logSessionChange } from '../store/ownership';
 import { saveMatchLabel } from '../store/recordWrites';
+import type { ImportFailure } from './inboxImporter';
 
 export function useWatchStatus(): UseQueryResult<WatchStatus> {
   const { watchGateway } = useServices();
@@ -26,6 +28,11 @@ export function useWatchStatus(): UseQueryResult<WatchStatus> {
     queryKey: recordKeys.watchStatus,
     queryFn: () => watchGateway.getStatus(),
   });
+}
+
+/** One failure for each entry that is still in the inbox. */
+export function useImportFailures(): ImportFailure[] {
+  return useStore(useRecordServices().importer.failures);
 }
 
 /** Imports the inbox at launch, on foreground and on each arrival. */
@@ -44,7 +51,7 @@ export function useInboxImport(): void {
 }
 
 /** Sends the watch the signed-in user and their schedule whenever either changes. */
-export function useWatchContextUpdates(isRestoredSession: boolean): void {
+export function useWatchContextUpdates(): void {
   const { watchGateway } = useServices();
   const { store } = useRecordServices();
   const { user } = useSession();
@@ -52,11 +59,11 @@ export function useWatchContextUpdates(isRestoredSession: boolean): void {
   const { data: schedule } = useSchedule();
 
   useEffect(() => {
-    // The watch has this user's schedule from an earlier launch. An empty one would clear its tile.
-    if (isRestoredSession && user && !schedule) return;
+    // A schedule that has not loaded is not an empty one, which would make the tile report no match.
+    if (user && !schedule) return;
     // After a failure, the next change of watchStatus or the next launch sends it again.
     watchGateway.sendContext(buildWatchContext(user, schedule ?? [])).catch(() => undefined);
-  }, [watchGateway, isRestoredSession, watchStatus, user, schedule]);
+  }, [watchGateway, watchStatus, user, schedule]);
 
   useEffect(() => {
     if (!schedule) return;

@@ -4,9 +4,8 @@ import { createStore } from 'zustand';
 import { Mutex } from '@/lib/mutex';
 import type { WatchGateway } from '@/services';
 
-import { resolveRecordOwner } from '../store/ownership';
 import type { RecordStore } from '../store/recordStore';
-import { saveNewRecord } from '../store/recordWrites';
+import { saveWatchRecord } from '../store/recordWrites';
 
 /** Why an entry is still in the inbox. */
 export type ImportFailure = 'malformed' | 'newer_version' | 'storage_error';
@@ -54,11 +53,7 @@ export class InboxImporter {
     const parsed = parseWatchRecordPayload(await this.gateway.readInboxEntry(entryId));
     if (parsed.status !== 'valid') return parsed.status;
 
-    const { record, samples, ownerId: watchOwnerId } = parsed.payload;
-    await this.store.write(async (database) => {
-      const ownerId = await resolveRecordOwner(database, watchOwnerId, record.startedAt);
-      await saveNewRecord(database, { record, ownerId, matchLabel: null }, samples, new Date());
-    });
+    await this.store.write((database) => saveWatchRecord(database, parsed.payload, new Date()));
     // Only after the commit. If the app ends in between, the next import finds a duplicate.
     await this.gateway.deleteInboxEntry(entryId);
     return null;

@@ -6,7 +6,7 @@ import { generateSamples } from '../../../../dev/watch/generator/generateSamples
 import { createMatch, getInstantAfter } from '../../../../server/testing/factories/matches';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { countServerRows, createRecord } from '../../../../server/testing/factories/records';
-import { pressButton, pressControl } from '../../../testing/actions';
+import { enterText, pressButton, pressControl, returnToForeground } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
@@ -87,6 +87,20 @@ describe('content', () => {
     await pressControl('radio', '2nd');
 
     expect(screen.getByRole('img', { name: /^Heat map/ })).not.toHaveAccessibleName(matchSummary);
+  });
+
+  it.each([
+    ['metric', '20 m'],
+    ['us', '20 yd'],
+  ])('labels the scale bar in the %s measurement system', async (measurementSystem, expectedLabel) => {
+    const getLocalesSpy = jest
+      .spyOn(jest.requireMock('expo-localization'), 'getLocales')
+      .mockReturnValue([{ languageTag: 'en-GB', measurementSystem }]);
+
+    await openReport({ samples: ALL_SAMPLES });
+    getLocalesSpy.mockRestore();
+
+    expect(screen.getByRole('img', { name: /^Heat map/ })).toHaveTextContent(expectedLabel);
   });
 
   it('suggests Send again for a record restored without its samples', async () => {
@@ -171,5 +185,48 @@ describe('actions', () => {
 
     await screen.findByText('Synced');
     expect((await player.api.get(`/records/${RECORD.id}`)).status).toBe(200);
+  });
+});
+
+describe('an exported GPX file', () => {
+  async function exportReport() {
+    const player = await createPlayer(server);
+    const { services } = await openReport({ player, samples: ALL_SAMPLES });
+    await screen.findByText('Synced');
+    await chooseMenuItem('Export GPX');
+    const { sharedFiles } = services.fileSharer;
+    await waitFor(() => expect(sharedFiles).toHaveLength(1));
+    return { player, sharedFiles };
+  }
+
+  it('is deleted with its report', async () => {
+    const { sharedFiles } = await exportReport();
+
+    await chooseMenuItem('Delete report');
+    await pressButton('Delete for good');
+
+    await screen.findByText('Report deleted');
+    expect(sharedFiles).toHaveLength(0);
+  });
+
+  it('is deleted when another phone deletes its report', async () => {
+    const { player, sharedFiles } = await exportReport();
+
+    await player.api.delete(`/records/${RECORD.id}`);
+    await returnToForeground();
+
+    await screen.findByText('This report isn’t on this phone');
+    expect(sharedFiles).toHaveLength(0);
+  });
+
+  it('is deleted with the account', async () => {
+    const { player, sharedFiles } = await exportReport();
+
+    for (const name of [/^Synced/, 'Request account deletion', 'Delete my account']) await pressButton(name);
+    await enterText('Password', player.password);
+    await pressButton('Delete for good');
+
+    await screen.findByText('Your account has been deleted');
+    expect(sharedFiles).toHaveLength(0);
   });
 });

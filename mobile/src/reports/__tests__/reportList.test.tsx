@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { RecordStore } from '@/records/store/recordStore';
+import { saveNewRecord } from '@/records/store/recordWrites';
 import { InboxImporter } from '@/records/watch/inboxImporter';
 
 import { createPlayer } from '../../../../server/testing/factories/players';
 import { buildRecord, buildSamples, createRecord } from '../../../../server/testing/factories/records';
+import { failRequests, suspendNextRequest } from '../../../../server/testing/interceptors';
 import { pressButton, pressTab } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -41,6 +46,60 @@ it('totals each calendar year separately', async () => {
 
   expect(await screen.findByLabelText('180 minutes played')).toBeVisible();
   expect(await screen.findByLabelText('90 minutes played')).toBeVisible();
+});
+
+it('assigns a record to the season of the date at its stadium', async () => {
+  const player = await createPlayer(server);
+  const device = createTestDevice(server);
+  device.services.connectivityMonitor.store.setState({ isOnline: false });
+  const record = buildRecord({ matchId: randomUUID(), startedAt: '2025-12-31T11:30:00.000Z' });
+  const matchLabel = { stadiumName: 'Eden Park', timeZone: 'Pacific/Auckland' };
+  await new RecordStore(device.services.openRecordDatabase).write((database) =>
+    saveNewRecord(database, { record, ownerId: player.id, matchLabel }, null, new Date()),
+  );
+
+  await launchApp(server, { player, device, path });
+
+  expect(await screen.findByRole('heading', { name: '2026 season' })).toBeVisible();
+});
+
+it('restores a record from another phone on pull to refresh', async () => {
+  const player = await createPlayer(server);
+  await createRecord(player, { source: 'watch' });
+  await launchApp(server, { player, path });
+  await screen.findByText('Watch recording');
+  await createRecord(player, { source: 'phone' });
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Phone recording')).toBeVisible();
+});
+
+it('does not report an empty account when the restore fails', async () => {
+  failRequests(server, /^GET \/records/);
+
+  await launchApp(server, { player: await createPlayer(server), path });
+
+  expect(await screen.findByRole('heading', { name: 'No reports on this phone' })).toBeVisible();
+});
+
+it('does not report an empty account while the restore is in flight', async () => {
+  const listRequest = suspendNextRequest(server, /^GET \/records/);
+  await launchApp(server, { player: await createPlayer(server), path });
+  const resumeRequest = await act(() => listRequest);
+
+  expect(screen.queryByText('No reports yet')).toBeNull();
+  resumeRequest();
+  expect(await screen.findByText('No reports yet')).toBeVisible();
+});
+
+it('reports a watch record that cannot be imported', async () => {
+  const device = createTestDevice(server);
+  device.watch.addInboxEntry('{');
+
+  await openReportsAsGuest(device);
+
+  expect(await screen.findByText(/^1 watch record couldn’t be read/)).toBeVisible();
 });
 
 it('shows a guest only the records without an owner', async () => {

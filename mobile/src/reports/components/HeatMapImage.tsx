@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { getPitchLengthUnit } from '@/lib/numberFormats';
 import { HEAT_MAP_COLORS } from '@/theme/heatMapColors';
 
 import { buildHeatMapContours } from '../heatMapContours';
@@ -27,7 +28,9 @@ type Props = { grid: number[]; cellSizeMeters: number };
 /** Draws no pitch markings, because the position of the pitch is unknown. */
 export function HeatMapImage({ grid, cellSizeMeters }: Props): ReactNode {
   const widthMeters = cellSizeMeters * HEAT_MAP_COLUMN_COUNT;
-  const scaleBarMeters = tickStep(0, widthMeters, SCALE_BARS_PER_WIDTH);
+  const unit = getPitchLengthUnit();
+  const scaleBarUnitCount = tickStep(0, widthMeters / unit.meters, SCALE_BARS_PER_WIDTH);
+  const scaleBarMeters = scaleBarUnitCount * unit.meters;
 
   return (
     <View
@@ -55,7 +58,7 @@ export function HeatMapImage({ grid, cellSizeMeters }: Props): ReactNode {
         style={{ width: `${(100 * scaleBarMeters) / widthMeters}%` }}
       >
         <Text variant="micro" color="on-chrome" className="w-20">
-          {scaleBarMeters} m
+          {scaleBarUnitCount} {unit.symbol}
         </Text>
         <View className="h-0.5 bg-on-chrome" />
       </View>

@@ -7,9 +7,8 @@ import type { StoredRecord } from '@/records';
 import { HeartRateCard } from './HeartRateCard';
 import { HeatMapCard } from './HeatMapCard';
 import { MissingSensorsNote } from './MissingSensorsNote';
-import { MovementTiles } from './MovementTiles';
+import { ReportStats } from './ReportStats';
 import { TimelineSection } from './TimelineSection';
-import { TimeTiles } from './TimeTiles';
 import { UnownedRecordCard } from './UnownedRecordCard';
 
 type Props = { record: StoredRecord; samples: SampleSeries | null };
@@ -25,7 +24,7 @@ export function ReportBody({ record, samples }: Props): ReactNode {
   return (
     <ScrollBody>
       {record.ownerId === null && <UnownedRecordCard record={record} />}
-      {report.distanceMeters === null ? <TimeTiles report={report} /> : <MovementTiles report={report} />}
+      <ReportStats report={report} />
       <HeartRateCard report={report} />
       {report.heatMap && <HeatMapCard heatMap={report.heatMap} />}
       <TimelineSection segments={report.segments} />

@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
-import { useRecords } from '@/records';
+import { useImportFailures, useRecords } from '@/records';
+import { ImportFailureBanners, useRefreshRecords } from '@/recordSync';
+import { useSession } from '@/session';
 
 import { buildReportListRows, type ReportListRow } from '../reportListRows';
 import { ReportCard } from './ReportCard';
 import { ReportListEmptyState } from './ReportListEmptyState';
+import { RestoreFallback } from './RestoreFallback';
 import { SeasonCard } from './SeasonCard';
 
 const FLOATING_BUTTON_CLEARANCE = 68;
@@ -27,7 +30,10 @@ function renderRow(row: ReportListRow): ReactElement {
 
 export function ReportList(): ReactNode {
   const navigation = useNavigation();
+  const { user } = useSession();
   const query = useRecords();
+  const refreshRecords = useRefreshRecords();
+  const hasImportFailure = useImportFailures().length > 0;
   const rows = query.data && buildReportListRows(query.data);
 
   return (
@@ -37,8 +43,10 @@ export function ReportList(): ReactNode {
         items={rows}
         renderItem={renderRow}
         getItemType={(row) => row.kind}
-        emptyState={<ReportListEmptyState />}
+        header={hasImportFailure ? <ImportFailureBanners /> : undefined}
+        emptyState={user ? <RestoreFallback /> : <ReportListEmptyState />}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        onRefresh={refreshRecords}
       />
       {rows && rows.length > 0 && (
         <Button

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWatchStatus } from '@/records';
 import type { WatchStatus } from '@/services';
 
+import { RecordMatchButton } from './RecordMatchButton';
+
 const MESSAGES: Record<WatchStatus, string> = {
-  connected: 'Record a match on your watch and its report appears here. You can record on this phone too.',
+  connected: 'Record a match on your watch or this phone, and its report appears here.',
   disconnected:
     'Matches recorded on your watch appear here when it reconnects. You can record on this phone too.',
   not_paired:
@@ -17,7 +17,6 @@ const MESSAGES: Record<WatchStatus, string> = {
 };
 
 export function ReportListEmptyState(): ReactNode {
-  const navigation = useNavigation();
   const { data: watchStatus } = useWatchStatus();
 
   return (
@@ -26,11 +25,7 @@ export function ReportListEmptyState(): ReactNode {
       title="No reports yet"
       message={watchStatus && MESSAGES[watchStatus]}
     >
-      <Button
-        label="Record a match"
-        icon="stopwatch-outline"
-        onPress={() => navigation.navigate('Recorder')}
-      />
+      <RecordMatchButton />
     </EmptyState>
   );
 }

@@ -32,9 +32,10 @@ export function MatchReportScreen({ route, navigation }: ScreenProps<'MatchRepor
     );
   }
 
+  const isLeaving = deleteRecord.isPending || deleteRecord.isSuccess;
   return (
     <Screen header={<DetailHeader title="Match report" />}>
-      {deleteRecord.isIdle && (
+      {!isLeaving && (
         <QueryView query={query}>
           {() => (
             <EmptyState
