@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** Control characters other than tab and line breaks, and unpaired surrogates. */
 const UNSUPPORTED_CHARACTER = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+/** Matches text without a visible character, such as zero-width spaces or Hangul fillers alone. */
+const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 
 /** Latin letters that Unicode does not decompose into a base letter and a diacritic. */
@@ -50,6 +52,7 @@ export function createTextSchema({ maxLength, requiredMessage, isMultiline }: Te
     .trim()
     .normalize('NFC')
     .overwrite((text) => (isMultiline ? text : text.replace(/\s+/g, ' ')))
+    .overwrite((text) => (INVISIBLE_TEXT.test(text) ? '' : text))
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .refine((text) => countCodePoints(text) <= maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !UNSUPPORTED_CHARACTER.test(text), 'Remove the hidden characters from this text.');

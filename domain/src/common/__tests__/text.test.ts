@@ -29,6 +29,14 @@ describe('createTextSchema', () => {
     expect(() => schema.parse('  ')).toThrow('Enter a name.');
   });
 
+  it('rejects text of invisible characters with requiredMessage', () => {
+    expect(() => schema.parse('\u200b \u3164')).toThrow('Enter a name.');
+  });
+
+  it('keeps the zero-width joiner of an emoji', () => {
+    expect(schema.parse('👩\u200d🚀')).toBe('👩\u200d🚀');
+  });
+
   it('collapses whitespace in single-line text', () => {
     expect(schema.parse(' a \n b ')).toBe('a b');
   });
