@@ -1,4 +1,7 @@
 -- Up Migration
+-- A trusted extension: the database's owner can create it without being a superuser.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 CREATE TABLE stadiums (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -13,3 +16,6 @@ CREATE TABLE stadiums (
 );
 CREATE INDEX ON stadiums (region);
 CREATE INDEX ON stadiums USING gist (point(lng, lat));
+-- A search of all regions finds a rare word by its trigrams, and a common one by reading in name order.
+CREATE INDEX ON stadiums USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON stadiums (name, id);

@@ -10,6 +10,7 @@ import {
 import { InvalidFieldError } from '../http/errors';
 // Metro areas from GeoNames (https://www.geonames.org, CC BY 4.0), in descending order of population.
 import regionRows from './regions.json' with { type: 'json' };
+import { canonicalizeTimeZone } from './timeZones';
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
@@ -20,8 +21,15 @@ const regions: Region[] = regionRows.map(({ population, ...row }) => ({
 const regionsById = new Map(regions.map((region) => [region.id, region]));
 const searchEntries = regions.map((region) => ({
   region,
-  text: normalizeSearchText(`${region.name} ${region.countryName}`),
+  text: normalizeRegionText(`${region.name} ${region.countryName}`),
 }));
+const timeZones = [...new Set(regions.map((region) => region.timeZone))];
+const canonicalTimeZones = new Map(timeZones.map((timeZone) => [timeZone, canonicalizeTimeZone(timeZone)]));
+
+/** Also ignores the punctuation of names such as "St. Louis" and "Stoke-on-Trent". */
+function normalizeRegionText(text: string): string {
+  return normalizeSearchText(text.replaceAll('.', '').replace(/[,-]/g, ' '));
+}
 
 export function getRegion(regionId: string): Region {
   const region = regionsById.get(regionId);
@@ -33,18 +41,24 @@ export function assertRegionExists(regionId: string, fieldPath: string): void {
   if (!regionsById.has(regionId)) throw new InvalidFieldError(fieldPath, 'Choose a region from the list.');
 }
 
-/** Regions whose name starts with `query` precede those that only contain it. */
+/** Regions whose name starts with `query` precede those that only contain each of its words. */
 function filterByText(query: string): Region[] {
-  const searchText = normalizeSearchText(query.replaceAll(',', ' '));
-  const prefixMatches = searchEntries.filter(({ text }) => text.startsWith(searchText));
-  const innerMatches = searchEntries.filter(({ text }) => text.indexOf(searchText) > 0);
-  return [...prefixMatches, ...innerMatches].map(({ region }) => region);
+  const searchText = normalizeRegionText(query);
+  const words = searchText.split(' ');
+  const entries = searchEntries.filter(({ text }) => words.every((word) => text.includes(word)));
+  const prefixEntries = entries.filter(({ text }) => text.startsWith(searchText));
+  const otherEntries = entries.filter(({ text }) => !text.startsWith(searchText));
+  return [...prefixEntries, ...otherEntries].map(({ region }) => region);
+}
+
+function filterByTimeZone(candidates: Region[], timeZone: string | undefined): Region[] {
+  if (timeZone === undefined) return candidates;
+  const canonicalTimeZone = canonicalizeTimeZone(timeZone);
+  return candidates.filter((region) => canonicalTimeZones.get(region.timeZone) === canonicalTimeZone);
 }
 
 export function searchRegions({ query = '', timeZone, lat, lng }: RegionQuery): Region[] {
-  const matches = filterByText(query).filter(
-    (region) => timeZone === undefined || region.timeZone === timeZone,
-  );
+  const matches = filterByTimeZone(filterByText(query), timeZone);
   if (lat === undefined || lng === undefined) return matches.slice(0, PAGE_SIZE);
 
   return matches

@@ -57,20 +57,25 @@ export function insertStadium(database: Database, stadium: Stadium, now: Date): 
 type StadiumFilter = { words: string[]; region?: string; after: [name: string, id: string] | null };
 
 /** Selects the stadiums whose name or address contains each of `words`, ordered by name. */
-export function selectStadiums(
+export async function selectStadiums(
   database: Database,
   { words, region, after }: StadiumFilter,
 ): Promise<Stadium[]> {
-  return queryRows(
-    database,
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  // `LIKE ALL` cannot use the trigram index, so the longest pattern is also a condition of its own.
+  const [longestPattern] = [...patterns].sort((first, second) => second.length - first.length);
+
+  // Not a prepared statement: its generic plan reads the whole trigram index for an empty or short pattern.
+  const { rows } = await database.query<Stadium>(
     `SELECT ${STADIUM_COLUMNS} FROM stadiums
-     WHERE search_text LIKE ALL ($1::text[])
-       AND ($2::text IS NULL OR region = $2)
-       AND ($3::text IS NULL OR (name, id) > ($3, $4))
+     WHERE search_text LIKE $1 AND search_text LIKE ALL ($2::text[])
+       AND ($3::text IS NULL OR region = $3)
+       AND ($4::text IS NULL OR (name, id) > ($4, $5))
      ORDER BY name, id
      LIMIT ${PAGE_ROW_LIMIT}`,
-    [words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`), region, after?.[0], after?.[1]],
+    [longestPattern, patterns, region, after?.[0], after?.[1]],
   );
+  return rows;
 }
 
 export function selectStadiumsInBounds(database: Database, bounds: GeoBounds): Promise<Stadium[]> {

@@ -15,6 +15,32 @@ describe('searchRegions', () => {
     expect(searchRegions({ query: 'London, Canada' }).map((region) => region.country)).toEqual(['CA']);
   });
 
+  it.each([
+    ['st louis', 'St. Louis'],
+    ['stoke on trent', 'Stoke-on-Trent'],
+    ['Washington DC', 'Washington, D.C.'],
+    ['Washington, D.C.', 'Washington, D.C.'],
+  ])('ignores punctuation in "%s"', (query, expectedName) => {
+    expect(searchRegions({ query })[0].name).toBe(expectedName);
+  });
+
+  it('matches words that are not adjacent', () => {
+    expect(searchRegions({ query: 'New York, United States' })[0].name).toBe('New York City');
+  });
+
+  it.each([
+    ['Asia/Calcutta', 'Mumbai'],
+    ['Asia/Kolkata', 'Mumbai'],
+    ['Europe/Kiev', 'Kyiv'],
+    ['US/Eastern', 'New York City'],
+  ])('resolves the time zone name %s', (timeZone, expectedName) => {
+    expect(searchRegions({ timeZone })[0].name).toBe(expectedName);
+  });
+
+  it.each(['UTC', 'GMT+09:00', ''])('returns no region for the time zone "%s"', (timeZone) => {
+    expect(searchRegions({ timeZone })).toEqual([]);
+  });
+
   it('lists the largest region of a time zone first', () => {
     expect(searchRegions({ timeZone: 'Asia/Seoul' })[0].name).toBe('Seoul');
   });
