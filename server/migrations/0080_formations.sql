@@ -8,7 +8,6 @@ CREATE TABLE formations (
   UNIQUE (match_id, team_id)
 );
 
--- A read omits the placement of a player who has since left the team or the match.
 CREATE TABLE formation_placements (
   formation_id uuid NOT NULL REFERENCES formations ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
@@ -19,3 +18,19 @@ CREATE TABLE formation_placements (
   PRIMARY KEY (formation_id, user_id)
 );
 CREATE INDEX ON formation_placements (user_id);
+
+-- Deletes a user's placements in the formations that they no longer play in, as a member or a mercenary.
+-- The argument is the column of the old row that holds the user's id.
+CREATE FUNCTION delete_obsolete_placements() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE player_id uuid := to_jsonb(OLD) ->> TG_ARGV[0];
+BEGIN
+  DELETE FROM formation_placements USING formations
+  WHERE formations.id = formation_id AND user_id = player_id
+    AND NOT EXISTS (SELECT FROM team_members WHERE team_id = formations.team_id AND user_id = player_id)
+    AND NOT EXISTS (SELECT FROM slots WHERE match_id = formations.match_id AND filled_by = player_id);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_member_placements AFTER DELETE ON team_members
+  FOR EACH ROW EXECUTE FUNCTION delete_obsolete_placements('user_id');
+CREATE TRIGGER delete_mercenary_placements AFTER UPDATE OF filled_by OR DELETE ON slots
+  FOR EACH ROW WHEN (OLD.filled_by IS NOT NULL) EXECUTE FUNCTION delete_obsolete_placements('filled_by');

@@ -1,4 +1,4 @@
-import type { Formation, FormationInput, UserSummary } from '@nearpost/domain';
+import { type Formation, type FormationInput, positionSchema, type UserSummary } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../db/query';
@@ -21,13 +21,13 @@ export function selectFormation(
   );
 }
 
-/** In the order of `userIds`. */
+/** By first position, goalkeepers first, then by nickname. */
 export async function selectPlayers(database: Database, userIds: string[]): Promise<UserSummary[]> {
   const rows = await queryRows<{ player: UserSummary }>(
     database,
     `SELECT ${buildUserSummarySql('users')} AS player FROM users
-     WHERE id = ANY($1) ORDER BY array_position($1, id)`,
-    [userIds],
+     WHERE id = ANY($1) ORDER BY array_position($2::text[], positions[1]), nickname, id`,
+    [userIds, positionSchema.options],
   );
   return rows.map((row) => row.player);
 }

@@ -63,3 +63,9 @@ export async function getTeamRequests(player: TestPlayer) {
 export async function getTeamRequestStatus(player: TestPlayer, request: TeamRequest) {
   return (await getTeamRequests(player)).find(({ id }) => id === request.id)?.status;
 }
+
+/** Applies as `player`, then approves as `leader`. */
+export async function joinTeam(leader: TestPlayer, player: TestPlayer, team: Team) {
+  const application = await applyToTeam(player, team);
+  await getSuccessBody(patchTeamApplication(leader, application, 'approved'));
+}

@@ -52,3 +52,7 @@ export function getTeamDetail(viewer: TestPlayer, team: Team) {
 export async function getTeamMemberIds(viewer: TestPlayer, team: Team) {
   return (await getTeamDetail(viewer, team)).members.map((member) => member.userId);
 }
+
+export function leaveTeam(member: TestPlayer, team: Team) {
+  return getSuccessBody(member.api.delete(`/teams/${team.id}/members/${member.id}`));
+}

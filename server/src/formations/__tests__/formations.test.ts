@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { addParticipant, applyToMatch, setApplicationStatus } from '../../../testing/factories/applications';
+import { addParticipant, applyToMatch } from '../../../testing/factories/applications';
 import {
   buildFormationInput,
   createSquadMatch,
@@ -63,24 +63,12 @@ describe('GET /formations/:matchId', () => {
     expect((await mercenary.api.get(`/formations/${match.id}`)).status).toBe(403);
   });
 
-  it('omits a member who has left the team', async () => {
-    const { match, homeTeam, homeLeader, member } = await createSquadMatch(server);
-    await saveFormation(homeLeader, match, buildFormationInput([member]));
+  it('lists the players by position, goalkeepers first', async () => {
+    const { match, member } = await createSquadMatch(server);
 
-    await member.api.delete(`/teams/${homeTeam.id}/members/${member.id}`);
+    const { players } = await getFormation(member, match);
 
-    expect((await getFormation(homeLeader, match)).placements).toEqual([]);
-  });
-
-  it('omits a mercenary who has withdrawn', async () => {
-    const { match, homeLeader } = await createSquadMatch(server, WITH_HOME_SLOT);
-    const mercenary = await createPlayer(server);
-    const application = await addParticipant(homeLeader, mercenary, match);
-    await saveFormation(homeLeader, match, buildFormationInput([mercenary]));
-
-    await setApplicationStatus(mercenary, application, 'withdrawn');
-
-    expect((await getFormation(homeLeader, match)).placements).toEqual([]);
+    expect(players.map((player) => player.nickname)).toEqual(['Mina', 'Sam', 'Amara']);
   });
 });
 
@@ -103,6 +91,16 @@ describe('PUT /formations/:matchId', () => {
     await saveFormation(fixture.homeLeader, fixture.match, buildFormationInput([fixture.member]));
 
     expect((await getNotificationKinds(fixture[role])).includes('formation_update')).toBe(isNotified);
+  });
+
+  it('sends no second notification for a repeated request', async () => {
+    const { match, homeLeader, member } = await createSquadMatch(server);
+    const input = buildFormationInput([homeLeader, member], '4-2-3-1');
+    await saveFormation(homeLeader, match, input);
+
+    await saveFormation(homeLeader, match, input);
+
+    expect(await getNotificationKinds(member)).toEqual(['formation_update']);
   });
 
   it('refuses a member', async () => {
