@@ -33,7 +33,12 @@ test('a leader drags players into a formation that a member then sees', async ({
     await expect(getButton(leaderPage, 'Place Idris')).toBeVisible();
   });
 
-  await getButton(leaderPage, 'Save and share with team').click();
+  await test.step('tap to place', async () => {
+    await getButton(leaderPage, 'Place Elena').click();
+    await expect(getButton(leaderPage, 'Midfielder 4: Elena')).toBeVisible();
+  });
+
+  await getButton(leaderPage, 'Save and share').click();
   await expect(getButton(leaderPage, 'Shared with team')).toBeVisible();
 
   const memberPage = await openApp({ player: 'Amara', path });

@@ -7,6 +7,7 @@ import { createPlayer } from '../../server/testing/factories/players';
 import { addTeamMember } from '../../server/testing/factories/teams';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { setOnline } from '../support/phone';
 
 test('formation editor', async ({ demo, openApp }) => {
   const page = await openApp({
@@ -53,4 +54,14 @@ test('densest presets with long names', async ({ server, openApp }) => {
 
   await page.getByRole('radio', { name: '4-2-3-1' }).click();
   await captureScreen(page, 'formation-long-names-deepest');
+
+  await setOnline(page, false);
+  await captureScreen(page, 'formation-offline');
+});
+
+test('futsal formation before the first save', async ({ server, openApp }) => {
+  const { match, homeLeader } = await createSquadMatch(server, { sport: 'futsal' });
+  const page = await openApp({ player: homeLeader, path: `/matches/${match.id}/formation` });
+  await expect(page.getByRole('radio', { name: '1-2-1' })).toBeChecked();
+  await captureScreen(page, 'formation-futsal');
 });

@@ -60,11 +60,22 @@ export function restrictLineup(lineup: Lineup, players: Pick<UserSummary, 'id'>[
   return { ...lineup, userIds };
 }
 
-/** Returns an empty spot, in one of the player's positions if possible. Null when every spot is taken. */
-export function findEmptySpotIndex(lineup: Lineup, player: Pick<UserSummary, 'positions'>): number | null {
+/** Puts a bench player on an empty spot, in one of their positions if possible. A full lineup is unchanged. */
+export function addLineupPlayer(lineup: Lineup, player: Pick<UserSummary, 'id' | 'positions'>): Lineup {
+  if (lineup.userIds.includes(player.id)) return lineup;
+
   const emptySpots = listFormationSpots(lineup.preset)
     .map(({ position }, spotIndex) => ({ position, spotIndex }))
     .filter(({ spotIndex }) => lineup.userIds[spotIndex] === null);
-  const spot = emptySpots.find(({ position }) => player.positions.includes(position)) ?? emptySpots.at(-1);
-  return spot?.spotIndex ?? null;
+  const preferredSpots = player.positions.flatMap((position) =>
+    emptySpots.filter((spot) => spot.position === position),
+  );
+  const spot = preferredSpots[0] ?? emptySpots.at(-1);
+  return spot ? moveLineupPlayer(lineup, player.id, spot.spotIndex) : lineup;
+}
+
+export function areLineupsEqual(first: Lineup, second: Lineup): boolean {
+  return (
+    first.preset === second.preset && first.userIds.every((userId, index) => userId === second.userIds[index])
+  );
 }

@@ -4,7 +4,7 @@ import { FORMATION_PRESETS } from './presets';
 import type { FormationInput } from './schemas';
 
 /** The team whose formation a user reads. `userIds` are the players who read it and can be placed in it. */
-export type FormationSide = { teamId: string; leaderId: string; userIds: string[] };
+type FormationSide = { teamId: string; leaderId: string; userIds: string[] };
 
 export function getFormationSide(match: Match, userId: string): FormationSide {
   const side = getParticipantSide(match, userId);

@@ -37,7 +37,7 @@ export type Formation = FormationInput & {
   matchId: string;
   teamId: string;
   sport: Sport;
-  /** Everyone who can be placed: the team's members, then its approved mercenaries. */
+  /** Everyone who can be placed: the team's members and its approved mercenaries. */
   players: UserSummary[];
   canEdit: boolean;
 };

@@ -1,9 +1,16 @@
-import { buildLineup, type Formation, type Lineup, listPlacements, restrictLineup } from '@nearpost/domain';
+import {
+  areLineupsEqual,
+  buildLineup,
+  type Formation,
+  type Lineup,
+  listPlacements,
+  restrictLineup,
+} from '@nearpost/domain';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
-import { useApi, useStoredValue } from '@/session';
+import { type StoredValue, useApi } from '@/session';
 
 import { fetchFormation, saveFormation } from './api';
 import { formationKeys } from './queryKeys';
@@ -17,25 +24,31 @@ export type LineupDraft = {
   lineup: Lineup;
   hasChanges: boolean;
   isSaving: boolean;
-  setLineup(lineup: Lineup): void;
+  updateLineup(update: (lineup: Lineup) => Lineup): void;
   discardChanges(): void;
   saveLineup(): void;
 };
 
 /** The leader's unsaved lineup if there is one, else the saved formation. A refetch never overwrites an edit. */
-export function useLineupDraft(formation: Formation): LineupDraft {
+export function useLineupDraft(formation: Formation, storedLineup: StoredValue<Lineup>): LineupDraft {
   const { matchId, players } = formation;
   const api = useApi();
   const queryClient = useQueryClient();
-  const draft = useStoredValue<Lineup>(`formationDraft:${matchId}`);
-  const lineup = draft.value ? restrictLineup(draft.value, players) : buildLineup(formation);
+  const savedLineup = buildLineup(formation);
+  const lineup = restrictLineup(storedLineup.value ?? savedLineup, players);
+
+  /** Includes an edit that has not been rendered yet. */
+  function getLatestLineup(): Lineup {
+    return restrictLineup(storedLineup.getLatestValue() ?? savedLineup, players);
+  }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      saveFormation(api, matchId, { preset: lineup.preset, placements: listPlacements(lineup) }),
-    onSuccess(savedFormation) {
+    mutationFn: (sentLineup: Lineup) =>
+      saveFormation(api, matchId, { preset: sentLineup.preset, placements: listPlacements(sentLineup) }),
+    onSuccess(savedFormation, sentLineup) {
       queryClient.setQueryData(formationKeys.detail(matchId), savedFormation);
-      draft.saveValue(null);
+      // An edit made during the request stays in the draft.
+      if (areLineupsEqual(getLatestLineup(), sentLineup)) storedLineup.saveValue(null);
       playSuccessHaptic();
       showSuccessToast('Formation shared with your team');
     },
@@ -43,13 +56,10 @@ export function useLineupDraft(formation: Formation): LineupDraft {
 
   return {
     lineup,
-    hasChanges: draft.value !== null,
+    hasChanges: !areLineupsEqual(lineup, savedLineup),
     isSaving: isPending,
-    setLineup(nextLineup) {
-      // A successful save clears the draft, which would drop an edit made meanwhile.
-      if (!isPending) draft.saveValue(nextLineup);
-    },
-    discardChanges: () => draft.saveValue(null),
-    saveLineup: mutate,
+    updateLineup: (update) => storedLineup.saveValue(update(getLatestLineup())),
+    discardChanges: () => storedLineup.saveValue(null),
+    saveLineup: () => mutate(getLatestLineup()),
   };
 }

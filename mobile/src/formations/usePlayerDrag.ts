@@ -12,7 +12,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** The finger in dp from the pitch's top left corner, and the spot that it would drop on. */
-export type DragPointer = { left: number; top: number; spotIndex: number | null };
+type DragPointer = { left: number; top: number; spotIndex: number | null };
 
 export type PlayerDrag = {
   pitchRef: AnimatedRef<View>;
@@ -38,31 +38,31 @@ export function usePlayerDrag(
   const pointer = useSharedValue<DragPointer | null>(null);
   const [draggedPlayer, setDraggedPlayer] = useState<UserSummary | null>(null);
 
-  const movePointer = (event: { absoluteX: number; absoluteY: number }): void => {
+  const locatePointer = (event: { absoluteX: number; absoluteY: number }): DragPointer | null => {
     'worklet';
     const pitch = measure(pitchRef);
-    if (!pitch) return;
+    if (!pitch) return null;
     const left = event.absoluteX - pitch.pageX;
     const top = event.absoluteY - pitch.pageY;
-    pointer.set({
-      left,
-      top,
-      spotIndex: findNearestSpotIndex(spots, { x: left / pitch.width, y: top / pitch.height }),
-    });
+    const spotIndex = findNearestSpotIndex(spots, { x: left / pitch.width, y: top / pitch.height });
+    return { left, top, spotIndex };
   };
 
   function createGesture(player: UserSummary): PanGesture {
     return Gesture.Pan()
-      .onStart((event) => {
+      .onStart(() => {
         'worklet';
-        movePointer(event);
         scheduleOnRN(setDraggedPlayer, player);
       })
-      .onUpdate(movePointer)
-      .onEnd((_event, isCompleted) => {
+      .onUpdate((event) => {
         'worklet';
-        const lastPointer = pointer.get();
-        if (isCompleted && lastPointer) scheduleOnRN(onDrop, player.id, lastPointer.spotIndex);
+        pointer.set(locatePointer(event));
+      })
+      .onEnd((event, isCompleted) => {
+        'worklet';
+        // `pointer` can belong to a second finger that drags another player.
+        const dropPointer = locatePointer(event);
+        if (isCompleted && dropPointer) scheduleOnRN(onDrop, player.id, dropPointer.spotIndex);
         pointer.set(null);
         scheduleOnRN(setDraggedPlayer, null);
       });

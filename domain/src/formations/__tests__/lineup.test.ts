@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import {
+  addLineupPlayer,
   buildLineup,
   changeLineupPreset,
-  findEmptySpotIndex,
   listPlacements,
   moveLineupPlayer,
   restrictLineup,
@@ -68,17 +68,25 @@ describe('changeLineupPreset', () => {
   });
 });
 
-describe('findEmptySpotIndex', () => {
-  it('prefers one of the player’s positions', () => {
-    expect(findEmptySpotIndex(LINEUP, { positions: ['DF'] })).toBe(1);
+describe('addLineupPlayer', () => {
+  it.each([
+    ['prefers one of the player’s positions', ['DF'], 1],
+    ['prefers the player’s first position to their second', ['MF', 'DF'], 3],
+    ['uses another position when the player’s are taken', ['GK'], 3],
+  ])('%s', (_title, positions, expectedIndex) => {
+    const { userIds } = addLineupPlayer(LINEUP, { id: 'bench', positions });
+
+    expect(userIds.indexOf('bench')).toBe(expectedIndex);
   });
 
-  it('uses another position when the player’s are taken', () => {
-    expect(findEmptySpotIndex(LINEUP, { positions: ['GK'] })).toBe(3);
+  it('does not move a player who is already placed', () => {
+    expect(addLineupPlayer(LINEUP, { id: 'left', positions: ['MF'] })).toEqual(LINEUP);
   });
 
-  it('returns null for a full lineup', () => {
-    expect(findEmptySpotIndex({ preset: '2-2', userIds: [...'abcde'] }, { positions: [] })).toBeNull();
+  it('leaves a full lineup unchanged', () => {
+    const fullLineup = { preset: '2-2', userIds: [...'abcde'] };
+
+    expect(addLineupPlayer(fullLineup, { id: 'bench', positions: [] })).toEqual(fullLineup);
   });
 });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildFormationInput,
@@ -6,6 +7,7 @@ import {
   saveFormation,
 } from '../../../../server/testing/factories/formations';
 import { pressButton, pressControl } from '../../../testing/actions';
+import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -18,19 +20,22 @@ async function createSavedFormation() {
   return { player: homeLeader, path: `/matches/${match.id}/formation` };
 }
 
-/** Holds each formation request until the returned function is called. */
-function holdFormationRequests() {
-  let releaseRequests;
-  const release = new Promise((resolve) => (releaseRequests = resolve));
-  server.setInterceptor((request, _response, next) =>
-    request.url.startsWith('/formations') ? release.then(next) : next(),
-  );
-  return releaseRequests;
+/** Delays each read of a draft until the returned function is called. */
+function holdDraftReads() {
+  let releaseReads;
+  const release = new Promise((resolve) => (releaseReads = resolve));
+  const getItemMock = jest.mocked(AsyncStorage.getItem);
+  const getItem = getItemMock.getMockImplementation();
+  getItemMock.mockImplementation(async (key) => {
+    if (key.includes('draft:')) await release;
+    return getItem(key);
+  });
+  return releaseReads;
 }
 
 it('offers no editor until a slow response brings the saved formation', async () => {
   const launchOptions = await createSavedFormation();
-  const releaseRequests = holdFormationRequests();
+  const releaseRequests = holdRequests(server, '/formations');
   await launchApp(server, launchOptions);
   await screen.findByRole('progressbar', { name: 'Loading' });
   expect(screen.queryByRole('radio')).toBeNull();
@@ -68,6 +73,64 @@ it('moves a tapped player to the bench', async () => {
   expect(await screen.findByRole('button', { name: 'Place Mina' })).toBeOnTheScreen();
 });
 
+it('places both of two players who are tapped before the next render', async () => {
+  await launchApp(server, await createSavedFormation());
+  const benchButtons = await screen.findAllByRole('button', { name: /^Place / });
+
+  await act(async () => benchButtons.forEach((button) => fireEvent.press(button)));
+
+  expect(await screen.findByText('Everyone is on the pitch.')).toBeOnTheScreen();
+});
+
+it('saves an edit that has not been rendered yet', async () => {
+  await launchApp(server, await createSavedFormation());
+  await pressButton('Place Sam');
+  const saveButton = await screen.findByRole('button', { name: 'Save and share', disabled: false });
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Place Amara' }));
+    fireEvent.press(saveButton);
+  });
+
+  await screen.findByRole('button', { name: 'Shared with team' });
+  expect(screen.getByRole('button', { name: 'Forward 1: Amara' })).toBeOnTheScreen();
+});
+
+it('keeps an edit made during a slow save', async () => {
+  await launchApp(server, await createSavedFormation());
+  await pressButton('Place Sam');
+  const releaseRequests = holdRequests(server, '/formations');
+  await pressButton('Save and share');
+  await pressButton('Place Amara');
+
+  releaseRequests();
+
+  await screen.findByText('Formation shared with your team');
+  await screen.findByRole('button', { name: 'Save and share', disabled: false });
+  expect(screen.getByRole('button', { name: 'Forward 1: Amara' })).toBeOnTheScreen();
+});
+
+it('has nothing to save after an edit is reversed', async () => {
+  await launchApp(server, await createSavedFormation());
+  await pressButton('Place Amara');
+
+  await pressButton('Forward 1: Amara');
+  await pressButton('Move to the bench');
+
+  expect(await screen.findByRole('button', { name: 'Shared with team' })).toBeDisabled();
+});
+
+it('keeps the changes when saving fails offline', async () => {
+  const app = await launchApp(server, await createSavedFormation());
+  await pressButton('Place Amara');
+  await app.setOnline(false);
+
+  await pressButton('Save and share');
+
+  await screen.findByText("You're offline");
+  expect(screen.getByRole('button', { name: 'Forward 1: Amara' })).toBeOnTheScreen();
+});
+
 it('keeps unsaved changes across a restart', async () => {
   const launchOptions = await createSavedFormation();
   const app = await launchApp(server, launchOptions);
@@ -76,6 +139,20 @@ it('keeps unsaved changes across a restart', async () => {
   await app.restartApp({ path: launchOptions.path });
 
   expect(await screen.findByRole('button', { name: 'Forward 1: Amara' })).toBeOnTheScreen();
+});
+
+it('offers no editor until a slow storage read brings the draft', async () => {
+  const launchOptions = await createSavedFormation();
+  const app = await launchApp(server, launchOptions);
+  await pressControl('radio', '4-3-3');
+  const releaseReads = holdDraftReads();
+  await app.restartApp({ path: launchOptions.path });
+  await screen.findByText(/^v Dockside/);
+  expect(screen.queryByRole('radio', { name: '3-5-2' })).toBeNull();
+
+  releaseReads();
+
+  expect(await screen.findByRole('radio', { name: '4-3-3' })).toBeChecked();
 });
 
 it('returns to the saved formation when changes are discarded', async () => {

@@ -6,6 +6,7 @@ import {
   saveFormation,
 } from '../../../../server/testing/factories/formations';
 import { createPlayer } from '../../../../server/testing/factories/players';
+import { joinTeam } from '../../../../server/testing/factories/recruitment';
 import { pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -20,8 +21,7 @@ it('shows a newly approved member the team’s formation, read-only', async () =
   const { match, homeTeam, homeLeader, goalkeeper } = await createSquadMatch(server);
   await saveFormation(homeLeader, match, buildFormationInput([goalkeeper]));
   const applicant = await createPlayer(server);
-  const { body: application } = await applicant.api.post('/team-applications').send({ teamId: homeTeam.id });
-  await homeLeader.api.patch(`/team-applications/${application.id}`).send({ status: 'approved' });
+  await joinTeam(homeLeader, applicant, homeTeam);
   await launchApp(server, { player: applicant, path: `/matches/${match.id}` });
 
   await pressButton('Formation');
@@ -36,7 +36,7 @@ it('shows a member the 4-4-2 that the leader saved, without edit controls', asyn
   const app = await launchApp(server, { player: homeLeader, path });
   await pressControl('radio', '4-4-2');
   for (const nickname of ['Mina', 'Sam', 'Amara']) await pressButton(`Place ${nickname}`);
-  await pressButton('Save and share with team');
+  await pressButton('Save and share');
   await screen.findByText('Formation shared with your team');
 
   await app.restartApp({ player: member, path });

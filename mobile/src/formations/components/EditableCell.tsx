@@ -13,7 +13,7 @@ import { PlayerMarker } from './PlayerMarker';
 type Props = { cell: PitchCell; drag: PlayerDrag; onPress(): void };
 
 export function EditableCell({
-  cell: { spotIndex, position, label, player, markerSize },
+  cell: { spotIndex, label, shortLabel, player, markerSize },
   drag,
   onPress,
 }: Props): ReactNode {
@@ -36,7 +36,7 @@ export function EditableCell({
           onPress={onPress}
           className="active:opacity-60"
         >
-          <EmptyMarker position={position} size={markerSize} />
+          <EmptyMarker label={shortLabel} size={markerSize} />
         </Pressable>
       )}
     </View>

@@ -1,16 +1,18 @@
 import {
+  addLineupPlayer,
   changeLineupPreset,
-  findEmptySpotIndex,
   type Formation,
+  type Lineup,
   listFormationSpots,
   moveLineupPlayer,
   type UserSummary,
 } from '@nearpost/domain';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { playImpactHaptic } from '@/lib/haptics';
+import type { StoredValue } from '@/session';
 import { GUTTER } from '@/theme/measures';
 
 import { useLineupDraft } from '../hooks';
@@ -21,23 +23,31 @@ import { DraggablePlayer } from './DraggablePlayer';
 import { DragPreview } from './DragPreview';
 import { EditableCell } from './EditableCell';
 import { Pitch, type PitchCell } from './Pitch';
+import { PitchScrollView } from './PitchScrollView';
 import { type PlayerPicker, PlayerPickerSheet } from './PlayerPickerSheet';
 import { PresetChips } from './PresetChips';
 import { SaveBar } from './SaveBar';
 
-type Props = { formation: Formation };
+type Props = { formation: Formation; storedLineup: StoredValue<Lineup> };
 
-export function FormationEditor({ formation }: Props): ReactNode {
-  const draft = useLineupDraft(formation);
-  const { lineup, setLineup } = draft;
+export function FormationEditor({ formation, storedLineup }: Props): ReactNode {
+  const draft = useLineupDraft(formation, storedLineup);
+  const { lineup, updateLineup } = draft;
   const [picker, setPicker] = useState<PlayerPicker | null>(null);
   const placedPlayers = formation.players.filter(({ id }) => lineup.userIds.includes(id));
   const benchPlayers = formation.players.filter(({ id }) => !lineup.userIds.includes(id));
+  const hasEmptySpot = lineup.userIds.includes(null);
 
   function movePlayer(userId: string, spotIndex: number | null): void {
-    setLineup(moveLineupPlayer(lineup, userId, spotIndex));
+    updateLineup((latestLineup) => moveLineupPlayer(latestLineup, userId, spotIndex));
     setPicker(null);
     playImpactHaptic();
+  }
+
+  function addPlayer(player: UserSummary): void {
+    updateLineup((latestLineup) => addLineupPlayer(latestLineup, player));
+    playImpactHaptic();
+    AccessibilityInfo.announceForAccessibility(`${player.nickname} is on the pitch`);
   }
 
   function openCellPicker({ label, spotIndex, player }: PitchCell): void {
@@ -52,9 +62,7 @@ export function FormationEditor({ formation }: Props): ReactNode {
     });
   }
 
-  function placeBenchPlayer(player: UserSummary): void {
-    const spotIndex = findEmptySpotIndex(lineup, player);
-    if (spotIndex !== null) return movePlayer(player.id, spotIndex);
+  function openSubstitutionPicker(player: UserSummary): void {
     setPicker({
       title: `Bring on ${player.nickname}`,
       groups: [{ title: 'In place of', players: placedPlayers }],
@@ -67,41 +75,45 @@ export function FormationEditor({ formation }: Props): ReactNode {
 
   return (
     <>
-      <PresetChips
-        sport={formation.sport}
-        value={lineup.preset}
-        onChange={(preset) => setLineup(changeLineupPreset(lineup, preset))}
-      />
-      <Animated.View ref={pitchRef} collapsable={false} style={styles.pitch}>
-        <Pitch
-          formation={formation}
-          lineup={lineup}
-          renderCell={(cell) => <EditableCell cell={cell} drag={drag} onPress={() => openCellPicker(cell)} />}
+      <PitchScrollView>
+        <PresetChips
+          sport={formation.sport}
+          value={lineup.preset}
+          onChange={(preset) => updateLineup((latestLineup) => changeLineupPreset(latestLineup, preset))}
         />
-        <DragPreview drag={drag} />
-      </Animated.View>
-      <Bench
-        title="Drag or tap to place"
-        players={benchPlayers}
-        renderPlayer={(player) => (
-          <DraggablePlayer
-            player={player}
-            drag={drag}
-            label={`Place ${player.nickname}`}
-            isInScrollView
-            onPress={() => placeBenchPlayer(player)}
-          >
-            <BenchPlayer player={player} />
-          </DraggablePlayer>
-        )}
-      />
+        <Animated.View ref={pitchRef} collapsable={false} style={styles.pitch}>
+          <Pitch
+            formation={formation}
+            lineup={lineup}
+            renderCell={(cell) => (
+              <EditableCell cell={cell} drag={drag} onPress={() => openCellPicker(cell)} />
+            )}
+          />
+          <DragPreview drag={drag} />
+        </Animated.View>
+        <Bench
+          title="Drag or tap to place"
+          players={benchPlayers}
+          renderPlayer={(player) => (
+            <DraggablePlayer
+              player={player}
+              drag={drag}
+              label={`Place ${player.nickname}`}
+              isOnBench
+              onPress={() => (hasEmptySpot ? addPlayer(player) : openSubstitutionPicker(player))}
+            >
+              <BenchPlayer player={player} />
+            </DraggablePlayer>
+          )}
+        />
+      </PitchScrollView>
       <SaveBar draft={draft} isShared={formation.updatedAt !== null} />
-      {picker && <PlayerPickerSheet {...picker} onClose={() => setPicker(null)} />}
+      {picker && <PlayerPickerSheet {...picker} sport={formation.sport} onClose={() => setPicker(null)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // zIndex draws the drag preview above the bench.
-  pitch: { flex: 1, marginHorizontal: GUTTER, zIndex: 1 },
+  pitch: { flexGrow: 1, marginHorizontal: GUTTER, zIndex: 1 },
 });

@@ -15,6 +15,7 @@ import { Bench } from './Bench';
 import { BenchPlayer } from './BenchPlayer';
 import { EmptyMarker } from './EmptyMarker';
 import { Pitch } from './Pitch';
+import { PitchScrollView } from './PitchScrollView';
 import { PlayerMarker } from './PlayerMarker';
 
 type Props = { formation: Formation };
@@ -32,7 +33,7 @@ export function FormationView({ formation }: Props): ReactNode {
       <EmptyState
         icon="grid-outline"
         title="No formation yet"
-        message="Your leader hasn’t shared one for this match."
+        message="The line-up appears here once the leader shares it."
       >
         <Button
           label="Open the chat"
@@ -45,32 +46,34 @@ export function FormationView({ formation }: Props): ReactNode {
 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-      <View className="flex-row items-center justify-between gap-3 px-gutter py-3">
-        <Chip label={formation.preset} tone="accent" />
-        <Text variant="caption" color="muted" className="shrink">
-          Shared {formatDate(updatedAt, 'medium')}, {formatTime(updatedAt)}
-        </Text>
-      </View>
-      <View className="flex-1 px-gutter">
-        <Pitch
-          formation={formation}
-          lineup={lineup}
-          renderCell={({ label, player, position, markerSize }) => (
-            <View accessible aria-label={`${label}: ${player?.nickname ?? 'empty'}`}>
-              {player ? (
-                <PlayerMarker player={player} size={markerSize} isHighlighted={player.id === user.id} />
-              ) : (
-                <EmptyMarker position={position} size={markerSize} />
-              )}
-            </View>
-          )}
+      <PitchScrollView>
+        <View className="flex-row items-center justify-between gap-3 px-gutter py-3">
+          <Chip label={formation.preset} tone="accent" />
+          <Text variant="caption" color="muted" className="shrink">
+            Shared {formatDate(updatedAt, 'medium')}, {formatTime(updatedAt)}
+          </Text>
+        </View>
+        <View className="grow px-gutter">
+          <Pitch
+            formation={formation}
+            lineup={lineup}
+            renderCell={({ label, shortLabel, player, markerSize }) => (
+              <View accessible aria-label={`${label}: ${player?.nickname ?? 'empty'}`}>
+                {player ? (
+                  <PlayerMarker player={player} size={markerSize} isHighlighted={player.id === user.id} />
+                ) : (
+                  <EmptyMarker label={shortLabel} size={markerSize} />
+                )}
+              </View>
+            )}
+          />
+        </View>
+        <Bench
+          title="Bench"
+          players={formation.players.filter(({ id }) => !lineup.userIds.includes(id))}
+          renderPlayer={(player) => <BenchPlayer player={player} />}
         />
-      </View>
-      <Bench
-        title="Bench"
-        players={formation.players.filter(({ id }) => !lineup.userIds.includes(id))}
-        renderPlayer={(player) => <BenchPlayer player={player} />}
-      />
+      </PitchScrollView>
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import {
   type Formation,
+  type FormationSpot,
   type Lineup,
   listFormationSpots,
-  type Position,
   POSITION_LABELS,
+  SHORT_POSITION_LABELS,
+  type Sport,
   type UserSummary,
 } from '@nearpost/domain';
 import { type ReactNode, useState } from 'react';
@@ -13,15 +15,23 @@ import { PitchMarkings } from './PitchMarkings';
 
 export const NAME_HEIGHT = 17;
 const MAX_MARKER_SIZE = 44;
+/** Five lines of 44 dp touch targets, and the margins. */
+const MIN_HEIGHT = 236;
 
 /** One spot of the lineup. `label` names it uniquely, such as "Defender 2". */
 export type PitchCell = {
   spotIndex: number;
-  position: Position;
   label: string;
+  shortLabel: string;
   player: UserSummary | undefined;
   markerSize: number;
 };
+
+function getSpotLabel(spot: FormationSpot, spots: FormationSpot[], sport: Sport): string {
+  const positionLabel = POSITION_LABELS[sport][spot.position];
+  const positionSpots = spots.filter(({ position }) => position === spot.position);
+  return positionSpots.length > 1 ? `${positionLabel} ${positionSpots.indexOf(spot) + 1}` : positionLabel;
+}
 
 type Props = { formation: Formation; lineup: Lineup; renderCell(cell: PitchCell): ReactNode };
 
@@ -31,13 +41,14 @@ export function Pitch({ formation, lineup, renderCell }: Props): ReactNode {
   const spots = listFormationSpots(lineup.preset);
 
   return (
-    <>
+    <View className="grow" style={{ minHeight: MIN_HEIGHT }}>
       <PitchMarkings />
-      <View className="m-2 flex-1" onLayout={(event) => setPitchHeight(event.nativeEvent.layout.height)}>
+      <View
+        className="absolute inset-2"
+        onLayout={(event) => setPitchHeight(event.nativeEvent.layout.height)}
+      >
         {spots.map((spot, spotIndex) => {
           const { position, x, y, width, height } = spot;
-          const positionSpots = spots.filter((other) => other.position === position);
-          const positionLabel = POSITION_LABELS[formation.sport][position];
           return (
             <View
               key={spotIndex}
@@ -51,11 +62,8 @@ export function Pitch({ formation, lineup, renderCell }: Props): ReactNode {
             >
               {renderCell({
                 spotIndex,
-                position,
-                label:
-                  positionSpots.length > 1
-                    ? `${positionLabel} ${positionSpots.indexOf(spot) + 1}`
-                    : positionLabel,
+                label: getSpotLabel(spot, spots, formation.sport),
+                shortLabel: SHORT_POSITION_LABELS[formation.sport][position],
                 player: formation.players.find(({ id }) => id === lineup.userIds[spotIndex]),
                 markerSize: Math.min(MAX_MARKER_SIZE, Math.floor(pitchHeight * height) - NAME_HEIGHT - 2),
               })}
@@ -63,6 +71,6 @@ export function Pitch({ formation, lineup, renderCell }: Props): ReactNode {
           );
         })}
       </View>
-    </>
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ImageOrInitials } from '@/components/ui/ImageOrInitials';
 import { Text } from '@/components/ui/Text';
+import { PITCH_COLORS } from '@/theme/pitchColors';
 import { usePalette } from '@/theme/ThemeScope';
 
 const RING_WIDTH = 2;
@@ -25,16 +26,17 @@ export function PlayerMarker({ player, size, isHighlighted }: Props): ReactNode 
           color={isHighlighted ? 'on-accent' : 'on-chrome'}
         />
       </View>
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="on-chrome"
-        numberOfLines={1}
-        allowFontScaling={false}
-        className="w-full px-0.5 text-center"
-      >
-        {player.nickname}
-      </Text>
+      <View className="max-w-[96%] rounded-md px-1" style={{ backgroundColor: PITCH_COLORS.shade }}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="on-chrome"
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {player.nickname}
+        </Text>
+      </View>
     </View>
   );
 }

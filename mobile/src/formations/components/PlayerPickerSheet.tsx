@@ -1,4 +1,4 @@
-import type { UserSummary } from '@nearpost/domain';
+import { POSITION_LABELS, type Sport, type UserSummary } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -16,9 +16,16 @@ export type PlayerPicker = {
   onMoveToBench?(): void;
 };
 
-type Props = PlayerPicker & { onClose(): void };
+type Props = PlayerPicker & { sport: Sport; onClose(): void };
 
-export function PlayerPickerSheet({ title, groups, onSelect, onMoveToBench, onClose }: Props): ReactNode {
+export function PlayerPickerSheet({
+  title,
+  groups,
+  sport,
+  onSelect,
+  onMoveToBench,
+  onClose,
+}: Props): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       {onMoveToBench && <Button label="Move to the bench" variant="secondary" onPress={onMoveToBench} />}
@@ -32,7 +39,9 @@ export function PlayerPickerSheet({ title, groups, onSelect, onMoveToBench, onCl
                   key={player.id}
                   leading={<Avatar user={player} />}
                   title={player.nickname}
-                  subtitle={joinDetails(...player.positions)}
+                  subtitle={joinDetails(
+                    ...player.positions.map((position) => POSITION_LABELS[sport][position]),
+                  )}
                   trailing={null}
                   onPress={() => onSelect(player.id)}
                 />

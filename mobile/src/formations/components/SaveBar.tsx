@@ -28,7 +28,7 @@ export function SaveBar({
           />
         )}
         <Button
-          label={isShared && !hasChanges ? 'Shared with team' : 'Save and share with team'}
+          label={isShared && !hasChanges ? 'Shared with team' : 'Save and share'}
           isDisabled={!hasChanges}
           isLoading={isSaving}
           onPress={saveLineup}

@@ -1,4 +1,4 @@
-import type { MatchSummary } from '@nearpost/domain';
+import type { Lineup, MatchSummary } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { DetailHeader } from '@/components/ui/DetailHeader';
@@ -8,6 +8,7 @@ import { formatDate } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 import { useMatch } from '@/matches';
 import type { ScreenProps } from '@/navigation/routes';
+import { useStoredValue } from '@/session';
 
 import { FormationEditor } from '../components/FormationEditor';
 import { FormationView } from '../components/FormationView';
@@ -22,6 +23,7 @@ export function FormationScreen({ route }: ScreenProps<'Formation'>): ReactNode 
   const { matchId } = route.params;
   const { data: match } = useMatch(matchId);
   const query = useFormation(matchId);
+  const storedLineup = useStoredValue<Lineup>(`draft:formation:${matchId}`);
   const subtitle = match && query.data && describeFixture(match, query.data.teamId);
 
   return (
@@ -29,7 +31,7 @@ export function FormationScreen({ route }: ScreenProps<'Formation'>): ReactNode 
       <QueryView query={query}>
         {(formation) =>
           formation.canEdit ? (
-            <FormationEditor formation={formation} />
+            storedLineup.isLoaded && <FormationEditor formation={formation} storedLineup={storedLineup} />
           ) : (
             <FormationView formation={formation} />
           )
