@@ -48,7 +48,7 @@ type TeamApplicant = {
 export function findTeamApplicationRefusal(team: Team, applicant: TeamApplicant): RuleViolationError | null {
   if (applicant.hasTeamInSport) return createOneTeamPerSportError(team.sport);
   if (!team.isOpen || applicant.isBlocked)
-    return new RuleViolationError('team_closed', "This team isn't taking applications.");
+    return new RuleViolationError('team_closed', 'This team isn’t taking applications.');
   return findFullTeamRefusal(team);
 }
 
@@ -84,7 +84,7 @@ export type OfferRecipient = {
 
 export function assertCanReceiveOffer(team: Team, recipient: OfferRecipient): void {
   if (!recipient.isAvailable)
-    throw new RuleViolationError('not_free_agent', "This player isn't looking for a team.");
+    throw new RuleViolationError('not_free_agent', 'This player isn’t looking for a team.');
   if (recipient.hasTeamInSport)
     throw new RuleViolationError('already_in_team', `This player is already in a ${team.sport} team.`);
   if (recipient.hasActiveOffer)

@@ -15,7 +15,7 @@ export function assertIsTeamLeader(team: Team, userId: string): void {
 }
 
 export function createOneTeamPerSportError(sport: Sport): RuleViolationError {
-  return new RuleViolationError('already_in_team', `You're already in a ${sport} team. Leave it first.`);
+  return new RuleViolationError('already_in_team', `You’re already in a ${sport} team. Leave it first.`);
 }
 
 /** Returns the reason why the member cannot leave, or null. */
@@ -25,7 +25,7 @@ export function findLeaveTeamRefusal(team: Team, memberId: string): RuleViolatio
     'leader_cannot_leave',
     team.memberCount > 1
       ? 'Make a teammate the leader before you leave.'
-      : "You're the only member. Disband the team instead.",
+      : 'You’re the only member. Disband the team instead.',
   );
 }
 
@@ -43,7 +43,7 @@ export function assertCanDisbandTeam(team: Team, userId: string): void {
   if (team.memberCount > 1)
     throw new RuleViolationError(
       'team_has_members',
-      "You can disband a team only when you're its last member.",
+      'You can disband a team only when you’re its last member.',
     );
 }
 

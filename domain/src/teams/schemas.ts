@@ -26,12 +26,10 @@ export type Team = TeamSummary & {
   createdAt: string;
 };
 
-export type TeamRole = 'leader' | 'member';
-
 export type TeamMember = Omit<UserSummary, 'id'> & {
   teamId: string;
   userId: string;
-  role: TeamRole;
+  role: 'leader' | 'member';
   joinedAt: string;
 };
 

@@ -92,9 +92,16 @@ export function useUpdateTeamApplication(
   });
 }
 
-export function useSendOffer(): UseMutationResult<Offer, Error, NewOffer> {
+/** `onSuccess` also runs when the user has closed the sheet while the request was in progress. */
+export function useSendOffer(onSuccess: () => void): UseMutationResult<Offer, Error, NewOffer> {
   const api = useApi();
-  return useMutation({ mutationFn: (offer) => sendOffer(api, offer), onSuccess: confirmRequestChange });
+  return useMutation({
+    mutationFn: (offer) => sendOffer(api, offer),
+    onSuccess(offer) {
+      confirmRequestChange(offer);
+      onSuccess();
+    },
+  });
 }
 
 export function useUpdateOffer(offerId: string): UseMutationResult<Offer, Error, OfferUpdate['status']> {

@@ -4,6 +4,7 @@ import {
   type Position,
   POSITION_LABELS,
   positionSchema,
+  SHORT_POSITION_LABELS,
   type SlotPosition,
   type Sport,
   type TeamRequest,
@@ -13,7 +14,9 @@ import type { Option } from '@/components/ui/options';
 import type { Tone } from '@/components/ui/tones';
 import { formatCount } from '@/lib/numberFormats';
 
-export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], { label: string; tone: Tone }> = {
+export type StatusChip = { label: string; tone: Tone };
+
+export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], StatusChip> = {
   pending: { label: 'Pending', tone: 'accent' },
   approved: { label: 'Approved', tone: 'primary' },
   rejected: { label: 'Rejected', tone: 'danger' },
@@ -30,13 +33,9 @@ export function listPositionLabels(positions: Position[], sport: Sport): string[
   return isAnyPosition ? [labels.ANY] : positions.map((position) => labels[position]);
 }
 
-/** Options for a segmented control. Only futsal's outfield names are short enough to spell out. */
 export function buildPositionOptions(sport: Sport): Option<SlotPosition>[] {
-  const options = positionSchema.options.map((value) => ({
-    value,
-    label: sport === 'futsal' && value !== 'GK' ? POSITION_LABELS.futsal[value] : value,
-  }));
-  return [{ value: 'ANY', label: 'Any' }, ...options];
+  const positions: SlotPosition[] = ['ANY', ...positionSchema.options];
+  return positions.map((value) => ({ value, label: SHORT_POSITION_LABELS[sport][value] }));
 }
 
 export function formatTimeLeft(expiresAt: string, now: Date): string {

@@ -1,4 +1,4 @@
-import type { TeamDetail, TeamFields } from '@nearpost/domain';
+import type { Team, TeamDetail, TeamFields } from '@nearpost/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -15,26 +15,23 @@ import {
   updateTeam,
 } from './api';
 
-export type TeamFormMutation = UseMutationResult<void, Error, { fields: TeamFields; logoChange: LogoChange }>;
+type TeamSubmission = { fields: TeamFields; logoChange: LogoChange };
 
-export function useCreateTeam(): TeamFormMutation {
+/** Updates `team`, or creates one without it. `onSuccess` also runs after the user has left the screen. */
+export function useSaveTeam(
+  team: Team | undefined,
+  onSuccess: () => void,
+): UseMutationResult<void, Error, TeamSubmission> {
   const api = useApi();
-  const [id] = useState(() => randomUUID());
+  const [newTeamId] = useState(() => randomUUID());
   return useMutation({
     async mutationFn({ fields, logoChange }) {
-      await createTeam(api, { ...fields, id });
+      const { id } = team
+        ? await updateTeam(api, team.id, fields)
+        : await createTeam(api, { ...fields, id: newTeamId });
       await saveTeamLogo(api, id, logoChange);
     },
-  });
-}
-
-export function useUpdateTeam(teamId: string): TeamFormMutation {
-  const api = useApi();
-  return useMutation({
-    async mutationFn({ fields, logoChange }) {
-      await updateTeam(api, teamId, fields);
-      await saveTeamLogo(api, teamId, logoChange);
-    },
+    onSuccess,
   });
 }
 

@@ -15,7 +15,7 @@ export class ImageTooLargeError extends HttpError {
 }
 
 function throwUnreadableImageError(): never {
-  throw new InvalidFieldError(IMAGE_FIELD_NAME, "We can't read that file. Choose a JPEG, PNG or WebP photo.");
+  throw new InvalidFieldError(IMAGE_FIELD_NAME, 'We can’t read that file. Choose a JPEG, PNG or WebP photo.');
 }
 
 /** Returns an upright square WebP. sharp writes no metadata by default, which drops the GPS position. */

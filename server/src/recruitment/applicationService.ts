@@ -60,7 +60,7 @@ export function applyToTeam(
     });
     if (refusal) throw refusal;
     if (!(await insertApplication(client, { id, teamId, userId }, now)))
-      throw new RuleViolationError('already_applied', "You've already applied to this team.");
+      throw new RuleViolationError('already_applied', 'You’ve already applied to this team.');
 
     const application = await getApplication(client, id);
     await insertNotifications(client, buildApplicationNotification(application, team), now);

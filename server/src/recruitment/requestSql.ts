@@ -3,7 +3,7 @@ import { buildUserSummarySql } from '../users';
 
 /**
  * Builds the SELECT of the columns that applications and offers share, plus `extraColumns`.
- * The table's alias is `request`. The requests of suspended users are omitted.
+ * The table's alias is `request`.
  */
 export function buildTeamRequestSelect(
   tableName: 'team_applications' | 'offers',
@@ -16,5 +16,5 @@ export function buildTeamRequestSelect(
            request.created_at AS "createdAt", ${extraColumns}
     FROM ${tableName} AS request
     JOIN teams ON teams.id = request.team_id
-    JOIN users ON users.id = request.user_id AND users.suspended_at IS NULL`;
+    JOIN users ON users.id = request.user_id`;
 }

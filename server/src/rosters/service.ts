@@ -19,7 +19,7 @@ type MemberKey = Pick<TeamMember, 'teamId' | 'userId'>;
 
 async function getTeamMember(client: PoolClient, { teamId, userId }: MemberKey): Promise<TeamMember> {
   const member = (await selectTeamMembers(client, teamId)).find((candidate) => candidate.userId === userId);
-  if (!member) throw new RuleViolationError('not_team_member', "This player isn't in the team.");
+  if (!member) throw new RuleViolationError('not_team_member', 'This player isn’t in the team.');
   return member;
 }
 
@@ -71,8 +71,8 @@ export function disbandTeam(context: ServiceContext, userId: string, teamId: str
 }
 
 /**
- * For account deletion, which holds the user's lock. A team that the user leads passes to its earliest
- * other member, or is disbanded when there is none.
+ * For account deletion and suspension, which hold the user's lock. A team that the user leads passes to
+ * its earliest other member, or is disbanded when there is none.
  */
 export async function removeUserFromTeams(client: PoolClient, userId: string, now: Date): Promise<void> {
   for (const { id } of await selectUserTeams(client, userId)) {

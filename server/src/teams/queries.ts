@@ -82,7 +82,6 @@ export function selectTeamListings(
      FROM teams
      WHERE ${regionCondition} AND disbanded_at IS NULL AND (listed_at, id) < ($6, $7)
        AND ($2::text IS NULL OR sport = $2) AND strpos(search_text, $3) > 0 AND (is_open OR $4)
-       AND (SELECT suspended_at IS NULL FROM users WHERE id = teams.leader_id)
      ORDER BY listed_at DESC, id DESC
      LIMIT ${PAGE_ROW_LIMIT}`,
     [region, sport, normalizeSearchText(query), includeClosed, userId, ...before],

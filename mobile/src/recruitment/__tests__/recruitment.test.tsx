@@ -1,4 +1,5 @@
 import { DAY_MS } from '@nearpost/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createPlayer } from '../../../../server/testing/factories/players';
@@ -11,6 +12,7 @@ import {
 } from '../../../../server/testing/factories/recruitment';
 import { createTeamWithLeader, createTeamWithMember } from '../../../../server/testing/factories/teams';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
+import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -102,7 +104,7 @@ describe('team page of a non-member', () => {
 
     await launchApp(server, { player: member, path: `/teams/${team.id}` });
 
-    expect(await screen.findByText("You're already in a soccer team. Leave it first.")).toBeVisible();
+    expect(await screen.findByText('You’re already in a soccer team. Leave it first.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Apply to join Dockside' })).toBeDisabled();
   });
 });
@@ -120,6 +122,39 @@ describe('FA Scout', () => {
 
     expect(await screen.findByText('Ingrid')).toBeOnTheScreen();
     expect(screen.queryByText('Zara')).toBeNull();
+  });
+
+  it('clears the draft of an offer that is sent after its sheet closes', async () => {
+    const { leader } = await createTeamWithLeader(server);
+    await createPlayer(server, { nickname: 'Mateo', isFreeAgent: true });
+    await launchApp(server, { player: leader, path: '/team' });
+    await pressButton('FA Scout');
+    await pressButton('Send offer to Mateo');
+    await enterText('Message', 'Come and play.');
+    const releaseRequests = holdRequests(server, '/offers');
+    await pressButton('Send offer');
+    await pressButton('Close');
+
+    releaseRequests();
+
+    await screen.findByText('Offer sent');
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('draft:offer'));
+  });
+});
+
+describe('Applicants', () => {
+  it('disables Reject while an approval is in progress', async () => {
+    const { leader, team } = await createTeamWithLeader(server);
+    await applyToTeam(await createPlayer(server, { nickname: 'Hana' }), team);
+    await launchApp(server, { player: leader, path: '/team' });
+    await pressButton(/^Applicants/);
+    const releaseRequests = holdRequests(server, '/team-applications');
+
+    await pressButton('Approve Hana');
+
+    expect(await screen.findByRole('button', { name: 'Reject Hana', disabled: true })).toBeOnTheScreen();
+    releaseRequests();
+    await screen.findByText('No one is waiting');
   });
 });
 

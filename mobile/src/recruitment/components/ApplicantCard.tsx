@@ -41,7 +41,7 @@ export function ApplicantCard({ application: { id, user, sport, createdAt } }: P
             size="small"
             className="flex-1"
             isLoading={mutation.isPending && mutation.variables === status}
-            isDisabled={mutation.isSuccess}
+            isDisabled={mutation.isPending || mutation.isSuccess}
             onPress={() => mutation.mutate(status)}
           />
         ))}

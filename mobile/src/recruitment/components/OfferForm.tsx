@@ -30,7 +30,7 @@ type Props = {
 
 export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: Props): ReactNode {
   const [id] = useState(() => randomUUID());
-  const mutation = useSendOffer();
+  const mutation = useSendOffer(() => draft.saveValue(null));
   const form = useForm<OfferFields>({
     resolver: zodResolver(offerFieldsSchema),
     defaultValues: draft.value ?? { position: defaultPosition, message: '' },
@@ -39,15 +39,7 @@ export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: P
   useDraftAutosave(form, draft);
 
   function submitOffer(fields: OfferFields): void {
-    mutation.mutate(
-      { ...fields, id, teamId: team.id, userId: freeAgent.id },
-      {
-        onSuccess() {
-          draft.saveValue(null);
-          onSent();
-        },
-      },
-    );
+    mutation.mutate({ ...fields, id, teamId: team.id, userId: freeAgent.id }, { onSuccess: onSent });
   }
 
   return (

@@ -9,8 +9,10 @@ import { joinDetails } from '@/lib/textFormats';
 import { useNow } from '@/lib/useNow';
 import { useCurrentUser } from '@/session';
 
-import { formatTimeLeft } from '../labels';
+import { formatTimeLeft, REQUEST_STATUS_CHIPS, type StatusChip } from '../labels';
 import { RequestCard } from './RequestCard';
+
+const REPLY_CHIP: StatusChip = { label: 'Reply', tone: 'accent' };
 
 type Props = { offer: Offer };
 
@@ -31,7 +33,7 @@ export function OfferRow({ offer }: Props): ReactNode {
         isRecipient ? 'Offer to join' : POSITION_LABELS[offer.sport][offer.position],
         timing,
       )}
-      status={status}
+      chip={isRecipient && status === 'sent' ? REPLY_CHIP : REQUEST_STATUS_CHIPS[status]}
       onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
     />
   );

@@ -1,4 +1,3 @@
-import type { TeamRequest } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,18 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 
-import { REQUEST_STATUS_CHIPS } from '../labels';
+import type { StatusChip } from '../labels';
 
 type Props = {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  status: TeamRequest['status'];
+  chip: StatusChip;
   onPress(): void;
 };
 
-export function RequestCard({ leading, title, subtitle, status, onPress }: Props): ReactNode {
-  const chip = REQUEST_STATUS_CHIPS[status];
+export function RequestCard({ leading, title, subtitle, chip, onPress }: Props): ReactNode {
   return (
     <Card
       variant="row"

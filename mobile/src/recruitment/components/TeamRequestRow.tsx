@@ -6,6 +6,7 @@ import { Crest } from '@/components/ui/Crest';
 import { formatDate } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 
+import { REQUEST_STATUS_CHIPS } from '../labels';
 import { OfferRow } from './OfferRow';
 import { RequestCard } from './RequestCard';
 
@@ -21,7 +22,7 @@ export function TeamRequestRow({ request }: Props): ReactNode {
       leading={<Crest team={request.team} />}
       title={request.team.name}
       subtitle={joinDetails('Asked to join', formatDate(request.createdAt, 'short'))}
-      status={request.status}
+      chip={REQUEST_STATUS_CHIPS[request.status]}
       onPress={() => navigation.navigate('TeamDetail', { teamId: request.teamId })}
     />
   );

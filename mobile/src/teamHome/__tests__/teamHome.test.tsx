@@ -10,6 +10,7 @@ import {
 } from '../../../../server/testing/factories/teams';
 import { enterText, pressButton, pressTab } from '../../../testing/actions';
 import { createFakeImagePicker } from '../../../testing/fakeImagePicker';
+import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
@@ -67,12 +68,29 @@ describe('team form', () => {
     await enterText('Team name', 'Dockside');
     await pressButton('Add a logo');
     await pressButton('Create team');
-    await screen.findByText(/can't read that file/);
+    await screen.findByText(/can’t read that file/);
 
     await pressButton('Remove logo');
     await pressButton('Create team');
 
     expect(await screen.findByRole('heading', { name: 'Dockside' })).toBeVisible();
+  });
+
+  it('clears the draft when a save succeeds after leaving the screen', async () => {
+    const { leader } = await createTeamWithLeader(server);
+    await launchApp(server, { player: leader, path: '/team' });
+    await pressButton('Edit team');
+    await enterText('Team name', 'Marsh United');
+    const releaseRequests = holdRequests(server, '/teams');
+    await pressButton('Save changes');
+    await pressButton('Back');
+
+    releaseRequests();
+    await screen.findByRole('heading', { name: 'Marsh United' });
+    await pressButton('Edit team');
+
+    await screen.findByLabelText('Team name');
+    expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
   });
 
   it('shows the edited name on the team page', async () => {

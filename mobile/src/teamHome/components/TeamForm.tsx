@@ -19,7 +19,7 @@ import { type StoredValue, useDraftAutosave } from '@/session';
 import { SPORT_OPTIONS } from '@/teams';
 
 import type { LogoChange } from '../api';
-import type { TeamFormMutation } from '../hooks';
+import { useSaveTeam } from '../hooks';
 import { LogoField } from './LogoField';
 
 type Props = {
@@ -27,11 +27,11 @@ type Props = {
   team?: Team;
   initialValues: TeamFields;
   draft: StoredValue<TeamFields>;
-  mutation: TeamFormMutation;
 };
 
-export function TeamForm({ team, initialValues, draft, mutation }: Props): ReactNode {
+export function TeamForm({ team, initialValues, draft }: Props): ReactNode {
   const navigation = useNavigation();
+  const mutation = useSaveTeam(team, () => draft.saveValue(null));
   const form = useForm<TeamFields>({
     resolver: zodResolver(teamFieldsSchema),
     defaultValues: draft.value ?? initialValues,

@@ -40,7 +40,7 @@ export function TeamOverview({ team }: Props): ReactNode {
         {role === 'leader' && <LeaderTools teamId={team.id} />}
         {!team.isDisbanded && (
           <>
-            <UpcomingMatchesSection teamId={team.id} isMember={role !== undefined} />
+            <UpcomingMatchesSection teamId={team.id} userRole={role} />
             <RecruitPostsSection team={team} />
             <RosterSection team={team} isLeader={role === 'leader'} />
           </>

@@ -7,18 +7,16 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useCurrentUser, useStoredValue } from '@/session';
 
 import { TeamForm } from '../components/TeamForm';
-import { useCreateTeam } from '../hooks';
 
 export function CreateTeamScreen({ route }: ScreenProps<'CreateTeam'>): ReactNode {
   const sport = route.params?.sport ?? 'soccer';
   const { homeRegion } = useCurrentUser();
   const draft = useStoredValue<TeamFields>(`draft:newTeam:${sport}`);
-  const mutation = useCreateTeam();
   const initialValues = { name: '', sport, region: homeRegion ?? '', isOpen: true };
 
   return (
     <Screen header={<DetailHeader title="New team" />}>
-      {draft.isLoaded && <TeamForm initialValues={initialValues} draft={draft} mutation={mutation} />}
+      {draft.isLoaded && <TeamForm initialValues={initialValues} draft={draft} />}
     </Screen>
   );
 }

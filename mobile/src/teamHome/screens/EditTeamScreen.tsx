@@ -9,20 +9,16 @@ import { useStoredValue } from '@/session';
 import { useTeam } from '@/teams';
 
 import { TeamForm } from '../components/TeamForm';
-import { useUpdateTeam } from '../hooks';
 
 export function EditTeamScreen({ route }: ScreenProps<'EditTeam'>): ReactNode {
   const { teamId } = route.params;
   const teamQuery = useTeam(teamId);
   const draft = useStoredValue<TeamFields>(`draft:team:${teamId}`);
-  const mutation = useUpdateTeam(teamId);
 
   return (
     <Screen header={<DetailHeader title="Edit team" />}>
       <QueryView query={teamQuery}>
-        {(team) =>
-          draft.isLoaded && <TeamForm team={team} initialValues={team} draft={draft} mutation={mutation} />
-        }
+        {(team) => draft.isLoaded && <TeamForm team={team} initialValues={team} draft={draft} />}
       </QueryView>
     </Screen>
   );

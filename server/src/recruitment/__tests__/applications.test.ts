@@ -167,10 +167,12 @@ describe('PATCH /team-applications/:id', () => {
 });
 
 describe('GET /teams/:id/applications', () => {
-  it('omits a suspended applicant', async () => {
-    const { leader, team, applicant } = await createPendingApplication();
-    await server.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [applicant.id]);
+  it('lists the oldest application first', async () => {
+    const { leader, team, application } = await createPendingApplication();
+    const laterApplication = await applyToTeam(await createPlayer(server), team);
 
-    expect((await leader.api.get(`/teams/${team.id}/applications`)).body.items).toEqual([]);
+    const { body } = await leader.api.get(`/teams/${team.id}/applications`);
+
+    expect(body.items).toMatchObject([{ id: application.id }, { id: laterApplication.id }]);
   });
 });
