@@ -1,36 +1,19 @@
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-
 import pg from 'pg';
-import supertest from 'supertest';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { getTestCredentials } from '../../../dev/server/demo/testLogins';
-import { runScript, spawnScript } from '../../testing/entryPoints';
+import { runScript } from '../../testing/entryPoints';
+import { startServerProcess } from '../../testing/serverProcess';
 import { createTestDatabase } from '../../testing/testDatabase';
 
 const database = await createTestDatabase();
 const REQUIRED_VARIABLES = { DATABASE_URL: database.url, JWT_SECRET: 's'.repeat(32) };
 
-async function startProductionServer(variables = {}) {
-  const child = spawnScript('start', { ...REQUIRED_VARIABLES, PORT: '0', ...variables });
-  child.stderr.pipe(process.stderr);
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-
-  return {
-    guest: supertest(`http://127.0.0.1:${JSON.parse(firstLogLine).port}`),
-    async stop() {
-      child.kill('SIGTERM');
-      const [exitCode] = await once(child, 'exit');
-      return exitCode;
-    },
-  };
-}
-
 const [server, configuredServer] = await Promise.all([
-  startProductionServer(),
+  startServerProcess(REQUIRED_VARIABLES),
   // No test makes this server connect to the provider or the mail server.
-  startProductionServer({
+  startServerProcess({
+    ...REQUIRED_VARIABLES,
     PUBLIC_URL: 'https://api.invalid',
     OIDC_ISSUER: 'https://provider.invalid',
     OIDC_CLIENT_ID: 'client-id',
@@ -67,12 +50,6 @@ describe('npm start on an empty database', () => {
     const response = await server.guest.get('/health').set('Origin', 'http://localhost:8081');
 
     expect(response.headers).not.toHaveProperty('access-control-allow-origin');
-  });
-
-  it('exits with status 0 on SIGTERM', async () => {
-    const secondServer = await startProductionServer();
-
-    expect(await secondServer.stop()).toBe(0);
   });
 });
 

@@ -1,7 +1,15 @@
 import pg from 'pg';
 
-/** Connection, failover, idle transaction, authorization, unknown database, resources and shutdown. */
-const SQLSTATE_PREFIXES = ['08', '25006', '25P03', '28', '3D', '53', '57P'];
+const SQLSTATE_PREFIXES = [
+  '08', // connection exception
+  '25006', // read-only transaction, on a former primary
+  '25P03', // idle in transaction timeout
+  '28', // invalid authorization
+  '3D', // unknown database
+  '53', // insufficient resources
+  '55000', // database not accepting connections
+  '57', // operator intervention, such as a shutdown
+];
 
 const NETWORK_ERROR_CODES = [
   'EAI_AGAIN',
@@ -9,6 +17,7 @@ const NETWORK_ERROR_CODES = [
   'ECONNRESET',
   'EHOSTUNREACH',
   'ENETUNREACH',
+  'ENOENT', // the Unix socket of a stopped server
   'ENOTFOUND',
   'EPIPE',
   'ETIMEDOUT',

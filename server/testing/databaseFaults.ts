@@ -1,0 +1,28 @@
+import type { Pool } from 'pg';
+import { vi } from 'vitest';
+
+import { runInTransaction } from '../src/db/transaction';
+
+/** Runs `body` while every write to `tableName` waits for a lock. */
+export function runWithBlockedWrites<Result>(pool: Pool, tableName: string, body: () => Promise<Result>) {
+  return runInTransaction(pool, async (client) => {
+    await client.query(`LOCK ${tableName} IN SHARE MODE`);
+    return body();
+  });
+}
+
+/** Resolves when a connection to the database of `pool` that has `applicationName` waits for a lock. */
+export async function waitForBlockedQuery(pool: Pool, applicationName: string) {
+  const sql = `SELECT FROM pg_stat_activity
+               WHERE datname = current_database() AND application_name = $1 AND wait_event_type = 'Lock'`;
+  await vi.waitUntil(async () => (await pool.query(sql, [applicationName])).rowCount, { timeout: 20_000 });
+}
+
+/** Terminates the connections to the database of `pool` that have `applicationName`. */
+export async function terminateConnections(pool: Pool, applicationName: string) {
+  await pool.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $1`,
+    [applicationName],
+  );
+}
