@@ -36,19 +36,26 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
     else setIsSheetOpen(true);
   }
 
+  function confirmSelection(): void {
+    // iOS highlights `minDate` in place of an earlier `value`, and reports no change when that day is tapped.
+    if (minDate && value < minDate) onChange(minDate);
+    setIsSheetOpen(false);
+  }
+
   return (
     <>
       <DateTimeField {...props} onPress={openPicker} />
       {isSheetOpen && (
         <Sheet title={label} onClose={() => setIsSheetOpen(false)}>
-          <View className="items-center">
+          {/* The calendar is at least 320 dp wide, which leaves no gutter on a small phone. */}
+          <View className="-mx-gutter items-center">
             <SystemPicker
               {...pickerProps}
               display={mode === 'date' ? 'inline' : 'spinner'}
               accentColor={palette.primary}
             />
           </View>
-          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+          <Button label="Done" onPress={confirmSelection} />
         </Sheet>
       )}
     </>

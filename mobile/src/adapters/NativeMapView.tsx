@@ -8,7 +8,7 @@ import type { MapViewProps } from '@/services';
 import { DARK_MAP_STYLE } from '@/theme/mapColors';
 import { MOTION_DURATION_MS } from '@/theme/measures';
 
-import { NativeMapMarker } from './NativeMapMarker';
+import { NativeMapMarkerPool } from './NativeMapMarkerPool';
 
 /** Google Maps crashes without an API key. Apple Maps needs none. */
 export const IS_MAP_AVAILABLE =
@@ -73,17 +73,7 @@ export function NativeMapView({
         if (nativeEvent.action !== 'marker-press') onMapPress();
       }}
     >
-      {pins.map((pin) => {
-        const isSelected = pin.id === selectedPinId;
-        return (
-          <NativeMapMarker
-            key={`${pin.id}:${pin.count}:${isSelected}`}
-            {...pin}
-            isSelected={isSelected}
-            onPress={onPinPress}
-          />
-        );
-      })}
+      <NativeMapMarkerPool pins={pins} selectedPinId={selectedPinId} onPinPress={onPinPress} />
     </MapView>
   );
 }
