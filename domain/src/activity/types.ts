@@ -5,7 +5,7 @@ import type { MatchSummary, TeamSide } from '../matches';
 export type ActivityItem = {
   match: MatchSummary;
   isHost: boolean;
-  /** The side of the user's own team. */
+  /** The side of the user's own team. Null if they joined it after the match. */
   teamSide: TeamSide | null;
   /** The user's active application, or else their latest one. Null when their own team plays. */
   application: Application | null;

@@ -132,11 +132,13 @@ export type ManagerActions = Omit<MatchActions, keyof ApplicantActions | keyof P
 
 /** The part of `getMatchActions` that depends only on the match. */
 export function getManagerActions(match: Match, userId: string, now: Date): ManagerActions {
-  const hostCheck = userId !== match.hostUserId && refuseByRole('not_host');
+  const isHost = userId === match.hostUserId;
+  const hostCheck = !isHost && refuseByRole('not_host');
   const managerCheck = listManagedSides(match, userId).length === 0 && refuseByRole('not_manager');
 
   return {
-    manage: resolvePermission([managerCheck]),
+    // Only the host has anything to manage after `startAt`.
+    manage: resolvePermission([managerCheck, !isHost && checkUpcoming(match)]),
     manageSlots: resolvePermission([checkTeamMatch(match), managerCheck, checkUpcoming(match)]),
     edit: resolvePermission([hostCheck, checkUpcoming(match)]),
     invite: resolvePermission([

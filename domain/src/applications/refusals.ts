@@ -32,6 +32,7 @@ const STATE_MESSAGES = {
   application_changed: 'This application is no longer open.',
   invitation_closed: 'This invitation is no longer open.',
   no_mercenary_slot: 'No mercenary slots are open.',
+  slot_required: 'Choose a side and a position.',
   slot_filled: 'That slot is already taken.',
   slot_removed: 'That slot is no longer available.',
   has_opponent: 'This match already has an opponent.',

@@ -14,10 +14,6 @@ export const newApplicationSchema = z
     /** Defaults to the team that the user leads in the match's sport. */
     teamId: idSchema.nullish(),
   })
-  .refine(({ kind, slotId }) => kind !== 'mercenary' || slotId, {
-    path: ['slotId'],
-    message: 'Choose a side and a position.',
-  })
   .refine(({ kind, slotId }) => kind !== 'team' || !slotId, {
     path: ['slotId'],
     message: 'A team applies without a slot.',

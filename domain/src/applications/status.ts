@@ -3,6 +3,10 @@ import type { Application, MatchInvitation } from './types';
 
 type MatchTimes = Pick<MatchSummary, 'status' | 'startAt' | 'endAt'>;
 
+export function isApplicationPending({ status }: Pick<Application, 'status'>): boolean {
+  return status === 'pending';
+}
+
 export function isApplicationActive({ status }: Pick<Application, 'status'>): boolean {
   return status === 'pending' || status === 'approved';
 }
@@ -26,7 +30,7 @@ export function isApplicationOpen(application: Application): boolean {
 export function findUserApplication(applications: Application[], userId: string): Application | null {
   const ownApplications = applications.filter((application) => application.userId === userId);
   const current = ownApplications.find(
-    (application) => application.status === 'pending' || isApplicationApproved(application),
+    (application) => isApplicationPending(application) || isApplicationApproved(application),
   );
   return current ?? ownApplications[0] ?? null;
 }

@@ -4,7 +4,14 @@ import { checkUpcoming, getManagerActions, getMatchActions } from './actions';
 import { type RefusalCheck, refuseByRole, refuseByState, resolvePermission } from './refusals';
 import type { ApplicationKind, ApplicationUpdate, NewApplication } from './schemas';
 import { isApplicationActive, isApplicationApproved, isRejectedByApprover } from './status';
-import type { ActionPermission, Application, MatchAction, MatchState, MatchViewer } from './types';
+import type {
+  ActionPermission,
+  ActionRefusal,
+  Application,
+  MatchAction,
+  MatchState,
+  MatchViewer,
+} from './types';
 
 const APPLY_ACTIONS: Record<ApplicationKind, MatchAction> = {
   general: 'applyAsPlayer',
@@ -47,11 +54,17 @@ export function assertCanApply(
   const permission = resolvePermission([
     action.availability !== 'enabled' && action,
     Boolean(input.teamId) && input.teamId !== viewer.ledTeam?.id && refuseByRole('not_leader'),
+    input.kind === 'mercenary' && !input.slotId && refuseByState('slot_required'),
     Boolean(input.slotId) && !slot && refuseByState('slot_removed'),
     Boolean(slot?.filledBy) && refuseByState('slot_filled'),
   ]);
   if (permission.availability !== 'enabled')
     throw new RuleViolationError(permission.code, permission.message);
+}
+
+function refuseForLackOfSpace(match: Match, { kind }: Application): ActionRefusal {
+  if (kind === 'team') return refuseByState('has_opponent');
+  return refuseByState(kind === 'general' && match.openSlotCount === 0 ? 'match_full' : 'slot_filled');
 }
 
 function listApprovalChecks({ match, applications }: MatchState, application: Application): RefusalCheck[] {
@@ -62,7 +75,7 @@ function listApprovalChecks({ match, applications }: MatchState, application: Ap
   return [
     !isAlreadyApproved &&
       !hasSpaceForApplication(match, application) &&
-      refuseByState(application.kind === 'team' ? 'has_opponent' : 'slot_filled'),
+      refuseForLackOfSpace(match, application),
     application.status !== 'pending' && !isReversible && refuseByState('application_changed'),
   ];
 }

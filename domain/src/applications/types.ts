@@ -95,6 +95,6 @@ export type MatchDetail = Match & {
   applications: ApplicationDetail[];
   /** For the host, the latest invitation to each team. For an invited leader, their team's. */
   invitations: MatchInvitation[];
-  /** The other side's team, for a participant in a team match. */
+  /** The other side's team, for a participant in a team match or a leader invited to it. */
   opponent: { team: TeamSummary; record: TeamMatchRecord } | null;
 };

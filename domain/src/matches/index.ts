@@ -2,5 +2,6 @@ export * from './participants';
 export * from './schemas';
 export * from './slots';
 export * from './status';
+export * from './title';
 export * from './types';
 export * from './validation';

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../common';
 import type { MatchStatus, MatchSummary } from './types';
 
 const APPLICATION_CUTOFF_MS = 30 * MINUTE_MS;
-const ATTENDANCE_WINDOW_MS = DAY_MS;
+export const ATTENDANCE_WINDOW_MS = DAY_MS;
 
 export const MATCH_STATUS_LABELS: Record<MatchStatus, string> = {
   open: 'Open',

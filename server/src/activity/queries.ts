@@ -64,8 +64,8 @@ function buildActivitySql(matchesSql: string, direction: 'ASC' | 'DESC'): string
     SELECT ${MATCH_SUMMARY_COLUMNS}, host_user_id AS "hostUserId",
       (SELECT leader_id FROM teams WHERE id = away_team_id) AS "awayLeaderId",
       (SELECT id FROM open_invitations WHERE match_id = matches.id) AS "invitationId",
-      CASE WHEN home_team_id = ANY(${USER_TEAM_IDS}) THEN 'home'
-           WHEN away_team_id = ANY(${USER_TEAM_IDS}) THEN 'away' END AS "teamSide"
+      (SELECT CASE team_id WHEN home_team_id THEN 'home' ELSE 'away' END FROM team_members
+       WHERE user_id = $1 AND team_id IN (home_team_id, away_team_id) AND joined_at < end_at) AS "teamSide"
     FROM page JOIN matches ON matches.id = page.id ${MATCH_SUMMARY_JOINS}
     ORDER BY page.start_at ${direction}, page.id ${direction}`;
 }

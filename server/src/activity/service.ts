@@ -44,7 +44,7 @@ export async function listActivity(
   const previewIds = rows
     .flatMap((row) => listAwaitingDecision(row).slice(0, PREVIEW_APPLICATION_COUNT))
     .map((application) => application.id);
-  const previews = await selectApplicationDetails(pool, previewIds);
+  const previews = await selectApplicationDetails(pool, previewIds, now);
 
   const items = rows.map((row): ActivityItem => {
     const match = convertToMatchSummary(row, now);

@@ -1,6 +1,7 @@
 import {
   type Application,
   findSlotForApplication,
+  getMatchTitle,
   getSlotLabel,
   listParticipantIds,
   type Match,
@@ -37,7 +38,7 @@ export async function assignOpponent(
       (id) => id !== match.hostUserId && id !== match.awayLeaderId,
     ),
     kind: 'match_update',
-    title: `${match.homeTeam?.name} v ${match.awayTeam?.name} is set`,
+    title: `${getMatchTitle(match)} is set`,
   });
 }
 

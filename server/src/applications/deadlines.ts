@@ -1,4 +1,4 @@
-import { getAttendanceDeadline } from '@nearpost/domain';
+import { getAttendanceDeadline, isApplicationPending } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
 import type { ServiceContext } from '../context';
@@ -14,16 +14,16 @@ async function settleNextMatch(client: PoolClient, now: Date): Promise<boolean> 
   if (!match) return false;
 
   const applications = await selectMatchApplications(client, match.id);
-  const pending = applications.filter((application) => application.status === 'pending');
-  await rejectApplications(client, { match, applications: pending }, 'match_started', now);
+  const pendingApplications = applications.filter(isApplicationPending);
+  await rejectApplications(client, { match, applications: pendingApplications }, 'match_started', now);
   await closeInvitations(client, { matchId: match.id }, 'expired');
 
   const attendanceDeadline = getAttendanceDeadline(match);
   if (now < attendanceDeadline) {
     await updateSettleAt(client, match.id, attendanceDeadline);
   } else {
-    const unmarked = applications.filter((application) => application.status === 'approved');
-    await updateApplicationStatuses(client, unmarked, { status: 'participated' });
+    const unmarkedApplications = applications.filter((application) => application.status === 'approved');
+    await updateApplicationStatuses(client, unmarkedApplications, { status: 'participated' });
     await updateSettleAt(client, match.id, null);
   }
   return true;

@@ -1,10 +1,13 @@
 import {
   type Application,
   getApproverId,
+  isApplicationActive,
   isApplicationOpen,
+  isApplicationPending,
   isMatchTeamMember,
   listParticipantIds,
   type MatchState,
+  REJECTION_REASON_LABELS,
 } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
@@ -18,8 +21,11 @@ async function releaseOpponent(client: PoolClient, state: MatchState, now: Date)
   // The host confirmed a match against this opponent.
   await updateIsConfirmed(client, match.id, false);
 
+  const awayApplicantIds = state.applications
+    .filter((application) => isApplicationPending(application) && application.side === 'away')
+    .map((application) => application.userId);
   await notifyAboutMatch(client, match, now, {
-    recipientIds: listParticipantIds(match).filter(
+    recipientIds: [...listParticipantIds(match), ...awayApplicantIds].filter(
       (id) => id !== match.hostUserId && id !== match.awayLeaderId,
     ),
     kind: 'match_update',
@@ -96,7 +102,8 @@ async function releaseSlotAnonymously(
   });
 }
 
-export async function withdrawDeletedPlayer(
+/** For a deleted or suspended account. Also ends the rejections that an approver could reverse. */
+export async function withdrawPlayerApplications(
   client: PoolClient,
   state: MatchState,
   userId: string,
@@ -121,6 +128,12 @@ export async function closeTeamMemberApplications(
   await updateApplicationStatuses(client, applications, {
     status: 'rejected',
     rejectionReason: 'joined_team',
+  });
+  await notifyAboutMatch(client, state.match, now, {
+    recipientIds: applications.filter(isApplicationActive).map((application) => application.userId),
+    kind: 'match_update',
+    title: REJECTION_REASON_LABELS.joined_team,
+    detail: 'Your mercenary application is closed',
   });
   for (const application of applications) await releaseSlotAnonymously(client, state, application, now);
 }

@@ -1,6 +1,6 @@
 export { settleDueMatches } from './deadlines';
-export { closeTeamMemberApplications, withdrawApplication, withdrawDeletedPlayer } from './departures';
-export { closeInvitations } from './invitationQueries';
+export { closeTeamMemberApplications, withdrawApplication, withdrawPlayerApplications } from './departures';
+export { closeInvitations, selectInvitedLeaderIds } from './invitationQueries';
 export { createInvitation, inviteTeam, updateInvitation } from './invitationService';
 export { getMatchDetail } from './matchDetail';
 export { getMatchState, lockMatchState } from './matchState';

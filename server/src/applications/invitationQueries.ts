@@ -34,6 +34,17 @@ export function selectMatchInvitations(database: Database, matchId: string): Pro
   );
 }
 
+/** The leaders of the teams with an unanswered invitation. */
+export async function selectInvitedLeaderIds(database: Database, matchId: string): Promise<string[]> {
+  const rows = await queryRows<{ leaderId: string }>(
+    database,
+    `SELECT leader_id AS "leaderId" FROM match_invitations JOIN teams ON teams.id = team_id
+     WHERE match_id = $1 AND status = 'sent'`,
+    [matchId],
+  );
+  return rows.map((row) => row.leaderId);
+}
+
 export function insertInvitation(
   client: PoolClient,
   { id, matchId, teamId }: NewInvitation,

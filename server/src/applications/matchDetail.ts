@@ -6,6 +6,7 @@ import {
   getMatchActions,
   getParticipantSide,
   isApplicationApproved,
+  isApplicationPending,
   isRejectedByApprover,
   type Match,
   type MatchDetail,
@@ -13,6 +14,7 @@ import {
   type MatchState,
   type MatchViewer,
   PAGE_SIZE,
+  type TeamSide,
 } from '@nearpost/domain';
 
 import type { Database } from '../db/query';
@@ -29,7 +31,7 @@ function listManagedApplications({ match, applications }: MatchState, userId: st
   );
   return [
     ...approved,
-    ...ownApplications.filter((application) => application.status === 'pending').slice(-PAGE_SIZE),
+    ...ownApplications.filter(isApplicationPending).slice(-PAGE_SIZE),
     ...ownApplications.filter(isRejectedByApprover).slice(0, PAGE_SIZE),
   ];
 }
@@ -43,11 +45,9 @@ function listVisibleInvitations({ match, invitations }: MatchState, viewer: Matc
 async function getOpponent(
   database: Database,
   match: Match,
-  userId: string,
+  viewerSide: TeamSide,
 ): Promise<MatchDetail['opponent']> {
-  const side = getParticipantSide(match, userId);
-  if (!side) return null;
-  const team = side === 'home' ? match.awayTeam : match.homeTeam;
+  const team = viewerSide === 'home' ? match.awayTeam : match.homeTeam;
   return team && { team, record: await selectTeamMatchRecord(database, team.id) };
 }
 
@@ -61,15 +61,18 @@ export async function getMatchDetail(
   const { match } = state;
   const viewer = await getViewer(database, userId, match.sport);
   const managedIds = listManagedApplications(state, userId).map((application) => application.id);
-  const applications = await selectApplicationDetails(database, managedIds);
+  const applications = await selectApplicationDetails(database, managedIds, now);
+  const actions = getMatchActions(state, viewer, now);
+  const isInvited = actions.answerInvitation.availability === 'enabled';
+  const viewerSide = isInvited ? 'away' : getParticipantSide(match, userId);
 
   return {
     ...match,
     viewer,
-    actions: getMatchActions(state, viewer, now),
+    actions,
     myApplication: findUserApplication(state.applications, userId),
     applications: applications.map((application) => applyApplicationDeadlines(application, match, now)),
     invitations: listVisibleInvitations(state, viewer),
-    opponent: await getOpponent(database, match, userId),
+    opponent: viewerSide && (await getOpponent(database, match, viewerSide)),
   };
 }

@@ -1,6 +1,7 @@
 import {
   type Application,
   type ApplicationDetail,
+  ATTENDANCE_WINDOW_MS,
   type AttendanceCounts,
   NotFoundError,
   type RejectionReason,
@@ -55,21 +56,32 @@ export function selectUserApplications(
   );
 }
 
+/** The attendance default of `applyApplicationDeadlines`, at the time in $2. */
+const IS_ATTENDANCE_DEFAULTED = `
+  status = 'approved' AND (
+    SELECT cancelled_at IS NULL AND end_at + interval '${ATTENDANCE_WINDOW_MS} milliseconds' <= $2
+    FROM matches WHERE matches.id = applications.match_id)`;
+
 /** A team application records the team's attendance, not its leader's. */
 function buildAttendanceCountsSql(userIdExpression: string): string {
-  return `SELECT count(*) FILTER (WHERE status = 'participated') AS "playedCount",
+  return `SELECT count(*) FILTER (WHERE status = 'participated' OR ${IS_ATTENDANCE_DEFAULTED}) AS "playedCount",
                  count(*) FILTER (WHERE status = 'no_show') AS "noShowCount"
           FROM applications WHERE user_id = ${userIdExpression} AND kind <> 'team'`;
 }
 
-export function selectAttendanceCounts(database: Database, userId: string): Promise<AttendanceCounts> {
-  return queryRow(database, buildAttendanceCountsSql('$1'), [userId]);
+export function selectAttendanceCounts(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<AttendanceCounts> {
+  return queryRow(database, buildAttendanceCountsSql('$1'), [userId, now]);
 }
 
 /** Oldest first. */
 export function selectApplicationDetails(
   database: Database,
   applicationIds: string[],
+  now: Date,
 ): Promise<ApplicationDetail[]> {
   return queryRows(
     database,
@@ -80,7 +92,7 @@ export function selectApplicationDetails(
      CROSS JOIN LATERAL (${buildAttendanceCountsSql('users.id')}) AS attendance
      WHERE applications.id = ANY($1)
      ORDER BY sequence_number`,
-    [applicationIds],
+    [applicationIds, now],
   );
 }
 

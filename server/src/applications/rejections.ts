@@ -3,6 +3,7 @@ import {
   findUserApplication,
   getApplicationDeadline,
   hasSpaceForApplication,
+  isApplicationPending,
   isMatchTeamMember,
   type Match,
   type MatchState,
@@ -44,11 +45,11 @@ export async function rejectApplicationsWithoutSpace(
   now: Date,
 ): Promise<void> {
   const { match, applications } = await getMatchState(client, matchId, now);
-  const unservable = applications.filter(
-    (application) => application.status === 'pending' && !hasSpaceForApplication(match, application),
-  );
-  const playerApplications = unservable.filter((application) => application.kind !== 'team');
-  const teamApplications = unservable.filter((application) => application.kind === 'team');
+  const applicationsWithoutSpace = applications
+    .filter(isApplicationPending)
+    .filter((application) => !hasSpaceForApplication(match, application));
+  const playerApplications = applicationsWithoutSpace.filter(({ kind }) => kind !== 'team');
+  const teamApplications = applicationsWithoutSpace.filter(({ kind }) => kind === 'team');
 
   await rejectApplications(client, { match, applications: playerApplications }, 'no_space', now);
   await rejectApplications(client, { match, applications: teamApplications }, 'opponent_chosen', now);

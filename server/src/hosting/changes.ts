@@ -1,5 +1,6 @@
 import {
   findStartAtError,
+  isApplicationPending,
   listParticipantIds,
   type MatchScore,
   type MatchState,
@@ -12,6 +13,7 @@ import {
   getMatchState,
   notifyRejectedApplicants,
   rejectApplications,
+  selectInvitedLeaderIds,
   updateApplicationStatuses,
 } from '../applications';
 import {
@@ -28,14 +30,17 @@ import { assertNoFieldError } from './validation';
 
 const listFormat = new Intl.ListFormat('en-GB');
 
-function listPendingApplications({ applications }: MatchState): MatchState['applications'] {
-  return applications.filter((application) => application.status === 'pending');
-}
-
-/** Both teams, and the approved and pending applicants. */
-function listAffectedUserIds(state: MatchState): string[] {
-  const applicantIds = listPendingApplications(state).map((application) => application.userId);
-  return [...listParticipantIds(state.match), ...applicantIds].filter((id) => id !== state.match.hostUserId);
+/** Both teams, the approved and pending applicants, and the invited leaders. Excludes the host. */
+async function getAffectedUserIds(
+  client: PoolClient,
+  { match, applications }: MatchState,
+): Promise<string[]> {
+  const userIds = [
+    ...listParticipantIds(match),
+    ...applications.filter(isApplicationPending).map((application) => application.userId),
+    ...(await selectInvitedLeaderIds(client, match.id)),
+  ];
+  return userIds.filter((id) => id !== match.hostUserId);
 }
 
 export async function editMatch(
@@ -58,7 +63,7 @@ export async function editMatch(
   ].filter((subject) => subject !== false);
   if (changedSubjects.length > 0) {
     await notifyAboutMatch(client, editedState.match, now, {
-      recipientIds: listAffectedUserIds(state),
+      recipientIds: await getAffectedUserIds(client, state),
       kind: 'match_update',
       title: `New ${listFormat.format(changedSubjects)} for your match`,
     });
@@ -71,7 +76,7 @@ export async function closeApplications(client: PoolClient, state: MatchState, n
   await updateIsAcceptingApplications(client, match.id, false);
   await rejectApplications(
     client,
-    { match, applications: listPendingApplications(state) },
+    { match, applications: state.applications.filter(isApplicationPending) },
     'applications_closed',
     now,
   );
@@ -104,14 +109,15 @@ export async function confirmMatch(client: PoolClient, { match }: MatchState, no
 /** Approved applications stay approved, because their players keep chat access for 7 days. */
 export async function cancelMatch(client: PoolClient, state: MatchState, now: Date): Promise<void> {
   const { match } = state;
+  const recipientIds = await getAffectedUserIds(client, state);
   await updateCancelledAt(client, match.id, now);
-  await updateApplicationStatuses(client, listPendingApplications(state), {
+  await updateApplicationStatuses(client, state.applications.filter(isApplicationPending), {
     status: 'rejected',
     rejectionReason: 'match_cancelled',
   });
-  const invitedLeaderIds = await closeInvitations(client, { matchId: match.id }, 'expired');
+  await closeInvitations(client, { matchId: match.id }, 'expired');
   await notifyAboutMatch(client, match, now, {
-    recipientIds: [...listAffectedUserIds(state), ...invitedLeaderIds],
+    recipientIds,
     kind: 'cancellation',
     title: 'Your match is cancelled',
   });

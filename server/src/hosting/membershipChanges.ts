@@ -7,7 +7,7 @@ import {
   lockMatchState,
   updateApplicant,
   withdrawApplication,
-  withdrawDeletedPlayer,
+  withdrawPlayerApplications,
 } from '../applications';
 import { updateTeamMatchesHost } from '../matches';
 import { cancelMatch } from './changes';
@@ -58,7 +58,7 @@ export async function closeMercenaryApplications(
 }
 
 /**
- * Cancels the future matches that a user hosts and frees their slots, for account deletion.
+ * Cancels the future matches that a user hosts and frees their slots, for account deletion or suspension.
  * Hold the user's lock, and pass on their teams first.
  */
 export async function removeUserFromMatches(client: PoolClient, userId: string, now: Date): Promise<void> {
@@ -66,6 +66,6 @@ export async function removeUserFromMatches(client: PoolClient, userId: string, 
     const state = await lockMatchState(client, matchId, now);
     if (state.match.status === 'cancelled') continue;
     if (state.match.hostUserId === userId) await cancelMatch(client, state, now);
-    else await withdrawDeletedPlayer(client, state, userId, now);
+    else await withdrawPlayerApplications(client, state, userId, now);
   }
 }

@@ -2,22 +2,15 @@ import type { MatchSummary } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
 import { insertNotifications, type NewNotification } from '../notifications';
+import { formatMatchStart } from './formatting';
 
 type MatchNotification = Omit<NewNotification, 'target' | 'refId' | 'body'> & {
   /** A sentence without its full stop, shown before the stadium and time. */
   detail?: string;
 };
 
-export function describeMatch({ stadium, startAt }: MatchSummary): string {
-  const startText = new Date(startAt).toLocaleString('en-GB', {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZone: stadium.timeZone,
-  });
-  return `${stadium.name} · ${startText}`;
+export function describeMatch(match: MatchSummary): string {
+  return `${match.stadium.name} · ${formatMatchStart(match)}`;
 }
 
 /** Writes a notification that opens `match`, and whose body says where and when it is. */

@@ -1,4 +1,5 @@
 import {
+  idSchema,
   type MatchPeriodQuery,
   type MatchSummary,
   NotFoundError,
@@ -11,12 +12,21 @@ import type { Database } from '../db/query';
 import { buildPage } from '../http/pagination';
 import { selectTeam } from '../teams';
 import { decodeMatchCursor, getMatchSortKey } from './pagination';
+import { selectMatch } from './queries';
 import { convertToMatchSummary } from './summarySql';
 import { selectTeamMatches, selectTeamMatchRecord } from './teamQueries';
 
 /** A disbanded team passes: its results remain. */
 async function assertTeamExists(database: Database, teamId: string): Promise<void> {
   if (!(await selectTeam(database, teamId))) throw new NotFoundError('team');
+}
+
+/** Returns null for a malformed `matchId` too, which a truncated link produces. */
+export async function findSharedMatch(
+  { pool, clock }: ServiceContext,
+  matchId: string,
+): Promise<MatchSummary | null> {
+  return idSchema.safeParse(matchId).success ? selectMatch(pool, matchId, clock.now()) : null;
 }
 
 export async function listTeamMatches(

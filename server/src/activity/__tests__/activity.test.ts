@@ -127,6 +127,21 @@ describe('GET /users/me/activity', () => {
     expect(await listSections(member)).toEqual([]);
   });
 
+  it("keeps a mercenary's attendance when they later join one of the teams", async () => {
+    const { match, homeLeader, awayTeam } = await createTeamMatchWithOpponent(server, {
+      slots: [{ side: 'home', position: 'GK' }],
+    });
+    const mercenary = await createPlayer(server);
+    await addParticipant(homeLeader, mercenary, match);
+    server.clock.setTime(Date.parse(match.endAt) + DAY_MS);
+
+    await addTeamMember(server, awayTeam, mercenary);
+
+    expect((await getActivityPage(mercenary, 'past')).items).toMatchObject([
+      { teamSide: null, application: { status: 'participated' } },
+    ]);
+  });
+
   it('lists an invitation for the invited leader', async () => {
     const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
     await inviteTeam(homeLeader, match, awayTeam);

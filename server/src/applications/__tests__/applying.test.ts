@@ -153,12 +153,20 @@ describe('a team application', () => {
 });
 
 describe('a mercenary application', () => {
-  it('is invalid without a slot', async () => {
+  it('is refused without a slot', async () => {
     const { match } = await createTeamMatchWithRival(server, { slots: [AWAY_GOALKEEPER] });
 
-    const { body } = await sendApplication(await createPlayer(server), match, { slotId: undefined });
+    const response = await sendApplication(await createPlayer(server), match, { slotId: undefined });
 
-    expect(body.error.fields).toEqual({ slotId: 'Choose a side and a position.' });
+    expect(describeRefusal(response)).toBe('409 slot_required');
+  });
+
+  it('is refused when the match has no mercenary slots', async () => {
+    const { match } = await createTeamMatchWithRival(server);
+
+    const response = await sendApplication(await createPlayer(server), match);
+
+    expect(describeRefusal(response)).toBe('409 no_mercenary_slot');
   });
 
   it('is refused for a filled slot', async () => {

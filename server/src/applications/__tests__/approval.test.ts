@@ -94,6 +94,16 @@ describe('approval', () => {
     });
   });
 
+  it('is refused once the match is full', async () => {
+    const { host, player, match } = await createGeneralMatchWithPlayer(server, { capacity: 1 });
+    const application = await applyToMatch(player, match);
+    await addParticipant(host, await createPlayer(server), match);
+
+    const response = await sendApplicationStatus(host, application, 'approved');
+
+    expect(describeRefusal(response)).toBe('409 match_full');
+  });
+
   it('is forbidden for the applicant', async () => {
     const { player, match } = await createGeneralMatchWithPlayer(server);
     const application = await applyToMatch(player, match);

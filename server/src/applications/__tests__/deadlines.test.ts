@@ -8,7 +8,9 @@ import {
 } from '../../../testing/factories/applications';
 import {
   createGeneralMatchWithPlayer,
+  createMatch,
   getInstantAfter,
+  getMatchDetail,
   getOwnApplication,
   updateMatch,
 } from '../../../testing/factories/matches';
@@ -104,6 +106,33 @@ describe('attendance', () => {
     server.clock.setTime(Date.parse(match.endAt) + offsetMs);
 
     expect(await getOwnApplication(player, match)).toMatchObject({ status });
+  });
+});
+
+describe('playedCount before the job runs', () => {
+  it.each([
+    { offsetMs: DAY_MS - 1, playedCount: 0 },
+    { offsetMs: DAY_MS, playedCount: 1 },
+  ])('is $playedCount for an approver $offsetMs ms after endAt', async ({ offsetMs, playedCount }) => {
+    const { host, player, match } = await createApplication('approved');
+    server.clock.setTime(Date.parse(match.endAt) + offsetMs);
+    const nextMatch = await createMatch(server, host);
+
+    await applyToMatch(player, nextMatch);
+
+    expect((await getMatchDetail(host, nextMatch)).applications).toMatchObject([{ user: { playedCount } }]);
+  });
+
+  it.each([
+    { status: 'confirmed', playedCount: 1 },
+    { status: 'cancelled', playedCount: 0 },
+  ] as const)('is $playedCount in the profile after a $status match', async ({ status, playedCount }) => {
+    const { host, player, match } = await createApplication('approved');
+    await updateMatch(host, match, { status });
+
+    server.clock.setTime(Date.parse(match.endAt) + DAY_MS);
+
+    expect((await host.api.get(`/users/${player.id}`)).body).toMatchObject({ playedCount });
   });
 });
 

@@ -124,4 +124,16 @@ describe("an opponent's withdrawal", () => {
 
     expect((await getNotifications(mercenary))[0]?.title).toBe('Dockside are out of the match');
   });
+
+  it('notifies the pending applicants for away slots', async () => {
+    const { match, awayLeader, teamApplication } = await createTeamMatchWithOpponent(server, {
+      slots: [{ side: 'away', position: 'GK' }],
+    });
+    const applicant = await createPlayer(server);
+    await applyToMatch(applicant, match);
+
+    await setApplicationStatus(awayLeader, teamApplication, 'withdrawn');
+
+    expect((await getNotifications(applicant))[0]?.title).toBe('Dockside are out of the match');
+  });
 });

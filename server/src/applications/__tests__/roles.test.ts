@@ -33,7 +33,7 @@ type EnabledStatuses = Partial<Record<MatchAction, MatchStatus[]>>;
 
 const PARTICIPANT: EnabledStatuses = { openChat: STATUSES, record: [...UPCOMING, 'in_progress'] };
 const TEAM_PLAYER: EnabledStatuses = { ...PARTICIPANT, openFormation: STATUSES };
-const TEAM_LEADER: EnabledStatuses = { ...TEAM_PLAYER, manage: STATUSES, manageSlots: UPCOMING };
+const TEAM_LEADER: EnabledStatuses = { ...TEAM_PLAYER, manage: UPCOMING, manageSlots: UPCOMING };
 const HOST: EnabledStatuses = {
   ...PARTICIPANT,
   manage: STATUSES,
@@ -134,7 +134,7 @@ const MATCH_CASES: MatchCase[] = [
     statuses: STATUSES,
     roles: {
       ...MERCENARY_ROLES,
-      host: { ...HOST, ...TEAM_LEADER, enterScore: ['finished'] },
+      host: { ...TEAM_LEADER, ...HOST, enterScore: ['finished'] },
       awayLeader: { ...TEAM_LEADER, withdraw: UPCOMING },
       homeMember: TEAM_PLAYER,
       awayMember: TEAM_PLAYER,
@@ -147,7 +147,7 @@ const MATCH_CASES: MatchCase[] = [
     statuses: STATUSES.filter((status) => status !== 'full'),
     roles: {
       ...MERCENARY_ROLES,
-      host: { ...HOST, ...TEAM_LEADER, invite: UPCOMING },
+      host: { ...TEAM_LEADER, ...HOST, invite: UPCOMING },
       invitedLeader: { applyAsMercenary: UPCOMING, applyAsTeam: UPCOMING, answerInvitation: UPCOMING },
       invitedMember: { applyAsMercenary: UPCOMING },
       otherLeader: { applyAsMercenary: UPCOMING, applyAsTeam: UPCOMING },

@@ -1,10 +1,16 @@
 import { MINUTE_MS } from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
-import { addParticipant, applyToMatch, sendApplication } from '../../../testing/factories/applications';
+import {
+  addParticipant,
+  applyToMatch,
+  inviteTeam,
+  sendApplication,
+} from '../../../testing/factories/applications';
 import {
   createGeneralMatchWithPlayer,
   createTeamMatchWithOpponent,
+  createTeamMatchWithRival,
   getInstantAfter,
   getMatchDetail,
   getOwnApplication,
@@ -129,6 +135,20 @@ describe('an edit', () => {
     const { body } = await sendMatchUpdate(host, match, { startAt: getInstantAfter(server, -1) });
 
     expect(body.error.fields).toEqual({ startAt: 'Choose a time in the future.' });
+  });
+});
+
+describe('a leader with an unanswered invitation', () => {
+  it.each([
+    { kind: 'match_update', update: { durationMin: 60 } },
+    { kind: 'cancellation', update: { status: 'cancelled' } },
+  ] as const)('receives the $kind notification', async ({ kind, update }) => {
+    const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
+    await inviteTeam(homeLeader, match, awayTeam);
+
+    await updateMatch(homeLeader, match, update);
+
+    expect(await getNotificationKinds(awayLeader)).toEqual([kind, 'match_invitation']);
   });
 });
 

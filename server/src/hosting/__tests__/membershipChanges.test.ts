@@ -13,6 +13,7 @@ import {
   createTeamMatchWithRival,
   getMatchDetail,
 } from '../../../testing/factories/matches';
+import { getNotifications } from '../../../testing/factories/notifications';
 import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
 import { applyToTeam, patchTeamApplication } from '../../../testing/factories/recruitment';
 import { describeRefusal } from '../../../testing/factories/refusals';
@@ -104,6 +105,18 @@ describe('joining a team', () => {
     await patchTeamApplication(awayLeader, await applyToTeam(mercenary, awayTeam), 'approved');
 
     expect((await getMatchDetail(homeLeader, match)).openSlotCount).toBe(1);
+  });
+
+  it('notifies the user that their mercenary application is closed', async () => {
+    const { match, awayLeader, awayTeam } = await createTeamMatchWithOpponent(server, HOME_SLOT);
+    const mercenary = await createPlayer(server);
+    await applyToMatch(mercenary, match);
+
+    await patchTeamApplication(awayLeader, await applyToTeam(mercenary, awayTeam), 'approved');
+
+    expect(await getNotifications(mercenary)).toContainEqual(
+      expect.objectContaining({ refId: match.id, title: 'You now play with your team' }),
+    );
   });
 });
 

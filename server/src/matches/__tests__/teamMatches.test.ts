@@ -72,6 +72,15 @@ describe('the opponent summary', () => {
     expect(opponent).toMatchObject({ team: { id: homeTeam.id }, record: { winCount: 1 } });
   });
 
+  it("gives an invited leader the home team's record", async () => {
+    const { homeLeader, awayLeader, homeTeam, awayTeam } = await playMatches([[2, 0]]);
+    const match = await createTeamMatch(server, homeLeader, homeTeam, { invitedTeamId: awayTeam.id });
+
+    const { opponent } = await getMatchDetail(awayLeader, match);
+
+    expect(opponent).toMatchObject({ team: { id: homeTeam.id }, record: { winCount: 1 } });
+  });
+
   it('is withheld from other users', async () => {
     const { match } = await createTeamMatchWithOpponent(server);
 
