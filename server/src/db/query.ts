@@ -22,6 +22,15 @@ export async function queryRows<Row extends pg.QueryResultRow>(
   return result.rows;
 }
 
+/** Plans `sql` for `values` on each call. PostgreSQL may use one plan for all values of a prepared statement. */
+export async function queryRowsUnprepared<Row extends pg.QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return (await database.query<Row>(sql, values)).rows;
+}
+
 export async function queryOptionalRow<Row extends pg.QueryResultRow>(
   database: Database,
   sql: string,
