@@ -21,9 +21,12 @@ test('Matches', async ({ demo: _demo, openApp }) => {
   await page.getByText('Marsh Rovers v Dockside').waitFor();
   await captureScreen(page, 'matches');
 
-  await page.getByRole('button', { name: 'Filter by sport' }).click();
-  await captureScreen(page, 'matches-sport-filter');
+  await page.getByRole('button', { name: 'Region: London' }).click();
+  await page.getByText('Slough').waitFor();
+  await captureScreen(page, 'region-picker');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
+  await page.getByRole('button', { name: 'Filter by sport' }).click();
   await page.getByRole('radio', { name: 'Soccer' }).click();
   await page.getByRole('radio', { name: 'Mercenary' }).click();
   await selectDate(page, 0);

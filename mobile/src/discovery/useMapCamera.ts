@@ -10,8 +10,8 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 import type { MapViewHandle } from '@/services';
 
 const DEFAULT_RADIUS_METERS = 6000;
-/** A map whose center is farther than this from where the app put it has been moved by the user. */
-const PAN_THRESHOLD_METERS = 500;
+/** Two centers closer than this count as equal, which ignores a zoom and the drift between location fixes. */
+const CENTER_TOLERANCE_METERS = 500;
 /** Where a selected pin is clear of the banners and the sheet, in fractions of the visible area's spans. */
 const UNCOVERED_FRACTIONS = { northOffset: 0.22, height: 0.25, width: 0.8 };
 
@@ -25,6 +25,10 @@ type MapCamera = {
   revealPin(pin: Coordinates): void;
 };
 
+function isSameCenter(first: Coordinates, second: Coordinates): boolean {
+  return computeDistanceMeters(first, second) < CENTER_TOLERANCE_METERS;
+}
+
 /** Keeps the map on `center`, which changes when a location fix arrives, until the user moves the map. */
 export function useMapCamera({ lat, lng }: Coordinates): MapCamera {
   const mapRef = useRef<MapViewHandle>(null);
@@ -36,12 +40,14 @@ export function useMapCamera({ lat, lng }: Coordinates): MapCamera {
     mapRef.current?.showArea(buildAreaAround({ lat, lng }, DEFAULT_RADIUS_METERS));
   }
 
-  // The map can still be at any earlier center, because a move takes time.
   const followCenter = useEffectEvent((center: Coordinates) => {
-    const isUntouched = appliedCentersRef.current.some(
-      (appliedCenter) => computeDistanceMeters(appliedCenter, visibleArea) < PAN_THRESHOLD_METERS,
-    );
-    appliedCentersRef.current.push(center);
+    const appliedCenters = appliedCentersRef.current;
+    const previousCenter = appliedCenters.at(-1);
+    if (previousCenter && isSameCenter(previousCenter, center)) return;
+
+    // The map can still be at any earlier center, because a move takes time.
+    const isUntouched = appliedCenters.some((appliedCenter) => isSameCenter(appliedCenter, visibleArea));
+    appliedCenters.push(center);
     if (isUntouched) recenterMap();
   });
   useEffect(() => followCenter({ lat, lng }), [lat, lng]);

@@ -1,2 +1,2 @@
 export { MatchCard } from './components/MatchCard';
-export { getMatchStatusChip, getMatchTitle } from './labels';
+export { getMatchStatusChip } from './labels';

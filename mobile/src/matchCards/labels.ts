@@ -4,7 +4,7 @@ import {
   MATCH_STATUS_LABELS,
   type MatchStatus,
   type MatchSummary,
-  POSITION_LABELS,
+  SHORT_POSITION_LABELS,
 } from '@nearpost/domain';
 
 import type { Tone } from '@/components/ui/tones';
@@ -21,12 +21,6 @@ const STATUS_TONES: Record<MatchStatus, Tone> = {
   cancelled: 'danger',
 };
 
-/** A team match is named after its teams, and a general match after its stadium. */
-export function getMatchTitle(match: Pick<MatchSummary, 'homeTeam' | 'awayTeam' | 'stadium'>): string {
-  if (!match.homeTeam) return match.stadium.name;
-  return match.awayTeam ? `${match.homeTeam.name} v ${match.awayTeam.name}` : match.homeTeam.name;
-}
-
 export function getMatchStatusChip(status: MatchStatus): ChipContent {
   return { label: MATCH_STATUS_LABELS[status], tone: STATUS_TONES[status] };
 }
@@ -38,9 +32,7 @@ export function getMatchTypeChip({ type, openSlotCount }: MatchSummary): ChipCon
 
 function formatNeededMercenaries({ sport, neededPositions, openSlotCount }: MatchSummary): string {
   if (neededPositions.includes('ANY')) return formatCount(openSlotCount, 'player');
-  return neededPositions
-    .map((position) => (sport === 'soccer' ? position : POSITION_LABELS[sport][position]))
-    .join(', ');
+  return neededPositions.map((position) => SHORT_POSITION_LABELS[sport][position]).join(', ');
 }
 
 /** Returns null when the match needs nobody. */

@@ -1,7 +1,6 @@
-import { DAY_MS, type Region, type RegionQuery, roundToTenthDegree } from '@nearpost/domain';
+import { DAY_MS, type Region, type RegionQuery } from '@nearpost/domain';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useDeviceLocation } from '@/location';
 import { useApi } from '@/session';
 
 import { fetchRegion, fetchRegions } from './api';
@@ -25,10 +24,4 @@ export function useRegions(query: RegionQuery | null): UseQueryResult<Region[]> 
     staleTime: DAY_MS,
     placeholderData: keepPreviousData,
   });
-}
-
-export function useNearestRegion(): Region | undefined {
-  const { position } = useDeviceLocation();
-  const query = position && roundToTenthDegree(position);
-  return useRegions(query).data?.[0];
 }

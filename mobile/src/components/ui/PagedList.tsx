@@ -2,7 +2,6 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasErrorStatus } from '@/api/errors';
 import { GUTTER } from '@/theme/measures';
@@ -10,6 +9,7 @@ import { GUTTER } from '@/theme/measures';
 import { QueryFallback } from './QueryFallback';
 import { Spinner } from './Spinner';
 import { TextButton } from './TextButton';
+import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 type Props<Item> = Pick<FlashListProps<Item>, 'getItemType'> & {
@@ -21,6 +21,8 @@ type Props<Item> = Pick<FlashListProps<Item>, 'getItemType'> & {
   header?: ReactElement;
   /** Extra space below the last row, for a floating button. */
   bottomPadding?: number;
+  /** Defaults to `query.refetch`. */
+  onRefresh?(): Promise<unknown>;
 };
 
 function RowGap(): ReactNode {
@@ -36,9 +38,10 @@ export function PagedList<Item extends { id: string }>({
   header,
   getItemType,
   bottomPadding = 0,
+  onRefresh,
 }: Props<Item>): ReactNode {
-  const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(query.refetch);
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const pagedQuery = 'fetchNextPage' in query ? query : null;
   const visibleItems = hasErrorStatus(query.error, 403, 404) ? undefined : items;
 
@@ -72,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={{
         paddingHorizontal: GUTTER,
         paddingTop: 16,
-        paddingBottom: GUTTER + insets.bottom + bottomPadding,
+        paddingBottom: GUTTER + bottomInset + bottomPadding,
       }}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/measures';
 
+import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Space above the keyboard for a `BottomBar` and the focused field's error. */
@@ -14,7 +14,7 @@ type Props = { onRefresh?(): Promise<unknown>; children: ReactNode };
 
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
 export function ScrollBody({ onRefresh, children }: Props): ReactNode {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
@@ -24,7 +24,7 @@ export function ScrollBody({ onRefresh, children }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
-      <View className="gap-3 px-gutter pt-4" style={{ paddingBottom: GUTTER + insets.bottom }}>
+      <View className="gap-3 px-gutter pt-4" style={{ paddingBottom: GUTTER + bottomInset }}>
         {children}
       </View>
     </KeyboardAwareScrollView>

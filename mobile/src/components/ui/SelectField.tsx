@@ -31,8 +31,8 @@ export function SelectField({ value, placeholder, icon, onPress, ...fieldProps }
           variant="cardTitle"
           weight="regular"
           color={value ? 'text' : 'muted'}
-          numberOfLines={1}
-          className="flex-1"
+          numberOfLines={2}
+          className="flex-1 py-2"
         >
           {value ?? placeholder}
         </Text>

@@ -1,20 +1,23 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/lib/useBackHandler';
-import { GAP, GUTTER, MOTION_DURATION_MS } from '@/theme/measures';
+import { GUTTER, MOTION_DURATION_MS } from '@/theme/measures';
 
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 type Props = {
   title: string;
   onClose(): void;
+  /** Returns to the previous step of a sheet that has several. */
+  onBack?(): void;
   /** Takes the full height, and leaves scrolling and padding to `children`, such as a `PagedList`. */
   isFullHeight?: boolean;
   children: ReactNode;
@@ -25,10 +28,10 @@ type Props = {
  * second sheet while a native modal closes, and toasts would appear behind one. A portal delivers props
  * one render late: keep a text input's state in a component inside the sheet, as `TextField` does.
  */
-export function Sheet({ title, onClose, isFullHeight = false, children }: Props): ReactNode {
+export function Sheet({ title, onClose, onBack, isFullHeight = false, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   useSheetRegistration();
-  useBackHandler(onClose);
+  useBackHandler(onBack ?? onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -40,30 +43,33 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: Props)
         onAccessibilityEscape={onClose}
         className="absolute inset-0 overflow-hidden"
       >
-        <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          exiting={FadeOut.duration(MOTION_DURATION_MS)}
+          style={StyleSheet.absoluteFill}
+        >
           <Pressable aria-hidden onPress={() => onClose()} className="flex-1 bg-scrim" />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { marginTop: insets.top + GUTTER }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the home indicator, and the content's padding for it.
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.frame, { marginTop: insets.top + GUTTER }]}
+        >
           <Animated.View
             entering={SlideInDown.duration(MOTION_DURATION_MS)}
+            exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
             style={isFullHeight ? styles.fullPanel : styles.panel}
           >
             <View className="shrink grow rounded-t-hero border-t border-border bg-background">
               <View className="flex-row items-center gap-3 px-gutter pb-2 pt-4">
+                {onBack && <IconButton variant="inset" icon="chevron-back" label="Back" onPress={onBack} />}
                 <Text role="heading" variant="title" className="flex-1">
                   {title}
                 </Text>
                 <IconButton variant="inset" icon="close" label="Close" onPress={onClose} />
               </View>
-              {isFullHeight ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                  <View className="gap-3 px-gutter" style={{ paddingBottom: insets.bottom + GAP }}>
-                    {children}
-                  </View>
-                </ScrollView>
-              )}
+              {isFullHeight ? <View className="flex-1">{children}</View> : <SheetBody>{children}</SheetBody>}
             </View>
           </Animated.View>
         </KeyboardAvoidingView>

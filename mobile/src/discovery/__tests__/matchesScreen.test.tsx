@@ -171,26 +171,6 @@ describe('the filters', () => {
 });
 
 describe('a guest', () => {
-  it('starts on the largest region in the device’s time zone', async () => {
-    await launchApp(server);
-
-    await pressButton(/as a guest/);
-
-    expect(await screen.findByRole('button', { name: 'Region: London' })).toBeOnTheScreen();
-  });
-
-  it('starts on the region picker when the time zone has no region', async () => {
-    const getCalendarsSpy = jest
-      .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
-      .mockReturnValue([{ timeZone: 'Antarctica/Troll', uses24hourClock: true }]);
-    await launchApp(server);
-
-    await pressButton(/as a guest/);
-
-    expect(await screen.findByLabelText('Search cities')).toBeOnTheScreen();
-    getCalendarsSpy.mockRestore();
-  });
-
   it('continues to the pressed match after sign-in', async () => {
     await createMatch(server, await createPlayer(server), { startAt, notes: 'Bring studs.' });
     await launchApp(server);

@@ -10,7 +10,7 @@ import { formatMatchCount } from '../matchDays';
 export const DATE_CELL_WIDTH = 52;
 
 /** The largest scale at which "Today" fits in `DATE_CELL_WIDTH`. */
-const MAX_CELL_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.2;
 
 type Props = { date: string; caption: string; matchCount: number; isSelected: boolean; onPress(): void };
 

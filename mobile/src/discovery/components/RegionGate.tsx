@@ -7,9 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { RegionPickerSheet } from '@/regions';
+import { RegionPickerSheet, useSelectedRegion } from '@/regions';
 
-import { useSelectedRegion } from '../useSelectedRegion';
 import { MatchesHeader } from './MatchesHeader';
 
 type Props = { children(region: Region): ReactNode };

@@ -1,10 +1,4 @@
-import {
-  computeDistanceMeters,
-  type MatchFilter,
-  type Region,
-  sortMatches,
-  SPORT_LABELS,
-} from '@nearpost/domain';
+import { computeDistanceMeters, type MatchFilter, type Region, sortMatches } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,19 +6,16 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { formatLocalDate } from '@/lib/dateFormats';
-import { joinDetails } from '@/lib/textFormats';
 import { MatchCard } from '@/matchCards';
 import { useDistanceOrigin } from '@/stadiums';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 
 import { useAdjacentDayPrefetch, useMatchDays, useMatches } from '../hooks';
-import { findNextMatchDate, formatMatchCount, getMatchCount } from '../matchDays';
+import { findNextMatchDate, getMatchCount } from '../matchDays';
 import { useSelectedDate } from '../SelectedDateProvider';
 import { DateStrip } from './DateStrip';
 import { MatchesHeader } from './MatchesHeader';
-import { MatchFilterBar } from './MatchFilterBar';
+import { MatchListHeader } from './MatchListHeader';
 import { NoMatches } from './NoMatches';
 
 const FLOATING_BUTTON_CLEARANCE = 68;
@@ -45,11 +36,6 @@ export function RegionMatches({ region }: Props): ReactNode {
 
   const matches = matchesQuery.data && sortMatches(matchesQuery.data, origin);
   const matchCount = matches && !matchesQuery.hasNextPage ? matches.length : getMatchCount(days, date);
-  const title = joinDetails(
-    formatLocalDate(date, filter.sport ? 'medium' : 'long'),
-    filter.sport && SPORT_LABELS[filter.sport],
-    matchCount > 0 && formatMatchCount(matchCount),
-  );
   const openCreateMatch = (): void => navigation.navigate('CreateMatch', { date });
 
   return (
@@ -67,10 +53,7 @@ export function RegionMatches({ region }: Props): ReactNode {
         items={matches}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={
-          <>
-            <MatchFilterBar filter={filter} onChange={setFilter} />
-            <Section title={title} className="-mt-1.5" />
-          </>
+          <MatchListHeader date={date} matchCount={matchCount} filter={filter} onFilterChange={setFilter} />
         }
         renderItem={(match) => (
           <MatchCard match={match} distanceMeters={computeDistanceMeters(origin, match.stadium)} />

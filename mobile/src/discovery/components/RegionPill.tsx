@@ -3,9 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { RegionPickerSheet } from '@/regions';
-
-import { useSelectedRegion } from '../useSelectedRegion';
+import { RegionPickerSheet, useSelectedRegion } from '@/regions';
 
 export function RegionPill(): ReactNode {
   const { region, selectRegion } = useSelectedRegion();

@@ -24,7 +24,7 @@ describe('getAvailability', () => {
     ['Needs opponent', { type: 'team', openSlotCount: 0 }],
     ['Opponent, GK, DF needed', { type: 'team' }],
     ['GK, DF needed', WITH_OPPONENT],
-    ['Goalkeeper, Fixo needed', { ...WITH_OPPONENT, sport: 'futsal' }],
+    ['GK, Fixo needed', { ...WITH_OPPONENT, sport: 'futsal' }],
     ['2 players needed', { ...WITH_OPPONENT, neededPositions: ['ANY'] }],
     ['Finished 3–1', { status: 'finished', score: { home: 3, away: 1 } }],
   ])('returns "%s"', (expectedLabel, overrides) => {

@@ -1,4 +1,4 @@
-import { type MatchSummary, SPORT_LABELS } from '@nearpost/domain';
+import { getMatchTitle, type MatchSummary, SPORT_LABELS } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
 import { formatDistance } from '@/lib/numberFormats';
 import { useNow } from '@/lib/useNow';
 
-import { getAvailability, getMatchTitle, getMatchTypeChip } from '../labels';
+import { getAvailability, getMatchTypeChip } from '../labels';
 
 type Props = {
   match: MatchSummary;

@@ -150,6 +150,23 @@ describe('the stadium picker', () => {
     ]);
   });
 
+  it('offers to add the first stadium of a region', async () => {
+    await openVenueStep({ player: await createPlayer(server, { homeRegion: SEOUL.id }) });
+
+    await pressButton(/^Stadium:/);
+
+    expect(await screen.findByRole('heading', { name: 'No stadiums here yet' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add your stadium' })).toBeOnTheScreen();
+  });
+
+  it('returns from the map to the search with Back', async () => {
+    await openMapPicker();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Search by name or address')).toBeOnTheScreen();
+  });
+
   it('suggests a stadium within 100 m of the new pin', async () => {
     await createStadium(player, { name: 'Canal Side Arena', ...DEVICE_POSITION });
     await openMapPicker();

@@ -1,9 +1,9 @@
+import { getMatchTitle } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { getMatchTitle } from '@/matchCards';
 import { useMatch } from '@/matches';
 import type { ScreenProps } from '@/navigation/routes';
 

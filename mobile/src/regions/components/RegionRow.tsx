@@ -1,16 +1,24 @@
-import type { Region } from '@nearpost/domain';
+import { computeDistanceMeters, type Coordinates, type Region } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { formatDistance } from '@/lib/numberFormats';
+import { joinDetails } from '@/lib/textFormats';
 
-type Props = { region: Region; isNearest: boolean; isSelected: boolean; onPress(): void };
+type Props = {
+  region: Region;
+  /** Adds the distance from these coordinates. */
+  origin: Coordinates | null;
+  isSelected: boolean;
+  onPress(): void;
+};
 
-export function RegionRow({ region, isNearest, isSelected, onPress }: Props): ReactNode {
-  const label = [region.name, region.countryName, isNearest && 'nearest', isSelected && 'selected']
+export function RegionRow({ region, origin, isSelected, onPress }: Props): ReactNode {
+  const distance = origin && formatDistance(computeDistanceMeters(origin, region));
+  const label = [region.name, region.countryName, distance, isSelected && 'selected']
     .filter(Boolean)
     .join(', ');
 
@@ -19,10 +27,9 @@ export function RegionRow({ region, isNearest, isSelected, onPress }: Props): Re
       <View className="flex-1">
         <Text weight="semibold">{region.name}</Text>
         <Text variant="caption" color="muted">
-          {region.countryName}
+          {joinDetails(region.countryName, distance)}
         </Text>
       </View>
-      {isNearest && <Chip label="Nearest" tone="primary" icon="navigate" />}
       {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
     </Card>
   );

@@ -6,27 +6,25 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { Section } from '@/components/ui/Section';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { useDeviceLocation } from '@/location';
 
-import { useNearestRegion, useRegions } from '../hooks';
+import { useRegions } from '../hooks';
+import { useRegionSuggestions } from '../useRegionSuggestions';
 import { RegionRow } from './RegionRow';
 
 type Props = { selectedRegionId: string | null | undefined; onSelect(region: Region): void };
 
-function moveToFront(regions: Region[], firstRegion: Region): Region[] {
-  return [firstRegion, ...regions.filter((region) => region.id !== firstRegion.id)];
-}
-
 export function RegionSearch({ selectedRegionId, onSelect }: Props): ReactNode {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
-  const regionsQuery = useRegions({ query });
-  const nearestRegion = useNearestRegion();
-  const { permission, enableLocation } = useDeviceLocation();
+  const isSearching = query !== '';
+  const searchQuery = useRegions(isSearching ? { query } : null);
+  const suggestions = useRegionSuggestions(selectedRegionId);
 
-  const regions = regionsQuery.data;
-  const canEnableLocation = query === '' && permission !== undefined && permission !== 'granted';
+  const { permission, position, enableLocation } = useDeviceLocation();
+  const canEnableLocation = !isSearching && permission !== undefined && permission !== 'granted';
 
   return (
     <>
@@ -34,7 +32,7 @@ export function RegionSearch({ selectedRegionId, onSelect }: Props): ReactNode {
         <SearchInput label="Search cities" value={searchText} onChange={setSearchText} />
         {canEnableLocation && (
           <Button
-            label="Find my nearest region"
+            label={permission === 'blocked' ? 'Allow location in Settings' : 'Find my nearest region'}
             icon="navigate-outline"
             variant="tinted"
             size="small"
@@ -43,17 +41,26 @@ export function RegionSearch({ selectedRegionId, onSelect }: Props): ReactNode {
         )}
       </View>
       <PagedList
-        query={regionsQuery}
-        items={regions && nearestRegion && query === '' ? moveToFront(regions, nearestRegion) : regions}
+        // Each search starts at the top.
+        key={query}
+        query={isSearching ? searchQuery : suggestions.query}
+        items={isSearching ? searchQuery.data : suggestions.regions}
+        header={isSearching ? undefined : <Section title={suggestions.title} />}
         renderItem={(region) => (
           <RegionRow
             region={region}
-            isNearest={region.id === nearestRegion?.id}
+            origin={position}
             isSelected={region.id === selectedRegionId}
             onPress={() => onSelect(region)}
           />
         )}
-        emptyState={<EmptyState icon="search" title="No city found" message="Try the nearest large city." />}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title="No city found"
+            message="Try its English name, or the nearest large city."
+          />
+        }
       />
     </>
   );

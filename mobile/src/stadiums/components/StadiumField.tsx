@@ -2,7 +2,8 @@ import type { Stadium } from '@nearpost/domain';
 import { type ReactNode, useState } from 'react';
 
 import { SelectField } from '@/components/ui/SelectField';
-import { useCurrentUser, useStoredValue } from '@/session';
+import { useSelectedRegion } from '@/regions';
+import { useCurrentUser } from '@/session';
 
 import { StadiumPickerSheet } from './StadiumPickerSheet';
 
@@ -10,7 +11,7 @@ type Props = { value: Stadium | null; error?: string; onChange(stadium: Stadium)
 
 export function StadiumField({ value, error, onChange }: Props): ReactNode {
   const { homeRegion } = useCurrentUser();
-  const { value: selectedRegionId } = useStoredValue<string>('selectedRegionId');
+  const { region: selectedRegion } = useSelectedRegion();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -26,7 +27,7 @@ export function StadiumField({ value, error, onChange }: Props): ReactNode {
       />
       {isPickerOpen && (
         <StadiumPickerSheet
-          regionId={value?.region ?? selectedRegionId ?? homeRegion}
+          regionId={value?.region ?? selectedRegion?.id ?? homeRegion}
           onSelect={(stadium) => {
             onChange(stadium);
             setIsPickerOpen(false);

@@ -19,7 +19,6 @@ import { StadiumSearch } from './StadiumSearch';
 
 type Props = { regionId: string | null; onSelect(stadium: Stadium): void; onClose(): void };
 
-/** Closing a later step returns to the one before it. */
 export function StadiumPickerSheet({ regionId, onSelect, onClose }: Props): ReactNode {
   const { MapView } = useServices();
   const { position } = useDeviceLocation();
@@ -39,14 +38,19 @@ export function StadiumPickerSheet({ regionId, onSelect, onClose }: Props): Reac
 
   if (step === 'add' && pin) {
     return (
-      <Sheet title="Add a stadium" onClose={() => setStep('locate')}>
+      <Sheet title="Add a stadium" onBack={() => setStep('locate')} onClose={onClose}>
         <NewStadiumPanel pin={pin} onSelect={onSelect} />
       </Sheet>
     );
   }
   if (step === 'locate' && regionQuery.data) {
     return (
-      <Sheet title="Where is it?" isFullHeight={MapView !== null} onClose={() => setStep('search')}>
+      <Sheet
+        title="Where is it?"
+        isFullHeight={MapView !== null}
+        onBack={() => setStep('search')}
+        onClose={onClose}
+      >
         {MapView ? (
           <StadiumMapPicker
             MapView={MapView}

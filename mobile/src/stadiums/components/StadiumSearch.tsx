@@ -37,6 +37,8 @@ export function StadiumSearch({ region, onSelect, onLocate }: Props): ReactNode 
         />
       </View>
       <PagedList
+        // Each search starts at the top.
+        key={query}
         query={stadiumsQuery}
         items={stadiumsQuery.data}
         header={
@@ -55,8 +57,12 @@ export function StadiumSearch({ region, onSelect, onLocate }: Props): ReactNode 
           <StadiumCard stadium={stadium} origin={origin} onPress={() => onSelect(stadium)} />
         )}
         emptyState={
-          <EmptyState icon="search" title="No stadium found" message="Add it once, and everyone can use it.">
-            <Button label="Add this stadium" icon="add" onPress={onLocate} />
+          <EmptyState
+            icon="location-outline"
+            title={query === '' ? 'No stadiums here yet' : 'No stadium found'}
+            message="Add yours once, and everyone can use it."
+          >
+            <Button label="Add your stadium" icon="add" onPress={onLocate} />
           </EmptyState>
         }
       />

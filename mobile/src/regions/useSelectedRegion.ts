@@ -2,10 +2,11 @@ import type { Region } from '@nearpost/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getDeviceTimeZone } from '@/lib/dateFormats';
-import { useRegion, useRegions } from '@/regions';
 import { useSession, useStoredValue } from '@/session';
 
-export type RegionSelection = {
+import { useRegion, useRegions } from './hooks';
+
+type RegionSelection = {
   region: Region | undefined;
   /** The request that a missing `region` depends on. */
   query: UseQueryResult<unknown>;
