@@ -135,6 +135,15 @@ describe('Team tab', () => {
     expect(screen.queryByRole('button', { name: /FA Scout|Applicants|Edit team|Manage/ })).toBeNull();
   });
 
+  it('opens Create Match for the leader of a team without matches', async () => {
+    const { leader } = await createTeamWithLeader(server);
+    await launchApp(server, { player: leader, path: '/team' });
+
+    await pressButton(/^Nothing scheduled/);
+
+    expect(await screen.findByRole('radio', { name: /^Team match/ })).toBeChecked();
+  });
+
   it('opens the formation of an upcoming match', async () => {
     const { leader, team } = await createTeamWithLeader(server);
     await createTeamMatch(server, leader, team);
