@@ -6,7 +6,14 @@ import {
   type Stadium,
 } from '@nearpost/domain';
 
-import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
+import { buildContainsPattern } from '../db/likePatterns';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  queryRowsUnprepared,
+} from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
 
 export const STADIUM_COLUMNS = `
@@ -57,16 +64,16 @@ export function insertStadium(database: Database, stadium: Stadium, now: Date): 
 type StadiumFilter = { words: string[]; region?: string; after: [name: string, id: string] | null };
 
 /** Selects the stadiums whose name or address contains each of `words`, ordered by name. */
-export async function selectStadiums(
+export function selectStadiums(
   database: Database,
   { words, region, after }: StadiumFilter,
 ): Promise<Stadium[]> {
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const patterns = words.map(buildContainsPattern);
   // `LIKE ALL` cannot use the trigram index, so the longest pattern is also a condition of its own.
   const [longestPattern] = [...patterns].sort((first, second) => second.length - first.length);
 
-  // Not a prepared statement: its generic plan reads the whole trigram index for an empty or short pattern.
-  const { rows } = await database.query<Stadium>(
+  return queryRowsUnprepared(
+    database,
     `SELECT ${STADIUM_COLUMNS} FROM stadiums
      WHERE search_text LIKE $1 AND search_text LIKE ALL ($2::text[])
        AND ($3::text IS NULL OR region = $3)
@@ -75,7 +82,6 @@ export async function selectStadiums(
      LIMIT ${PAGE_ROW_LIMIT}`,
     [longestPattern, patterns, region, after?.[0], after?.[1]],
   );
-  return rows;
 }
 
 export function selectStadiumsInBounds(database: Database, bounds: GeoBounds): Promise<Stadium[]> {
