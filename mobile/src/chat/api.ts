@@ -22,19 +22,29 @@ export function markRoomRead(api: HttpClient, matchId: string): Promise<void> {
   return api.post(`/matches/${matchId}/messages/read`);
 }
 
-function convertRefusal({ error }: ErrorBody): ApiError {
-  return new ApiError(error.code, error.message);
+/** Throws a refusal as an `ApiError`, and reconnects after a timeout. */
+async function readAcknowledgement<Result extends object>(
+  socket: AppSocket,
+  acknowledgement: Promise<Result | ErrorBody>,
+): Promise<Result> {
+  const response = await acknowledgement.catch((error: unknown) => {
+    // A change of network leaves the connection half-open, and Socket.IO's ping takes 45 s to detect that.
+    if (socket.connected) socket.io.engine.close();
+    throw error;
+  });
+  if ('error' in response) throw new ApiError(response.error.code, response.error.message);
+  return response;
 }
 
 export async function joinRoom(socket: AppSocket, matchId: string): Promise<void> {
-  const response = await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck('match:join', { matchId });
-  if ('error' in response) throw convertRefusal(response);
+  await readAcknowledgement(
+    socket,
+    socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck('match:join', { matchId }),
+  );
 }
 
 export async function sendMessage(socket: AppSocket, message: NewChatMessage): Promise<ChatMessage> {
   // Socket.IO would buffer the message until it reconnects.
   if (!socket.connected) throw new ApiError('offline', OFFLINE_MESSAGE);
-  const response = await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck('message:send', message);
-  if ('error' in response) throw convertRefusal(response);
-  return response;
+  return readAcknowledgement(socket, socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck('message:send', message));
 }

@@ -15,6 +15,8 @@ const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 export type OutgoingMessage = NewChatMessage & { status: 'sending' | 'failed' };
 
 export type ChatRow =
+  /** The space between the newest message and the composer. */
+  | { type: 'spacer'; key: string }
   | { type: 'day'; key: string; localDate: string }
   /** A group is a run of one sender's messages; its first row shows the name and avatar. */
   | { type: 'message'; key: string; message: ChatMessage; isGroupStart: boolean }

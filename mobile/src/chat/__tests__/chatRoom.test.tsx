@@ -9,7 +9,7 @@ import {
   sendMessages,
 } from '../../../../server/testing/factories/chat';
 import { getNotifications } from '../../../../server/testing/factories/notifications';
-import { enterText, pressButton } from '../../../testing/actions';
+import { enterText, pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { getListedBodies, sendText, waitUntilJoined } from './chatRoomActions';
@@ -73,6 +73,32 @@ describe('messages', () => {
   });
 });
 
+describe('scroll position', () => {
+  it('keeps the first row, which anchors the native list, when a message arrives', async () => {
+    const { host, match } = await openRoom();
+    const [firstRow] = screen.getByLabelText('Conversation').props.data;
+
+    await sendMessage(server, host, match.id, 'And a ball');
+
+    await screen.findByText('And a ball');
+    expect(screen.getByLabelText('Conversation').props.data[0]).toEqual(firstRow);
+  });
+
+  it('offers the latest message once the list is scrolled back by less than one row', async () => {
+    await openRoom();
+
+    await fireEventAsync.scroll(screen.getByLabelText('Conversation'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 20 },
+        contentSize: { width: 390, height: 2000 },
+        layoutMeasurement: { width: 390, height: 600 },
+      },
+    });
+
+    expect(screen.getByRole('button', { name: 'Go to the latest message' })).toBeVisible();
+  });
+});
+
 describe('composer', () => {
   it('disables Send above 1,000 characters, and says why', async () => {
     await openRoom();
@@ -124,6 +150,14 @@ describe('loss of access', () => {
 });
 
 describe('message menu', () => {
+  it('opens from the sender’s avatar', async () => {
+    await openRoom();
+
+    await pressButton('Options for Priya');
+
+    expect(await screen.findByRole('button', { name: 'Report message' })).toBeOnTheScreen();
+  });
+
   it('opens the sender’s profile through the accessibility action', async () => {
     const { host } = await openRoom();
 
@@ -133,6 +167,21 @@ describe('message menu', () => {
     await pressButton('View profile');
 
     await waitFor(() => expect(server.requests).toContain(`GET /users/${host.id}`));
+  });
+
+  it('reports the message to the moderators', async () => {
+    const { host, player } = await openRoom();
+
+    await fireEventAsync(screen.getByText('Bring bibs'), 'longPress');
+    await pressButton('Report message');
+    await pressControl('radio', 'Spam');
+    await pressButton('Send report');
+
+    await waitFor(() => expect(screen.queryAllByText('Report this message').length).toBe(0));
+    const { rows } = await server.pool.query('SELECT * FROM abuse_reports');
+    expect(rows).toMatchObject([
+      { reporter_id: player.id, reported_user_id: host.id, content: 'Bring bibs', reason: 'spam' },
+    ]);
   });
 
   it('hides the cached messages of a player who is blocked', async () => {

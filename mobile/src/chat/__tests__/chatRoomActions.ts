@@ -16,5 +16,5 @@ export async function sendText(text: string) {
 /** Oldest first. Reads the list's data, because the list renders only the rows near its viewport. */
 export function getListedBodies() {
   const rows: ChatRow[] = screen.getByLabelText('Conversation').props.data;
-  return rows.flatMap((row) => (row.type === 'day' ? [] : row.message.body)).reverse();
+  return rows.flatMap((row) => ('message' in row ? row.message.body : [])).reverse();
 }

@@ -1,4 +1,4 @@
-import type { MatchType } from '@nearpost/domain';
+import { getMatchTitle, type MatchType } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
-import { getMatchTitle } from '@/matchCards';
 import { useMatch } from '@/matches';
 
 const AUDIENCE_NOTES: Record<MatchType, string> = {

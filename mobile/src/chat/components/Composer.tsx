@@ -1,11 +1,12 @@
 import { countCodePoints, MAX_MESSAGE_LENGTH, messageBodySchema } from '@nearpost/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { StoredValue } from '@/session';
 import { GAP } from '@/theme/measures';
 
@@ -24,8 +25,14 @@ type Props = {
 
 export function Composer({ draft, isDisabled, statusText, onSend }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const [text, setText] = useState(draft.value ?? '');
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isScreenFocused = useIsFocused();
+  const draftText = draft.value ?? '';
+  // `draft.value` updates asynchronously, which is too late for a controlled input.
+  const [text, setText] = useState(draftText);
+  // A screen higher in the stack can show the same room and edit its draft.
+  if (!isScreenFocused && text !== draftText) setText(draftText);
+
   const { data: body, error } = messageBodySchema.safeParse(text);
   const characterCount = countCodePoints(text.trim());
   const errorText = characterCount > 0 ? error?.issues[0]?.message : undefined;

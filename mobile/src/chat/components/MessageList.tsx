@@ -16,8 +16,13 @@ import { MessageMenu, type MessageMenuState } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { OutgoingRow } from './OutgoingRow';
 
-/** Within this distance of the newest row, in dp, the list follows new messages. */
-const AUTOSCROLL_THRESHOLD = 120;
+/**
+ * `maintainVisibleContentPosition` holds the first visible row in place. At the newest end that is this
+ * row, so new messages appear at once; further back it is a message, so the text being read stays still.
+ * `autoscrollToTopThreshold` is no substitute: the next message cancels its animation.
+ */
+const SPACER_ROW: ChatRow = { type: 'spacer', key: 'spacer' };
+const SPACER_HEIGHT = 16;
 
 type Props = {
   ref: Ref<FlatList<ChatRow>>;
@@ -38,6 +43,7 @@ export function MessageList({ ref, rows, outbox, olderMessages, onScrollToNewest
   }
 
   function renderRow({ item: row }: { item: ChatRow }): ReactElement {
+    if (row.type === 'spacer') return <View style={{ height: SPACER_HEIGHT }} />;
     if (row.type === 'day') return <DaySeparator localDate={row.localDate} />;
     if (row.type === 'message')
       return <MessageRow message={row.message} isGroupStart={row.isGroupStart} onOpenMenu={openMenu} />;
@@ -56,7 +62,7 @@ export function MessageList({ ref, rows, outbox, olderMessages, onScrollToNewest
         ref={ref}
         inverted
         aria-label="Conversation"
-        data={rows}
+        data={[SPACER_ROW, ...rows]}
         renderItem={renderRow}
         initialNumToRender={20}
         ListFooterComponent={
@@ -70,14 +76,11 @@ export function MessageList({ ref, rows, outbox, olderMessages, onScrollToNewest
         // The footer's height changes after a failure, which would otherwise retry in a loop.
         onEndReached={olderMessages.status === 'idle' ? olderMessages.loadPage : undefined}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)}
-        maintainVisibleContentPosition={{
-          minIndexForVisible: 0,
-          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
-        }}
+        onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y >= SPACER_HEIGHT)}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: GAP }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GAP }}
       />
       {isScrolledBack && (
         <IconButton

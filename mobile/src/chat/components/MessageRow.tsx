@@ -33,7 +33,18 @@ export const MessageRow = memo(function MessageRow({ message, isGroupStart, onOp
 
   return (
     <View className={clsx(rowClassName, 'gap-2 pr-6')}>
-      <View className="w-8">{isGroupStart && <Avatar user={sender} size={32} />}</View>
+      <View className="w-8">
+        {isGroupStart && (
+          <Pressable
+            role="button"
+            aria-label={`Options for ${sender.nickname}`}
+            onPress={() => onOpenMenu(message)}
+            className="-m-1.5 p-1.5 active:opacity-70"
+          >
+            <Avatar user={sender} size={32} />
+          </Pressable>
+        )}
+      </View>
       <Pressable
         aria-label={`${sender.nickname}, ${time}: ${body}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

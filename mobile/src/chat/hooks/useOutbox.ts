@@ -22,44 +22,46 @@ export type Outbox = {
 export function useOutbox(stored: StoredValue<NewChatMessage[]>, history: ChatMessage[]): Outbox {
   const { queryClient } = useSession();
   const { socket } = useRealtime();
-  const [messages, setMessages] = useState(() =>
-    (stored.value ?? []).map((message): OutgoingMessage => ({ ...message, status: 'failed' })),
-  );
+  // A stored message that is not listed here has failed, or dates from an earlier visit.
+  const [submittedIds, setSubmittedIds] = useState<string[]>([]);
 
-  // A message in `history` is stored, even if its acknowledgement was lost.
-  const unconfirmedMessages = messages.filter(({ id }) => !history.some((message) => message.id === id));
-  if (unconfirmedMessages.length < messages.length) setMessages(unconfirmedMessages);
-
-  const saveMessages = useEffectEvent((value: NewChatMessage[]) =>
-    stored.saveValue(value.length > 0 ? value : null),
-  );
-  useEffect(() => saveMessages(messages), [messages]);
+  // A message in `history` is on the server, even if its acknowledgement was lost.
+  function isConfirmed({ id }: NewChatMessage): boolean {
+    return history.some((message) => message.id === id);
+  }
+  const unconfirmedMessages = stored.value?.filter((message) => !isConfirmed(message)) ?? [];
+  const confirmedId = stored.value?.find(isConfirmed)?.id;
 
   function discardMessage(messageId: string): void {
-    setMessages((current) => current.filter(({ id }) => id !== messageId));
+    stored.updateValue((messages) => messages.filter(({ id }) => id !== messageId));
   }
 
+  const handleConfirmation = useEffectEvent(discardMessage);
+  useEffect(() => {
+    if (confirmedId) handleConfirmation(confirmedId);
+  }, [confirmedId]);
+
   function submitMessage({ id, matchId, body }: NewChatMessage): void {
-    setMessages((current) => [
-      ...current.filter((message) => message.id !== id),
-      { id, matchId, body, status: 'sending' },
-    ]);
+    setSubmittedIds((ids) => [...ids, id]);
+    const otherMessages = stored.getLatestValue()?.filter((message) => message.id !== id) ?? [];
+    stored.saveValue([...otherMessages, { id, matchId, body }]);
     sendMessage(socket, { id, matchId, body }).then(
       (message) => {
         cacheMessage(queryClient, message);
         discardMessage(id);
       },
       (error: unknown) => {
-        setMessages((current) =>
-          current.map((message) => (message.id === id ? { ...message, status: 'failed' } : message)),
-        );
+        setSubmittedIds((ids) => ids.filter((submittedId) => submittedId !== id));
         showErrorToast(error instanceof ApiError ? error.message : 'Your message wasn’t sent.');
       },
     );
   }
 
   return {
-    messages: unconfirmedMessages,
+    messages: unconfirmedMessages.map((message) => ({
+      ...message,
+      status: submittedIds.includes(message.id) ? 'sending' : 'failed',
+    })),
     submitMessage,
     discardMessage,
   };
