@@ -27,6 +27,7 @@
     <string name="sensors_purpose">For heart rate, distance and sprints</string>
     <string name="turn_on_location">Turn on location</string>
     <string name="location_purpose">For distance and sprints</string>
+    <string name="settings_unavailable">Open Settings from the app list</string>
 
     <string name="recording">Recording</string>
     <string name="recording_hint">Tap to add a goal or assist</string>
