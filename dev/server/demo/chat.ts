@@ -18,7 +18,7 @@ const TEAM_MATCH_MESSAGES: DemoMessage[] = [
   [9, 'Amara', 'Racks are behind the pavilion, next to the changing rooms.'],
   [8, 'Amara', 'I’ll bring the match balls ⚽'],
 ];
-const UNREAD_TEAM_MATCH_MESSAGES: DemoMessage[] = [[0, 'Freya', 'Trains are slow tomorrow, so leave early!']];
+const UNREAD_TEAM_MATCH_MESSAGES: DemoMessage[] = [[3, 'Freya', 'Trains are slow tomorrow, so leave early!']];
 
 const GENERAL_MATCH_MESSAGES: DemoMessage[] = [
   [12, 'Priya', 'We’re on! The gate code is 4417.'],
@@ -40,7 +40,7 @@ export async function seedChat(
 
   await sendMessages(matches.roversVersusDockside, TEAM_MATCH_MESSAGES);
   await sendMessages(matches.startingSoon, GENERAL_MATCH_MESSAGES);
-  // The list is in order of insertion, so a backdated notification would precede newer ones.
+  // Every player has read the messages above.
   await context.pool.query(`DELETE FROM notifications WHERE kind = 'chat'`);
   await sendMessages(matches.roversVersusDockside, UNREAD_TEAM_MATCH_MESSAGES);
 }

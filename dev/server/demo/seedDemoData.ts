@@ -2,6 +2,7 @@ import type { ServiceContext } from '../../../server/src/context';
 import { seedChat } from './chat';
 import { seedFormations } from './formations';
 import { seedMatches } from './matches';
+import { backdateNotifications } from './notifications';
 import { type DemoPlayers, seedPlayers } from './players';
 import { seedRecruitment } from './recruitment';
 import { seedStadiums } from './stadiums';
@@ -14,8 +15,9 @@ export type DemoData = {
   matches: Awaited<ReturnType<typeof seedMatches>>;
 };
 
-/** Creates the demo city through the server's service functions, so that the data obeys every rule. */
+/** Creates the demo city through the server's services. SQL does the bulk approvals, backdating and notification cleanup. */
 export async function seedDemoData(context: ServiceContext): Promise<DemoData> {
+  const seedStartTime = context.clock.now();
   const players = await seedPlayers(context);
   const teams = await seedTeams(context, { players });
   const stadiums = await seedStadiums(context, { players });
@@ -25,5 +27,6 @@ export async function seedDemoData(context: ServiceContext): Promise<DemoData> {
   await seedRecruitment(context, demoData);
   await seedFormations(context, demoData);
   await seedChat(context, demoData);
+  await backdateNotifications(context, seedStartTime);
   return demoData;
 }

@@ -1,9 +1,10 @@
 import type { Notification, NotificationKind } from '@nearpost/domain';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 
 import { formatRelativeTime } from '../relativeTime';
@@ -33,30 +34,28 @@ export function NotificationRow({ notification, now, onPress }: Props): ReactNod
   const relativeTime = formatRelativeTime(createdAt, now);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={[!read && 'Unread', title, body, relativeTime].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      className={clsx(
-        'flex-row gap-3 rounded-row border p-3.5 active:opacity-70',
-        read ? 'border-border bg-surface' : 'border-accent bg-accent-tint',
-      )}
+    <Card
+      variant="row"
+      accessibilityLabel={[!read && 'Unread', title, body, relativeTime].filter(Boolean).join(', ')}
+      onPress={onPress}
     >
-      <View
-        className={clsx('h-10 w-10 items-center justify-center rounded-xl', read ? 'bg-inset' : 'bg-accent')}
-      >
-        <Icon name={ICONS[kind]} color={read ? 'muted' : 'on-accent'} />
+      <View className="flex-row gap-3 py-1">
+        <IconTile icon={ICONS[kind]} tone={read ? 'neutral' : 'accent'} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row gap-2">
+            <Text weight={read ? 'regular' : 'bold'} className="flex-1">
+              {title}
+            </Text>
+            {!read && <View className="mt-1.5 h-2 w-2 rounded-full bg-accent-text" />}
+          </View>
+          <Text variant="label" weight="regular" color={read ? 'muted' : 'text'} numberOfLines={4}>
+            {body}
+          </Text>
+          <Text variant="caption" color="muted" className="pt-0.5">
+            {relativeTime}
+          </Text>
+        </View>
       </View>
-      <View className="flex-1 gap-0.5">
-        <Text weight={read ? 'semibold' : 'bold'}>{title}</Text>
-        <Text variant="label" weight="regular" color={read ? 'muted' : 'text'} numberOfLines={4}>
-          {body}
-        </Text>
-        <Text variant="caption" color="muted" className="pt-0.5">
-          {relativeTime}
-        </Text>
-      </View>
-      {!read && <View className="mt-1.5 h-2 w-2 rounded-full bg-accent-text" />}
-    </Pressable>
+    </Card>
   );
 }
