@@ -1,13 +1,12 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { use } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
 import { useRecordServices } from '@/records';
 import { useCurrentUser, useSession } from '@/session';
 
 import { hasPendingOptOut } from './engine/queueQueries';
-import type { RestoreStatus } from './engine/syncEngine';
 import { SyncEngineContext, useSyncEngine } from './engineContext';
 import { recordSyncKeys } from './queryKeys';
 
@@ -66,6 +65,9 @@ export function useRefreshRecords(): () => Promise<unknown> {
   return () => Promise.all([importer.importInbox(), engine?.synchronize(), queryClient.invalidateQueries()]);
 }
 
-export function useRestoreStatus(): RestoreStatus {
-  return useStore(useSyncEngine().restoreStatus);
+/** A guest has no records to restore. */
+const GUEST_RESTORE_STATE = createStore<boolean>(() => true);
+
+export function useIsRestoreComplete(): boolean {
+  return useStore(use(SyncEngineContext)?.isRestoreComplete ?? GUEST_RESTORE_STATE);
 }

@@ -2,5 +2,5 @@ export { ImportFailureBanners } from './components/ImportFailureBanners';
 export { RecordSyncBadges } from './components/RecordSyncBadges';
 export { RecordSyncProvider } from './components/RecordSyncProvider';
 export { SyncStateChip } from './components/SyncStateChip';
-export { useRefreshRecords, useRestoreStatus } from './hooks';
+export { useIsRestoreComplete, useRefreshRecords } from './hooks';
 export { ReportSyncScreen } from './screens/ReportSyncScreen';

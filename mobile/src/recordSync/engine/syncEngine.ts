@@ -13,15 +13,13 @@ import { attemptTask } from './taskHandlers';
 /** After a failure that no task is charged for, such as an unreachable server. */
 const INTERRUPTION_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-export type RestoreStatus = 'pending' | 'succeeded' | 'failed';
-
 /**
  * Runs one user's sync queue, one step at a time. The queue is in the record store, so a new engine
  * continues where the last one stopped. A user's action never overlaps a step.
  */
 export class SyncEngine {
-  /** The result of the latest restore, or `pending` before the first. */
-  readonly restoreStatus = createStore<RestoreStatus>(() => 'pending');
+  /** Holds true once a restore has succeeded. */
+  readonly isRestoreComplete = createStore<boolean>(() => false);
   private readonly mutex = new Mutex();
   private stepAbortController = new AbortController();
   private currentRun: Promise<void> | null = null;
@@ -128,13 +126,8 @@ export class SyncEngine {
   /** A request made during the restore stays pending, because this restore may have read older data. */
   private async runRestore(): Promise<void> {
     const requestCount = this.pendingRestoreCount;
-    try {
-      await restoreRecords(this.context);
-    } catch (error) {
-      this.restoreStatus.setState('failed');
-      throw error;
-    }
+    await restoreRecords(this.context);
     this.pendingRestoreCount -= requestCount;
-    this.restoreStatus.setState('succeeded');
+    this.isRestoreComplete.setState(true);
   }
 }

@@ -7,12 +7,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
 import { useImportFailures, useRecords } from '@/records';
 import { ImportFailureBanners, useRefreshRecords } from '@/recordSync';
-import { useSession } from '@/session';
 
 import { buildReportListRows, type ReportListRow } from '../reportListRows';
 import { ReportCard } from './ReportCard';
 import { ReportListEmptyState } from './ReportListEmptyState';
-import { RestoreFallback } from './RestoreFallback';
 import { SeasonCard } from './SeasonCard';
 
 const FLOATING_BUTTON_CLEARANCE = 68;
@@ -30,7 +28,6 @@ function renderRow(row: ReportListRow): ReactElement {
 
 export function ReportList(): ReactNode {
   const navigation = useNavigation();
-  const { user } = useSession();
   const query = useRecords();
   const refreshRecords = useRefreshRecords();
   const hasImportFailure = useImportFailures().length > 0;
@@ -44,7 +41,7 @@ export function ReportList(): ReactNode {
         renderItem={renderRow}
         getItemType={(row) => row.kind}
         header={hasImportFailure ? <ImportFailureBanners /> : undefined}
-        emptyState={user ? <RestoreFallback /> : <ReportListEmptyState />}
+        emptyState={<ReportListEmptyState />}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         onRefresh={refreshRecords}
       />
