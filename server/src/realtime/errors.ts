@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { RateLimiterRes } from 'rate-limiter-flexible';
 import { ZodError } from 'zod';
 
-import { HttpError } from '../http/errors';
+import { convertToServerError, HttpError } from '../http/errors';
 
 /** Builds the refusal of a socket request. Logs an error that the request did not cause. */
 export function convertToRefusal(logger: Logger, error: unknown): ErrorBody['error'] {
@@ -15,5 +15,6 @@ export function convertToRefusal(logger: Logger, error: unknown): ErrorBody['err
     return { code: 'rate_limited', message: 'You’re sending too fast. Try again in a minute.' };
 
   logger.error({ err: error }, 'socket request failed');
-  return { code: 'internal_error', message: 'Something went wrong on our side. Try again.' };
+  const { code, message } = convertToServerError(error);
+  return { code, message };
 }

@@ -1,11 +1,11 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { startDatabaseProxy } from '../../../testing/databaseProxy';
 import { createChatRoom, sendMessage } from '../../../testing/factories/chat';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { startTestServer } from '../../../testing/testServer';
 import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../databaseListener';
 import { connectClient, connectToRoom, flushEvents, waitUntil } from './clients';
-import { startDatabaseProxy } from './databaseProxy';
 
 vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
 const server = await setUpTestServer();
@@ -35,7 +35,7 @@ describe('a closed LISTEN connection', () => {
   it('closes each socket’s transport, so that its client reconnects and catches up', async () => {
     const { proxy, disconnectReason } = await joinProxiedRoom();
 
-    proxy.stop();
+    proxy.startOutage();
 
     expect(await disconnectReason).toBe('transport close');
   });
@@ -43,7 +43,7 @@ describe('a closed LISTEN connection', () => {
   it('makes the server refuse new sockets', async () => {
     const { player, proxy, proxiedServer, disconnectReason } = await joinProxiedRoom();
 
-    proxy.stop();
+    proxy.startOutage();
 
     await disconnectReason;
     await expect(connectClient(proxiedServer, player.accessToken)).rejects.toThrow('websocket error');

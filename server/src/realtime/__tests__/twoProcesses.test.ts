@@ -1,8 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { setApplicationStatus } from '../../../testing/factories/applications';
@@ -14,29 +9,13 @@ import {
   sendMessages,
 } from '../../../testing/factories/chat';
 import { createPlayer } from '../../../testing/factories/players';
+import { startPeerProcess } from '../../../testing/serverProcess';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { connectClient, connectToRoom, flushEvents, waitUntil } from './clients';
 
 const server = await setUpTestServer();
-
-/** Runs the production entry point on the test server's database. */
-async function startSecondProcess() {
-  const entryPath = fileURLToPath(new URL('../../main.ts', import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { DATABASE_URL: server.databaseUrl, JWT_SECRET: server.context.config.JWT_SECRET, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  afterAll(async () => {
-    if (child.kill()) await once(child, 'exit');
-  });
-
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line', {
-    signal: AbortSignal.timeout(60_000),
-  });
-  return { url: `http://127.0.0.1:${JSON.parse(firstLogLine).port}` };
-}
-
-const secondProcess = await startSecondProcess();
+const secondProcess = await startPeerProcess(server);
+afterAll(() => secondProcess.stop());
 
 describe('two server processes', () => {
   it('deliver concurrent messages once each, in sentAt order, on both', async () => {
