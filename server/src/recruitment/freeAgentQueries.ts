@@ -6,7 +6,7 @@ import {
   type Team,
 } from '@nearpost/domain';
 
-import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
+import { type Database, executeStatement, queryOptionalRow, queryRowsUnprepared } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
 import type { NewestFirstSortKey } from '../teams';
 
@@ -49,7 +49,8 @@ export function selectFreeAgents(
   { region = team.region, position, before }: FreeAgentFilter,
   now: Date,
 ): Promise<FreeAgent[]> {
-  return queryRows(
+  // A generic plan underestimates the rows without `position`, so it reads and sorts the whole region.
+  return queryRowsUnprepared(
     database,
     `SELECT id, nickname, positions, avatar_url AS "avatarUrl", created_at AS "createdAt",
             ${HAS_ACTIVE_OFFER} AS "hasActiveOffer"

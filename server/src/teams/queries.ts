@@ -9,7 +9,14 @@ import {
 } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
-import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
+import { buildContainsPattern } from '../db/likePatterns';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  queryRowsUnprepared,
+} from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
 import type { NewestFirstSortKey } from './sortKey';
 
@@ -70,9 +77,8 @@ export function selectTeamListings(
   { region, sport, query = '', includeClosed = false }: TeamQuery,
   before: NewestFirstSortKey,
 ): Promise<TeamListingRow[]> {
-  // Two statements, because a generic plan for "$1 IS NULL OR region = $1" cannot use the region index.
-  const regionCondition = region ? 'region = $1' : '$1::text IS NULL';
-  return queryRows(
+  // The best index depends on `region`, and on how many names contain `query`.
+  return queryRowsUnprepared(
     database,
     `SELECT ${TEAM_COLUMNS}, listed_at AS "listedAt",
        (SELECT json_build_object('positions', positions, 'message', message) FROM recruit_posts
@@ -80,11 +86,11 @@ export function selectTeamListings(
        (SELECT id FROM team_applications
         WHERE team_id = teams.id AND user_id = $5 AND status = 'pending') AS "pendingApplicationId"
      FROM teams
-     WHERE ${regionCondition} AND disbanded_at IS NULL AND (listed_at, id) < ($6, $7)
-       AND ($2::text IS NULL OR sport = $2) AND strpos(search_text, $3) > 0 AND (is_open OR $4)
+     WHERE ($1::text IS NULL OR region = $1) AND disbanded_at IS NULL AND (listed_at, id) < ($6, $7)
+       AND ($2::text IS NULL OR sport = $2) AND search_text LIKE $3 AND (is_open OR $4)
      ORDER BY listed_at DESC, id DESC
      LIMIT ${PAGE_ROW_LIMIT}`,
-    [region, sport, normalizeSearchText(query), includeClosed, userId, ...before],
+    [region, sport, buildContainsPattern(normalizeSearchText(query)), includeClosed, userId, ...before],
   );
 }
 
