@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { addParticipant, applyToMatch } from '../../server/testing/factories/applications';
-import { createMatch, createTeamMatch } from '../../server/testing/factories/matches';
+import {
+  createMatch,
+  createTeamMatch,
+  createTeamMatchWithOpponent,
+} from '../../server/testing/factories/matches';
 import { createPlayer } from '../../server/testing/factories/players';
 import { SEOUL } from '../../server/testing/factories/regions';
 import { createStadium } from '../../server/testing/factories/stadiums';
@@ -50,6 +54,8 @@ test('Manage Match', async ({ openApp, demo: { matches } }) => {
   const host = await openApp({ player: 'Priya', path: `/matches/${matches.withApplicants.id}` });
   await pressButton(host, 'Manage match');
   await captureWithText(host, 'Confirm match', 'manage-general', 1500);
+  await pressButton(host, 'Confirm match');
+  await captureWithText(host, 'Is the match on?', 'manage-confirm');
 
   const leader = await openApp({ player: 'Sam', path: `/matches/${matches.withTeamApplicants.id}` });
   await pressButton(leader, 'Manage match');
@@ -95,6 +101,17 @@ test('Match Detail with long names, another time zone and an overlap', async ({ 
     '1 waiting',
     'activity-long-names',
   );
+});
+
+test('Match Detail for a cancelled match', async ({ openApp, demo: { matches } }) => {
+  const page = await openApp({ player: 'Alex', path: `/matches/${matches.cancelled.id}` });
+  await captureWithText(page, 'This match was cancelled.', 'match-cancelled');
+});
+
+test('the page behind a shared link', async ({ page, server }) => {
+  const { match } = await createTeamMatchWithOpponent(server);
+  await page.goto(`${server.url}/share/matches/${match.id}`);
+  await captureWithText(page, 'Open in Nearpost', 'match-share-page');
 });
 
 test('Match Detail for an unknown match', async ({ openApp, server }) => {

@@ -1,9 +1,7 @@
-import type { Coordinates, MatchSummary } from '@nearpost/domain';
-import { createURL } from 'expo-linking';
+import { type Coordinates, getMatchTitle, type MatchSummary } from '@nearpost/domain';
 import { Linking, Platform, Share } from 'react-native';
 
 import { showErrorToast } from '@/lib/toasts';
-import { getMatchTitle } from '@/matchCards';
 
 import { formatStartDateTime } from './labels';
 
@@ -15,7 +13,8 @@ export function openDirections({ lat, lng }: Coordinates): void {
   Linking.openURL(url).catch(() => showErrorToast('Couldn’t open a maps app.'));
 }
 
-export function shareMatch(match: MatchSummary): void {
-  const message = `${getMatchTitle(match)}, ${formatStartDateTime(match)}\n${createURL(`matches/${match.id}`)}`;
+/** Shares the server's page for the match, which opens the app. */
+export function shareMatch(match: MatchSummary, apiUrl: string): void {
+  const message = `${getMatchTitle(match)}, ${formatStartDateTime(match)}\n${apiUrl}/share/matches/${match.id}`;
   Share.share({ message }).catch(() => showErrorToast('Couldn’t share this match.'));
 }

@@ -1,4 +1,4 @@
-export { ApplicantDecisionRow } from './components/ApplicantDecisionRow';
+export { ApplicantDecisionList } from './components/ApplicantDecisionList';
 export { InvitationButtons } from './components/InvitationButtons';
 export { useActivity, useMatch } from './hooks';
 export { formatStartDateTime, formatStartTime } from './labels';

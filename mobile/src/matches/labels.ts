@@ -1,13 +1,6 @@
-import {
-  type ApplicationDetail,
-  type MatchSummary,
-  POSITION_LABELS,
-  type SlotPosition,
-  type Sport,
-} from '@nearpost/domain';
+import type { ApplicationDetail, MatchSummary } from '@nearpost/domain';
 
 import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
-import { joinDetails } from '@/lib/textFormats';
 
 type MatchStart = Pick<MatchSummary, 'startAt' | 'stadium'>;
 
@@ -19,22 +12,6 @@ export function formatStartTime({ startAt, stadium: { timeZone } }: MatchStart):
 /** For example "Tue 12 Jan, 19:00". */
 export function formatStartDateTime(match: MatchStart): string {
   return `${formatDate(match.startAt, 'medium', match.stadium.timeZone)}, ${formatStartTime(match)}`;
-}
-
-export function getShortPositionLabel(position: SlotPosition, sport: Sport): string {
-  if (position === 'ANY') return 'Any';
-  return sport === 'futsal' && position !== 'GK' ? POSITION_LABELS.futsal[position] : position;
-}
-
-/** For example "MF, FW · 12 played". */
-export function describeApplicant(
-  { positions, playedCount, noShowCount }: ApplicationDetail['user'],
-  sport: Sport,
-): string {
-  return joinDetails(
-    positions.map((position) => getShortPositionLabel(position, sport)).join(', '),
-    playedCount + noShowCount === 0 ? 'new player' : `${playedCount} played`,
-  );
 }
 
 export function getApplicantName({ team, user }: ApplicationDetail): string {

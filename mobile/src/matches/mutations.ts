@@ -7,6 +7,7 @@ import type {
   NewSlot,
 } from '@nearpost/domain';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
@@ -31,7 +32,9 @@ function useMatchMutation<Variables>(
   onSuccess?: (variables: Variables) => void,
 ): MatchMutation<Variables> {
   const queryClient = useQueryClient();
-  return useMutation({
+  const mutationKey = [useId()];
+  const mutation = useMutation({
+    mutationKey,
     mutationFn,
     onSuccess(_result, variables) {
       onSuccess?.(variables);
@@ -41,6 +44,14 @@ function useMatchMutation<Variables>(
       );
     },
   });
+
+  return {
+    ...mutation,
+    mutate(...args) {
+      // The second press of a double tap can arrive before the render that disables the button.
+      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...args);
+    },
+  };
 }
 
 export function useCreateApplication(): MatchMutation<NewApplication> {

@@ -1,21 +1,28 @@
-import type { Match, Position, Slot, SlotInput } from '@nearpost/domain';
+import type { Match, MatchDetail, Position, Slot, SlotInput } from '@nearpost/domain';
 
-/** A filled slot, or the first of `count` interchangeable empty slots. */
+/** The first of `count` interchangeable empty slots. */
 export type SlotGroup = { slot: Slot; count: number };
+
+export type SlotSelection = { slot: Slot; onSelect(slot: Slot): void };
 
 function isSameKind(first: SlotInput, second: SlotInput): boolean {
   return first.side === second.side && first.position === second.position;
 }
 
-/** Empty slots come first, because they are what an applicant chooses from. */
-export function groupSlots(slots: Slot[]): SlotGroup[] {
-  const emptyGroups: SlotGroup[] = [];
+export function groupEmptySlots(slots: Slot[]): SlotGroup[] {
+  const groups: SlotGroup[] = [];
   for (const slot of slots.filter(({ filledBy }) => !filledBy)) {
-    const group = emptyGroups.find((candidate) => isSameKind(candidate.slot, slot));
+    const group = groups.find((candidate) => isSameKind(candidate.slot, slot));
     if (group) group.count += 1;
-    else emptyGroups.push({ slot, count: 1 });
+    else groups.push({ slot, count: 1 });
   }
-  return [...emptyGroups, ...slots.filter(({ filledBy }) => filledBy).map((slot) => ({ slot, count: 1 }))];
+  return groups;
+}
+
+/** False for an invited leader, whose bottom bar holds the invitation instead of Apply. */
+export function canSelectSlot({ type, actions }: MatchDetail): boolean {
+  const permission = type === 'team' ? actions.applyAsMercenary : actions.applyAsPlayer;
+  return permission.availability === 'enabled' && actions.answerInvitation.availability !== 'enabled';
 }
 
 /** Returns an empty slot like `choice`, or else the one that best suits a player of `positions`. */

@@ -11,6 +11,7 @@ import {
   updateMatch,
 } from '../../../../server/testing/factories/matches';
 import { createPlayer } from '../../../../server/testing/factories/players';
+import { createRecord } from '../../../../server/testing/factories/records';
 import { applyToTeam } from '../../../../server/testing/factories/recruitment';
 import { createTeam } from '../../../../server/testing/factories/teams';
 import { pressButton, pressTab } from '../../../testing/actions';
@@ -78,6 +79,17 @@ it('moves an accepted invitation to Approved', async () => {
   expect(
     await screen.findByRole('button', { name: /^Marsh Rovers v Dockside.*Approved$/ }),
   ).toBeOnTheScreen();
+});
+
+it('opens the report of a past match', async () => {
+  const { host, match } = await createGeneralMatchWithPlayer(server);
+  server.clock.setTime(match.endAt);
+  await createRecord(host, { matchId: match.id });
+  await launchApp(server, { player: host, path });
+
+  await pressButton('View report');
+
+  expect(await screen.findByLabelText('Minute 15: Goal')).toBeOnTheScreen();
 });
 
 it('loads on Retry after a server error', async () => {

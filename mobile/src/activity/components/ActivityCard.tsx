@@ -1,4 +1,4 @@
-import { type ActivityItem, type ActivitySection, hasMatchStarted } from '@nearpost/domain';
+import { type ActivityItem, type ActivitySection, getMatchTitle, hasMatchStarted } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/textFormats';
-import { getMatchTitle } from '@/matchCards';
 import { formatStartDateTime, formatStartTime, InvitationButtons } from '@/matches';
 
 import { describeActivityItem } from '../labels';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { TextButton } from '@/components/ui/TextButton';
-import { ApplicantDecisionRow } from '@/matches';
+import { ApplicantDecisionList } from '@/matches';
 
 type Props = { item: ActivityItem };
 
@@ -15,9 +15,7 @@ export function PendingApplicants({ item: { match, pendingApplications, pendingC
   return (
     <View className="-mb-2.5">
       <Divider className="mt-3" />
-      {pendingApplications.map((application) => (
-        <ApplicantDecisionRow key={application.id} application={application} sport={match.sport} />
-      ))}
+      <ApplicantDecisionList applications={pendingApplications} sport={match.sport} />
       {pendingCount > pendingApplications.length && (
         <TextButton
           label={`See all ${pendingCount} applicants`}

@@ -1,5 +1,5 @@
 import type { Match } from '@nearpost/domain';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addParticipant,
@@ -12,7 +12,7 @@ import {
   createTeamMatchWithRival,
   getMatchDetail,
 } from '../../../../server/testing/factories/matches';
-import type { TestPlayer } from '../../../../server/testing/factories/players';
+import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -25,11 +25,12 @@ async function openManageMatch(player: TestPlayer, match: Match) {
 }
 
 describe('before the match', () => {
-  it('confirms it', async () => {
+  it('confirms it after a confirmation', async () => {
     const { host, match } = await createGeneralMatchWithPlayer(server);
     await openManageMatch(host, match);
 
     await pressButton('Confirm match');
+    await pressButton('Yes, confirm');
 
     expect(await screen.findByText('This match is confirmed.')).toBeOnTheScreen();
   });
@@ -67,6 +68,45 @@ describe('before the match', () => {
     expect(await screen.findByRole('heading', { name: 'Rejected or removed' })).toBeOnTheScreen();
   });
 
+  it('lists applicants under one heading per slot', async () => {
+    const { host, player, match } = await createGeneralMatchWithPlayer(server, {
+      slots: [{ side: 'none', position: 'GK' }],
+    });
+    const slotId = match.slots[0]!.id;
+    await applyToMatch(player, match, { slotId });
+    await applyToMatch(await createPlayer(server), match);
+    await applyToMatch(await createPlayer(server), match, { slotId });
+
+    await openManageMatch(host, match);
+
+    expect(await screen.findAllByRole('heading', { name: /^(Goalkeeper|Any position)$/ })).toHaveLength(2);
+  });
+
+  it('sends one request for a double tap on Approve', async () => {
+    const { host, player, match } = await createGeneralMatchWithPlayer(server);
+    await applyToMatch(player, match);
+    await openManageMatch(host, match);
+    const button = await screen.findByRole('button', { name: 'Approve Alex' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByRole('button', { name: 'Remove Alex' });
+    expect(server.requests.filter((request) => request.startsWith('PATCH /applications/'))).toHaveLength(1);
+  });
+
+  it('rejects an applicant', async () => {
+    const { host, player, match } = await createGeneralMatchWithPlayer(server);
+    await applyToMatch(player, match);
+    await openManageMatch(host, match);
+
+    await pressButton('Reject Alex');
+
+    expect(await screen.findByRole('heading', { name: 'Rejected or removed' })).toBeOnTheScreen();
+  });
+
   it('reverses a rejection', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server);
     await setApplicationStatus(host, await applyToMatch(player, match), 'rejected');
@@ -100,14 +140,27 @@ describe('before the match', () => {
     expect(await screen.findByRole('button', { name: 'Remove the away goalkeeper slot' })).toBeOnTheScreen();
   });
 
+  it('removes an empty slot after a confirmation', async () => {
+    const { homeLeader, match } = await createTeamMatchWithOpponent(server, {
+      slots: [{ side: 'home', position: 'GK' }],
+    });
+    await openManageMatch(homeLeader, match);
+
+    await pressButton('Remove the home goalkeeper slot');
+    await pressButton('Remove slot');
+
+    await waitFor(async () => expect((await getMatchDetail(homeLeader, match)).slots).toEqual([]));
+  });
+
   it('withdraws the away team', async () => {
     const { awayLeader, match } = await createTeamMatchWithOpponent(server);
     await openManageMatch(awayLeader, match);
 
     await pressButton('Withdraw your team');
     await pressButton('Withdraw');
+    await pressButton('Back to the match');
 
-    expect(await screen.findByText('You no longer manage this match')).toBeOnTheScreen();
+    expect(await screen.findByText('Needs opponent')).toBeOnTheScreen();
   });
 });
 

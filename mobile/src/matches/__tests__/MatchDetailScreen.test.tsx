@@ -10,6 +10,8 @@ import {
   createTeamMatchWithRival,
 } from '../../../../server/testing/factories/matches';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
+import { SEOUL } from '../../../../server/testing/factories/regions';
+import { createStadium } from '../../../../server/testing/factories/stadiums';
 import { addTeamMember } from '../../../../server/testing/factories/teams';
 import { pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
@@ -55,6 +57,17 @@ describe('applying', () => {
     expect(await screen.findByText(/^Overlaps your/)).toBeOnTheScreen();
   });
 
+  it("gives the deadline's date and time zone", async () => {
+    const stadium = await createStadium(await createPlayer(server), { lat: SEOUL.lat, lng: SEOUL.lng });
+    const { player, match } = await createGeneralMatchWithPlayer(server, { stadiumId: stadium.id });
+
+    await openMatch(player, match);
+
+    expect(
+      await screen.findByText(/^Applications close \w+,? \d+ \w+, [\d:]+ Seoul time$/),
+    ).toBeOnTheScreen();
+  });
+
   it("shows the server's message for a rule violation", async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server);
     await host.api.put(`/blocks/${player.id}`);
@@ -90,12 +103,44 @@ describe('applying', () => {
   });
 });
 
-it('shows the opponent summary once an invited leader accepts', async () => {
-  const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
-  await inviteTeam(homeLeader, match, awayTeam);
-  await openMatch(awayLeader, match);
+describe('an invited leader', () => {
+  async function createMatchWithInvitation() {
+    const fixture = await createTeamMatchWithRival(server, { slots: [{ side: 'home', position: 'GK' }] });
+    await inviteTeam(fixture.homeLeader, fixture.match, fixture.awayTeam);
+    return fixture;
+  }
 
-  await pressButton('Accept invitation');
+  it('makes their team the opponent by accepting', async () => {
+    const { match, awayLeader } = await createMatchWithInvitation();
+    await openMatch(awayLeader, match);
+
+    await pressButton('Accept invitation');
+
+    expect(await screen.findByRole('button', { name: 'Dockside, Away' })).toBeOnTheScreen();
+  });
+
+  it('is warned about an overlapping match', async () => {
+    const { match, awayLeader } = await createMatchWithInvitation();
+    await createMatch(server, awayLeader);
+
+    await openMatch(awayLeader, match);
+
+    expect(await screen.findByText(/^Overlaps your/)).toBeOnTheScreen();
+  });
+
+  it('has no mercenary slot selected', async () => {
+    const { match, awayLeader } = await createMatchWithInvitation();
+
+    await openMatch(awayLeader, match);
+
+    expect(await screen.findByRole('radio', { name: 'Home goalkeeper, open' })).not.toBeChecked();
+  });
+});
+
+it('shows a participant the opponent summary', async () => {
+  const { match, awayLeader } = await createTeamMatchWithOpponent(server);
+
+  await openMatch(awayLeader, match);
 
   expect(await screen.findByRole('heading', { name: 'Opponent · Marsh Rovers' })).toBeOnTheScreen();
 });
@@ -113,14 +158,16 @@ it('hides Apply from a member of one of the teams', async () => {
   expect(screen.queryByRole('button', { name: /^Apply/ })).not.toBeOnTheScreen();
 });
 
-it('shares a deep link to the match', async () => {
+it('shares the URL of the public match page', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const { player, match } = await createGeneralMatchWithPlayer(server);
   await openMatch(player, match);
 
   await pressButton('Share match');
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`matches/${match.id}`) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(`${server.url}/share/matches/${match.id}`),
+  });
 });
 
 it('opens directions to the stadium', async () => {

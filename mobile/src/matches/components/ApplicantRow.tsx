@@ -1,4 +1,4 @@
-import { type ApplicationDetail, getSlotLabel, type Sport } from '@nearpost/domain';
+import { type ApplicationDetail, type Sport } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -6,9 +6,9 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/lib/numberFormats';
 
-import { describeApplicant, getApplicantName } from '../labels';
+import { getApplicantName } from '../labels';
+import { ApplicantStats } from './ApplicantStats';
 
 type Props = {
   application: ApplicationDetail;
@@ -19,8 +19,7 @@ type Props = {
 
 export function ApplicantRow({ application, sport, children }: Props): ReactNode {
   const navigation = useNavigation();
-  const { user, team, kind, position } = application;
-  const hasSpecificSlot = kind === 'mercenary' || (position !== null && position !== 'ANY');
+  const { user, team } = application;
 
   function openApplicant(): void {
     if (team) navigation.navigate('TeamDetail', { teamId: team.id });
@@ -39,18 +38,10 @@ export function ApplicantRow({ application, sport, children }: Props): ReactNode
           <Text weight="semibold" numberOfLines={2}>
             {getApplicantName(application)}
           </Text>
-          <Text variant="caption" color="muted">
-            {team ? `Led by ${user.nickname}` : describeApplicant(user, sport)}
-          </Text>
-          {!team && user.noShowCount > 0 && (
-            <Text variant="caption" color="danger">
-              {formatCount(user.noShowCount, 'no-show')}
-            </Text>
-          )}
-          {hasSpecificSlot && (
-            <Text variant="caption" weight="semibold" color="primary">
-              {getSlotLabel(application, sport)}
-            </Text>
+          {team ? (
+            <Text variant="caption" color="muted">{`Led by ${user.nickname}`}</Text>
+          ) : (
+            <ApplicantStats user={user} sport={sport} />
           )}
         </View>
       </Pressable>

@@ -1,6 +1,7 @@
 import { isMatchUpcoming, type MatchDetail } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -13,7 +14,7 @@ import { MatchPreparation } from '../components/manage/MatchPreparation';
 import { useMatch } from '../hooks';
 import { formatStartDateTime } from '../labels';
 
-export function ManageMatchScreen({ route }: ScreenProps<'ManageMatch'>): ReactNode {
+export function ManageMatchScreen({ route, navigation }: ScreenProps<'ManageMatch'>): ReactNode {
   const query = useMatch(route.params.matchId);
   const subtitle = query.data && joinDetails(formatStartDateTime(query.data), query.data.stadium.name);
 
@@ -24,8 +25,10 @@ export function ManageMatchScreen({ route }: ScreenProps<'ManageMatch'>): ReactN
           icon="exit-outline"
           tone="neutral"
           title="You no longer manage this match"
-          message="Go back to see its details."
-        />
+          message="Its host looks after it from here."
+        >
+          <Button label="Back to the match" variant="secondary" onPress={navigation.goBack} />
+        </EmptyState>
       );
     }
     const Body = isMatchUpcoming(match) ? MatchPreparation : MatchOutcome;

@@ -1,7 +1,6 @@
 import {
   type ActionPermission,
   type ApplicationKind,
-  findOverlappingMatch,
   getApplicationDeadline,
   getSlotLabel,
   type MatchDetail,
@@ -10,16 +9,13 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { formatDate, formatTime } from '@/lib/dateFormats';
-import { getMatchTitle } from '@/matchCards';
-import { useSchedule } from '@/schedule';
 
-import { formatStartTime } from '../../labels';
+import { formatStartDateTime } from '../../labels';
 import { useCreateApplication } from '../../mutations';
 import { ActionHint } from '../ActionHint';
+import { OverlapBanner } from './OverlapBanner';
 
 type ApplyOption = { kind: ApplicationKind; label: string; permission: ActionPermission; slotId?: string };
 
@@ -47,9 +43,8 @@ function listApplyOptions(match: MatchDetail, slot: Slot | undefined): [ApplyOpt
 }
 
 function describeDeadline(match: MatchDetail): string {
-  const deadline = getApplicationDeadline(match);
-  const { timeZone } = match.stadium;
-  return `Applications close ${formatDate(deadline, 'weekday', timeZone)} ${formatTime(deadline, timeZone)}`;
+  const deadline = getApplicationDeadline(match).toISOString();
+  return `Applications close ${formatStartDateTime({ startAt: deadline, stadium: match.stadium })}`;
 }
 
 export function ApplyBar({ match, selectedSlot }: Props): ReactNode {
@@ -58,17 +53,10 @@ export function ApplyBar({ match, selectedSlot }: Props): ReactNode {
   const { mutate: createApplication, isPending, variables } = useCreateApplication();
   const options = listApplyOptions(match, selectedSlot);
   const mainPermission = options[0].permission;
-  const { data: schedule = [] } = useSchedule();
-  const overlappingMatch = findOverlappingMatch(match, schedule);
 
   return (
     <BottomBar>
-      {overlappingMatch && mainPermission.availability === 'enabled' && (
-        <Banner
-          icon="warning-outline"
-          message={`Overlaps your ${formatStartTime(overlappingMatch)} match: ${getMatchTitle(overlappingMatch)}`}
-        />
-      )}
+      {mainPermission.availability === 'enabled' && <OverlapBanner match={match} />}
       <ActionHint
         text={mainPermission.availability === 'enabled' ? describeDeadline(match) : mainPermission.message}
       />

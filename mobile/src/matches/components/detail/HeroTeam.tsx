@@ -1,53 +1,34 @@
 import { TEAM_SIDE_LABELS, type TeamSide, type TeamSummary } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Crest } from '@/components/ui/Crest';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+
+import { HeroColumn } from './HeroColumn';
 
 type Props = { team: TeamSummary | null; side: TeamSide };
 
 export function HeroTeam({ team, side }: Props): ReactNode {
   const navigation = useNavigation();
-  const labels = (
-    <>
-      <Text
-        weight="bold"
-        color={team ? 'on-chrome' : 'chrome-muted'}
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
-        className="pt-2 text-center"
-      >
-        {team?.name ?? 'Needs opponent'}
-      </Text>
-      <Text variant="caption" color="chrome-muted">
-        {TEAM_SIDE_LABELS[side]}
-      </Text>
-    </>
-  );
 
   if (!team) {
     return (
-      <View className="flex-1 items-center">
+      <HeroColumn title="Needs opponent" caption={TEAM_SIDE_LABELS[side]}>
         <View className="h-14 w-14 items-center justify-center rounded-row border border-dashed border-outline">
           <Icon name="help" size={24} color="chrome-muted" />
         </View>
-        {labels}
-      </View>
+      </HeroColumn>
     );
   }
   return (
-    <Pressable
-      role="button"
-      aria-label={`${team.name}, ${side} team`}
+    <HeroColumn
+      title={team.name}
+      caption={TEAM_SIDE_LABELS[side]}
       onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
-      className="flex-1 items-center active:opacity-70"
     >
       <Crest team={team} size={56} />
-      {labels}
-    </Pressable>
+    </HeroColumn>
   );
 }

@@ -1,8 +1,6 @@
 import { computeDistanceMeters, type Match } from '@nearpost/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
@@ -14,8 +12,7 @@ import { openDirections } from '../../externalLinks';
 
 type Props = { match: Match };
 
-export function MatchFacts({ match: { type, stadium, feeNote, host } }: Props): ReactNode {
-  const navigation = useNavigation();
+export function MatchFacts({ match: { stadium, feeNote } }: Props): ReactNode {
   const origin = useDistanceOrigin();
 
   return (
@@ -27,14 +24,6 @@ export function MatchFacts({ match: { type, stadium, feeNote, host } }: Props): 
         action={<TextButton label="Directions" onPress={() => openDirections(stadium)} />}
       />
       {feeNote !== '' && <Row icon="cash-outline" title={feeNote} subtitle="Fee set by the host" />}
-      {type === 'general' && (
-        <Row
-          leading={<Avatar user={host} />}
-          title={host.nickname}
-          subtitle="Host"
-          onPress={() => navigation.navigate('PlayerProfile', { userId: host.id })}
-        />
-      )}
     </RowGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { getCurrentMatchStatus, type MatchSummary, SPORT_LABELS } from '@nearpost/domain';
+import { getCurrentMatchStatus, type Match, SPORT_LABELS } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,16 +10,20 @@ import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 import { useNow } from '@/lib/useNow';
 import { getMatchStatusChip } from '@/matchCards';
+import { useServices } from '@/services';
 
 import { shareMatch } from '../../externalLinks';
+import { HeroHost } from './HeroHost';
+import { HeroOccupancy } from './HeroOccupancy';
 import { HeroTeam } from './HeroTeam';
 
-/** A longer headline, such as "10:30 PM", takes a smaller type size to fit between the crests. */
+/** A longer headline, such as "10:30 PM", takes a smaller type size to fit between the two columns. */
 const MAX_DISPLAY_LENGTH = 5;
 
-type Props = { match: MatchSummary };
+type Props = { match: Match };
 
 export function MatchHero({ match }: Props): ReactNode {
+  const { apiUrl } = useServices();
   const status = getCurrentMatchStatus(match, useNow());
   const {
     startAt,
@@ -35,10 +39,12 @@ export function MatchHero({ match }: Props): ReactNode {
       isHero
       title={isTeamMatch ? 'Team match' : 'General match'}
       subtitle={joinDetails(SPORT_LABELS[match.sport], `${match.durationMin} min`)}
-      action={<IconButton icon="share-outline" label="Share match" onPress={() => shareMatch(match)} />}
+      action={
+        <IconButton icon="share-outline" label="Share match" onPress={() => shareMatch(match, apiUrl)} />
+      }
     >
       <View className="flex-row justify-center gap-2 pb-1">
-        {isTeamMatch && <HeroTeam team={match.homeTeam} side="home" />}
+        {isTeamMatch ? <HeroTeam team={match.homeTeam} side="home" /> : <HeroHost host={match.host} />}
         <View className="items-center">
           <Text
             variant={headline.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
@@ -56,7 +62,7 @@ export function MatchHero({ match }: Props): ReactNode {
           <Text color="chrome-muted">{formatDate(startAt, 'medium', timeZone)}</Text>
           <Chip {...getMatchStatusChip(status)} className="mt-2" />
         </View>
-        {isTeamMatch && <HeroTeam team={match.awayTeam} side="away" />}
+        {isTeamMatch ? <HeroTeam team={match.awayTeam} side="away" /> : <HeroOccupancy match={match} />}
       </View>
     </DetailHeader>
   );

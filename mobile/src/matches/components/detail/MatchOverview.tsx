@@ -7,31 +7,33 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/session';
 import { TeamRecordSummary } from '@/teams';
 
-import { findSelectedSlot } from '../../slotSelection';
-import { ApplicationBanner } from './ApplicationBanner';
+import { canSelectSlot, findSelectedSlot } from '../../slotSelection';
+import { GeneralSlots } from './GeneralSlots';
 import { MatchActionBar } from './MatchActionBar';
 import { MatchFacts } from './MatchFacts';
+import { MercenarySlots } from './MercenarySlots';
 import { ParticipantLinks } from './ParticipantLinks';
-import { SlotPicker } from './SlotPicker';
+import { StatusBanner } from './StatusBanner';
 
 type Props = { match: MatchDetail; onRefresh(): Promise<unknown> };
 
 export function MatchOverview({ match, onRefresh }: Props): ReactNode {
   const { positions } = useCurrentUser();
   const [slotChoice, setSlotChoice] = useState<SlotInput | null>(null);
-  const { actions, opponent } = match;
-  const slotPermission = match.type === 'team' ? actions.applyAsMercenary : actions.applyAsPlayer;
-  const selectedSlot =
-    slotPermission.availability === 'enabled' ? findSelectedSlot(match, slotChoice, positions) : undefined;
+  const { opponent } = match;
+  const selectedSlot = canSelectSlot(match) ? findSelectedSlot(match, slotChoice, positions) : undefined;
+  const selection = selectedSlot && { slot: selectedSlot, onSelect: setSlotChoice };
 
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
-        <ApplicationBanner match={match} />
+        <StatusBanner match={match} />
         <ParticipantLinks match={match} />
         <MatchFacts match={match} />
-        {match.capacity > 0 && (
-          <SlotPicker match={match} selectedSlot={selectedSlot} onSelect={setSlotChoice} />
+        {match.type === 'team' ? (
+          <MercenarySlots match={match} selection={selection} />
+        ) : (
+          <GeneralSlots match={match} selection={selection} />
         )}
         {match.notes !== '' && (
           <Section title="From the host">

@@ -1,32 +1,37 @@
-import type { MatchDetail } from '@nearpost/domain';
+import { isApplicationPending, type MatchDetail } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
+import { useServices } from '@/services';
 
 import { shareMatch } from '../../externalLinks';
-import { ApplicantDecisionRow } from '../ApplicantDecisionRow';
+import { ApplicantDecisionList } from '../ApplicantDecisionList';
 
 type Props = { match: MatchDetail };
 
 export function ApplicantsSection({ match }: Props): ReactNode {
-  const applications = match.applications.filter(({ status }) => status === 'pending');
+  const { apiUrl } = useServices();
+  const applications = match.applications.filter(isApplicationPending);
 
   return (
     <Section title="Applicants">
       <RowGroup>
-        {applications.map((application) => (
-          <ApplicantDecisionRow key={application.id} application={application} sport={match.sport} />
-        ))}
-        {applications.length === 0 && (
+        {applications.length > 0 ? (
+          <ApplicantDecisionList applications={applications} sport={match.sport} />
+        ) : (
           <Row
             icon="people-outline"
             tone="neutral"
             title="Nobody is waiting"
             action={
-              <TextButton label="Share" accessibilityLabel="Share match" onPress={() => shareMatch(match)} />
+              <TextButton
+                label="Share"
+                accessibilityLabel="Share match"
+                onPress={() => shareMatch(match, apiUrl)}
+              />
             }
           />
         )}

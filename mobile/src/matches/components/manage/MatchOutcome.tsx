@@ -1,15 +1,15 @@
 import { isApplicationApproved, type MatchDetail } from '@nearpost/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { BottomBar } from '@/components/ui/BottomBar';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
+import { ApplicationGroups } from '../ApplicationGroups';
+import { HostAgainButton } from '../HostAgainButton';
 import { AttendanceRow } from './AttendanceRow';
 import { ScoreSection } from './ScoreSection';
 
@@ -19,17 +19,15 @@ function getEmptyStateText({ status }: MatchDetail): { title: string; message: s
   if (status === 'cancelled')
     return { title: 'This match was cancelled', message: 'Its chat stays open for 7 days.' };
   if (status === 'in_progress')
-    return { title: 'This match is in progress', message: 'The host records the outcome when it finishes.' };
+    return { title: 'This match is in progress', message: 'Come back afterwards to mark who played.' };
   return { title: 'This match has finished', message: 'There is nothing left for you to do.' };
 }
 
-/** The body of Manage Match once the match has started or been cancelled. */
+/** The body of Manage Match for the host, once the match has started or been cancelled. */
 export function MatchOutcome({ match, onRefresh }: Props): ReactNode {
-  const navigation = useNavigation();
-  const { markAttendance, enterScore, hostAgain } = match.actions;
+  const { markAttendance, enterScore } = match.actions;
   const participants = match.applications.filter(isApplicationApproved);
-  const hasAttendance =
-    match.status === 'finished' && markAttendance.availability !== 'hidden' && participants.length > 0;
+  const hasAttendance = match.status === 'finished' && participants.length > 0;
   const isEditable = markAttendance.availability === 'enabled';
 
   return (
@@ -39,14 +37,18 @@ export function MatchOutcome({ match, onRefresh }: Props): ReactNode {
         {hasAttendance ? (
           <Section title="Attendance">
             <RowGroup>
-              {participants.map((application) => (
-                <AttendanceRow
-                  key={application.id}
-                  application={application}
-                  sport={match.sport}
-                  isEditable={isEditable}
-                />
-              ))}
+              <ApplicationGroups
+                applications={participants}
+                sport={match.sport}
+                renderRow={(application) => (
+                  <AttendanceRow
+                    key={application.id}
+                    application={application}
+                    sport={match.sport}
+                    isEditable={isEditable}
+                  />
+                )}
+              />
             </RowGroup>
             <Text variant="caption" color="muted">
               {isEditable
@@ -58,16 +60,9 @@ export function MatchOutcome({ match, onRefresh }: Props): ReactNode {
           <EmptyState icon="flag-outline" tone="neutral" {...getEmptyStateText(match)} />
         )}
       </ScrollBody>
-      {hostAgain.availability === 'enabled' && (
-        <BottomBar>
-          <Button
-            label="Host again"
-            icon="repeat-outline"
-            variant="tinted"
-            onPress={() => navigation.navigate('CreateMatch', { templateMatchId: match.id })}
-          />
-        </BottomBar>
-      )}
+      <BottomBar>
+        <HostAgainButton matchId={match.id} />
+      </BottomBar>
     </>
   );
 }

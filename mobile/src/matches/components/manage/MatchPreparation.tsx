@@ -2,14 +2,11 @@ import type { MatchDetail } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { BottomBar } from '@/components/ui/BottomBar';
-import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 
-import { useUpdateMatch } from '../../mutations';
-import { ActionHint } from '../ActionHint';
 import { ApplicantsSection } from './ApplicantsSection';
 import { AwayLeaderControls } from './AwayLeaderControls';
+import { ConfirmMatchBar } from './ConfirmMatchBar';
 import { HostControls } from './HostControls';
 import { MercenarySlotsSection } from './MercenarySlotsSection';
 import { OpponentSection } from './OpponentSection';
@@ -20,7 +17,6 @@ type Props = { match: MatchDetail; onRefresh(): Promise<unknown> };
 
 /** The body of Manage Match until the match starts. */
 export function MatchPreparation({ match, onRefresh }: Props): ReactNode {
-  const { mutate: updateMatch, isPending } = useUpdateMatch(match.id);
   const isHost = match.viewer.userId === match.hostUserId;
   const isTeamMatch = match.type === 'team';
 
@@ -37,16 +33,7 @@ export function MatchPreparation({ match, onRefresh }: Props): ReactNode {
         {isHost && <HostControls match={match} />}
         {!isHost && match.myApplication && <AwayLeaderControls teamApplication={match.myApplication} />}
       </ScrollBody>
-      {match.actions.confirm.availability === 'enabled' && (
-        <BottomBar>
-          <ActionHint text="Tells everyone that the match is on" />
-          <Button
-            label="Confirm match"
-            isLoading={isPending}
-            onPress={() => updateMatch({ status: 'confirmed' })}
-          />
-        </BottomBar>
-      )}
+      {match.actions.confirm.availability === 'enabled' && <ConfirmMatchBar matchId={match.id} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 
 import { AddSlotSheet } from './AddSlotSheet';
 import { EmptySlotRow } from './EmptySlotRow';
-import { ParticipantRow } from './ParticipantRow';
+import { ParticipantList } from './ParticipantList';
 
 type Props = { match: MatchDetail };
 
@@ -23,9 +23,7 @@ export function MercenarySlotsSection({ match }: Props): ReactNode {
   return (
     <Section title="Your mercenary slots">
       <RowGroup>
-        {applications.map((application) => (
-          <ParticipantRow key={application.id} application={application} sport={match.sport} />
-        ))}
+        {applications.length > 0 && <ParticipantList applications={applications} sport={match.sport} />}
         {emptySlots.map((slot) => (
           <EmptySlotRow key={slot.id} slot={slot} sport={match.sport} />
         ))}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 
-import { ParticipantRow } from './ParticipantRow';
+import { ParticipantList } from './ParticipantList';
 
 type Props = { match: MatchDetail };
 
@@ -16,9 +16,7 @@ export function PlayersSection({ match }: Props): ReactNode {
   return (
     <Section title={`Players · ${applications.length} of ${match.capacity}`}>
       <RowGroup>
-        {applications.map((application) => (
-          <ParticipantRow key={application.id} application={application} sport={match.sport} />
-        ))}
+        <ParticipantList applications={applications} sport={match.sport} />
       </RowGroup>
     </Section>
   );

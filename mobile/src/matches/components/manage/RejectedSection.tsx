@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 
-import { ApplicantDecisionRow } from '../ApplicantDecisionRow';
+import { ApplicantDecisionList } from '../ApplicantDecisionList';
 
 type Props = { match: MatchDetail };
 
@@ -15,9 +15,7 @@ export function RejectedSection({ match }: Props): ReactNode {
   return (
     <Section title="Rejected or removed">
       <RowGroup>
-        {applications.map((application) => (
-          <ApplicantDecisionRow key={application.id} application={application} sport={match.sport} />
-        ))}
+        <ApplicantDecisionList applications={applications} sport={match.sport} />
       </RowGroup>
     </Section>
   );
