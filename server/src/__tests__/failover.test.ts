@@ -25,7 +25,7 @@ const applicants = await Promise.all(Array.from({ length: 2 * MATCH_CAPACITY }, 
 const chatMatch = await createMatch(server, host);
 const chatClient = await connectChatClient(survivingProcess, host.accessToken);
 chatClient.socket.io.reconnection(true).reconnectionDelay(100);
-const load = startMixedLoad({ processes: [killedProcess, survivingProcess], host, applicants, chatMatch });
+let load: ReturnType<typeof startMixedLoad>;
 
 /** Notifications are written last, so the fault interrupts transactions that have written everything else. */
 function injectFault(applicationName: string, causeFault: () => Promise<unknown>) {
@@ -40,6 +40,7 @@ async function selectIds(sql: string) {
 }
 
 beforeAll(async () => {
+  load = startMixedLoad({ processes: [killedProcess, survivingProcess], host, applicants, chatMatch });
   await load.waitForIterations(ITERATIONS_PER_PHASE);
   await injectFault('killed', () => killedProcess.stop('SIGKILL'));
   await load.waitForIterations(ITERATIONS_PER_PHASE);
