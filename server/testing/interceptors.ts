@@ -13,6 +13,29 @@ export function failRequests(server: TestServer, pattern: RegExp) {
   );
 }
 
+/** Closes the connection of each matching request before the server handles it. */
+export function dropRequests(server: TestServer, pattern: RegExp) {
+  interceptRequests(server, pattern, (request) => request.destroy());
+}
+
+/** Lets the server handle each matching request, then closes the connection instead of responding. */
+export function dropResponses(server: TestServer, pattern: RegExp) {
+  interceptRequests(server, pattern, (request, response, next) => {
+    // A compressed response would send its first bytes before `end`.
+    request.headers['accept-encoding'] = 'identity';
+    response.end = () => response.destroy();
+    next();
+  });
+}
+
+/** Delays each matching request until the returned function is called. */
+export function suspendRequests(server: TestServer, pattern: RegExp) {
+  let resumeRequests: () => void;
+  const resumption = new Promise<void>((resolve) => (resumeRequests = resolve));
+  interceptRequests(server, pattern, (_request, _response, next) => resumption.then(next));
+  return () => resumeRequests();
+}
+
 /** Resolves when the next matching request arrives, with the function that lets the server handle it. */
 export function suspendNextRequest(server: TestServer, pattern: RegExp) {
   return new Promise<() => void>((resolve) =>

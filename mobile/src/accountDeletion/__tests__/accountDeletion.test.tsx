@@ -5,7 +5,7 @@ import { buildStorageKey } from '@/lib/storageKeys';
 
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
-import { suspendNextRequest } from '../../../../server/testing/interceptors';
+import { dropResponses, suspendNextRequest } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -112,10 +112,7 @@ it('stores no pending deletion when offline', async () => {
 
 describe('when the response is lost', () => {
   beforeEach(() => {
-    server.setInterceptor((request, response, next) => {
-      if (request.method === 'DELETE') response.end = () => response.destroy();
-      next();
-    });
+    dropResponses(server, /^DELETE /);
   });
 
   it('erases local records on request', async () => {

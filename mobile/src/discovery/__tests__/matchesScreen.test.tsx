@@ -10,6 +10,7 @@ import { createPlayer, type TestPlayer } from '../../../../server/testing/factor
 import { SEOUL } from '../../../../server/testing/factories/regions';
 import { createStadium } from '../../../../server/testing/factories/stadiums';
 import { createTeam } from '../../../../server/testing/factories/teams';
+import { dropRequests } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -86,7 +87,7 @@ describe('the match list', () => {
     await createMatch(server, await createPlayer(server), { startAt });
     await launchApp(server, { player });
     await waitForSavedCache('Lea Meadow');
-    server.setInterceptor((request) => request.destroy());
+    dropRequests(server, /./);
 
     await selectDate(tomorrow);
 

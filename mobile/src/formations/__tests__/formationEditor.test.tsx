@@ -6,8 +6,8 @@ import {
   createSquadMatch,
   saveFormation,
 } from '../../../../server/testing/factories/formations';
+import { suspendRequests } from '../../../../server/testing/interceptors';
 import { pressButton, pressControl } from '../../../testing/actions';
-import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -21,26 +21,26 @@ async function createSavedFormation() {
 }
 
 /** Delays each read of a draft until the returned function is called. */
-function holdDraftReads() {
-  let releaseReads;
-  const release = new Promise((resolve) => (releaseReads = resolve));
+function suspendDraftReads() {
+  let resumeReads;
+  const resumption = new Promise((resolve) => (resumeReads = resolve));
   const getItemMock = jest.mocked(AsyncStorage.getItem);
   const getItem = getItemMock.getMockImplementation();
   getItemMock.mockImplementation(async (key) => {
-    if (key.includes('draft:')) await release;
+    if (key.includes('draft:')) await resumption;
     return getItem(key);
   });
-  return releaseReads;
+  return resumeReads;
 }
 
 it('offers no editor until a slow response brings the saved formation', async () => {
   const launchOptions = await createSavedFormation();
-  const releaseRequests = holdRequests(server, '/formations');
+  const resumeRequests = suspendRequests(server, / \/formations/);
   await launchApp(server, launchOptions);
   await screen.findByRole('progressbar', { name: 'Loading' });
   expect(screen.queryByRole('radio')).toBeNull();
 
-  releaseRequests();
+  resumeRequests();
 
   expect(await screen.findByRole('radio', { name: '3-5-2' })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Goalkeeper: Mina' })).toBeOnTheScreen();
@@ -99,11 +99,11 @@ it('saves an edit that has not been rendered yet', async () => {
 it('keeps an edit made during a slow save', async () => {
   await launchApp(server, await createSavedFormation());
   await pressButton('Place Sam');
-  const releaseRequests = holdRequests(server, '/formations');
+  const resumeRequests = suspendRequests(server, / \/formations/);
   await pressButton('Save and share');
   await pressButton('Place Amara');
 
-  releaseRequests();
+  resumeRequests();
 
   await screen.findByText('Formation shared with your team');
   await screen.findByRole('button', { name: 'Save and share', disabled: false });
@@ -145,12 +145,12 @@ it('offers no editor until a slow storage read brings the draft', async () => {
   const launchOptions = await createSavedFormation();
   const app = await launchApp(server, launchOptions);
   await pressControl('radio', '4-3-3');
-  const releaseReads = holdDraftReads();
+  const resumeReads = suspendDraftReads();
   await app.restartApp({ path: launchOptions.path });
   await screen.findByText(/^v Dockside/);
   expect(screen.queryByRole('radio', { name: '3-5-2' })).toBeNull();
 
-  releaseReads();
+  resumeReads();
 
   expect(await screen.findByRole('radio', { name: '4-3-3' })).toBeChecked();
 });

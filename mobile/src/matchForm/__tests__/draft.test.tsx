@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { getLondonDate } from '../../../../server/testing/factories/discovery';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createStadium } from '../../../../server/testing/factories/stadiums';
-import { interceptRequests } from '../../../../server/testing/interceptors';
+import { dropResponses } from '../../../../server/testing/interceptors';
 import { enterText, pressButton } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -23,12 +23,7 @@ beforeEach(async () => {
 
 /** Presses Post match. The server handles the request that matches `pattern`, then closes the connection. */
 async function postWithLostResponse(pattern: RegExp) {
-  interceptRequests(server, pattern, (request, response, next) => {
-    // A compressed response would send its first bytes before `end`.
-    request.headers['accept-encoding'] = 'identity';
-    response.end = () => response.destroy();
-    next();
-  });
+  dropResponses(server, pattern);
   await pressButton('Post match');
   await screen.findByText("You're offline");
   server.setInterceptor(null);

@@ -11,8 +11,8 @@ import {
   sendOffer,
 } from '../../../../server/testing/factories/recruitment';
 import { createTeamWithLeader, createTeamWithMember } from '../../../../server/testing/factories/teams';
+import { suspendRequests } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
-import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -131,11 +131,11 @@ describe('FA Scout', () => {
     await pressButton('FA Scout');
     await pressButton('Send offer to Mateo');
     await enterText('Message', 'Come and play.');
-    const releaseRequests = holdRequests(server, '/offers');
+    const resumeRequests = suspendRequests(server, / \/offers/);
     await pressButton('Send offer');
     await pressButton('Close');
 
-    releaseRequests();
+    resumeRequests();
 
     await screen.findByText('Offer sent');
     expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('draft:offer'));
@@ -148,12 +148,12 @@ describe('Applicants', () => {
     await applyToTeam(await createPlayer(server, { nickname: 'Hana' }), team);
     await launchApp(server, { player: leader, path: '/team' });
     await pressButton(/^Applicants/);
-    const releaseRequests = holdRequests(server, '/team-applications');
+    const resumeRequests = suspendRequests(server, / \/team-applications/);
 
     await pressButton('Approve Hana');
 
     expect(await screen.findByRole('button', { name: 'Reject Hana', disabled: true })).toBeOnTheScreen();
-    releaseRequests();
+    resumeRequests();
     await screen.findByText('No one is waiting');
   });
 });

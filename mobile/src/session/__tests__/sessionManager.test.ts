@@ -7,6 +7,7 @@ import { buildStorageKey } from '@/lib/storageKeys';
 
 import { storageTokenStore } from '../../../../dev/standIns/storageTokenStore';
 import { createPlayer } from '../../../../server/testing/factories/players';
+import { dropResponses } from '../../../../server/testing/interceptors';
 import { setUpServer } from '../../../testing/setUpServer';
 import { SessionManager } from '../sessionManager';
 
@@ -25,14 +26,6 @@ async function signInNewPlayer() {
   return manager.store.getState();
 }
 
-/** Lets the server process each refresh, then closes the connection instead of responding. */
-function dropRefreshResponses() {
-  server.setInterceptor((request, response, next) => {
-    if (request.url === '/auth/refresh') response.end = () => response.destroy();
-    next();
-  });
-}
-
 describe('an expired access token', () => {
   it('is refreshed once for five concurrent requests', async () => {
     const { api, user } = await signInNewPlayer();
@@ -47,7 +40,7 @@ describe('an expired access token', () => {
   it('is refreshed by a retry after a lost refresh response', async () => {
     const { api, user } = await signInNewPlayer();
     server.clock.advanceTime(HOUR_MS);
-    dropRefreshResponses();
+    dropResponses(server, /^POST \/auth\/refresh$/);
     await expect(api.get('/users/me')).rejects.toMatchObject({ code: 'offline' });
     server.setInterceptor(null);
 

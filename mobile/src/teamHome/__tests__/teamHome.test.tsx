@@ -8,9 +8,9 @@ import {
   createTeamWithLeader,
   createTeamWithMember,
 } from '../../../../server/testing/factories/teams';
+import { suspendRequests } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, pressTab } from '../../../testing/actions';
 import { createFakeImagePicker } from '../../../testing/fakeImagePicker';
-import { holdRequests } from '../../../testing/holdRequests';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
@@ -81,11 +81,11 @@ describe('team form', () => {
     await launchApp(server, { player: leader, path: '/team' });
     await pressButton('Edit team');
     await enterText('Team name', 'Marsh United');
-    const releaseRequests = holdRequests(server, '/teams');
+    const resumeRequests = suspendRequests(server, / \/teams/);
     await pressButton('Save changes');
     await pressButton('Back');
 
-    releaseRequests();
+    resumeRequests();
     await screen.findByRole('heading', { name: 'Marsh United' });
     await pressButton('Edit team');
 
