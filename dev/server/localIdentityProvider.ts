@@ -12,7 +12,7 @@ import { createOidcProvider } from '../../server/src/socialAuth';
 export const LOCAL_PROVIDER_NAME = 'Demo ID';
 
 /** The deep link of an installed build, of Expo Go, and of the preview. */
-const APP_REDIRECT_URI =
+const APP_REDIRECT_URI_PATTERN =
   /^(nearpost:\/|exp:\/\/[\w.-]+:\d+\/--|http:\/\/(localhost|127\.0\.0\.1):\d+)\/auth\/callback$/;
 
 export type LocalIdentityProvider = { provider: IdentityProvider; stop(): Promise<void> };
@@ -67,7 +67,7 @@ export async function startLocalIdentityProvider(host: string, port: number): Pr
 
   const provider = createOidcProvider({
     name: LOCAL_PROVIDER_NAME,
-    isAllowedRedirectUri: (appRedirectUri) => APP_REDIRECT_URI.test(appRedirectUri),
+    isAllowedRedirectUri: (appRedirectUri) => APP_REDIRECT_URI_PATTERN.test(appRedirectUri),
     discoverConfiguration: () =>
       oidc.discovery(new URL(issuerUrl), 'nearpost', 'development-secret', undefined, {
         execute: [oidc.allowInsecureRequests],

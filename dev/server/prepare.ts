@@ -18,7 +18,7 @@ function exitWithConnectionError(error: NodeJS.ErrnoException): never {
   process.exit(1);
 }
 
-async function seedIfEmpty(): Promise<void> {
+async function seedDatabaseIfEmpty(): Promise<void> {
   const context = createDevContext();
   const { rowCount } = await context.pool.query('SELECT 1 FROM users LIMIT 1');
   if (rowCount === 0) {
@@ -48,5 +48,5 @@ const doesDatabaseExist = await hasDatabase(databaseName).catch(exitWithConnecti
 if (values.reset) await dropDatabase(databaseName);
 if (values.reset || !doesDatabaseExist) await createDatabase(databaseName);
 await runMigrations(DEV_DATABASE_URL);
-await seedIfEmpty();
+await seedDatabaseIfEmpty();
 if (!values.reset) printInstructions();

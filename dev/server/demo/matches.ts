@@ -2,7 +2,7 @@ import { HOUR_MS, type Match, type MatchDetail, MINUTE_MS } from '@nearpost/doma
 
 import { getMatchDetail, settleDueMatches } from '../../../server/src/applications';
 import type { ServiceContext } from '../../../server/src/context';
-import { listRegulars, seedCalendar } from './matchesCalendar';
+import { listCalendarPlayers, seedCalendar } from './matchesCalendar';
 import { seedHistory } from './matchesHistory';
 import { type DemoCity, MatchSeeder } from './matchesSeeder';
 
@@ -41,7 +41,7 @@ async function seedMatchesAroundNow(seeder: MatchSeeder): Promise<Named<NearbyMa
     stadium: 'Gasworks Ground',
     startAt: getStartAt(0),
     capacity: 10,
-    approved: ['Diego', ...listRegulars(10, 9)],
+    approved: ['Diego', ...listCalendarPlayers(10, 9)],
   });
 
   const startingSoon = await seeder.postGeneralMatch({
@@ -49,7 +49,7 @@ async function seedMatchesAroundNow(seeder: MatchSeeder): Promise<Named<NearbyMa
     stadium: 'Northfield Park',
     startAt: getStartAt(3),
     capacity: 14,
-    approved: ['Alex', 'Sam', 'Amara', 'Theo', ...listRegulars(0, 8)],
+    approved: ['Alex', 'Sam', 'Amara', 'Theo', ...listCalendarPlayers(0, 8)],
     feeNote: '£5 each',
     notes: 'Seven-a-side on the 3G pitch. Bibs are provided.',
   });
@@ -72,7 +72,7 @@ async function seedGeneralMatches(seeder: MatchSeeder): Promise<Named<GeneralMat
     host: 'Hana',
     stadium: 'Flyover Futsal',
     startAt: seeder.getInstant(2, '16:30'),
-    approved: listRegulars(4, 9),
+    approved: listCalendarPlayers(4, 9),
   });
   await seeder.applyToMatch(full, 'Theo');
   await seeder.addParticipant(full, 'Priya');
@@ -82,7 +82,7 @@ async function seedGeneralMatches(seeder: MatchSeeder): Promise<Named<GeneralMat
     host: 'Bea',
     stadium: 'Arches Futsal Hall',
     startAt: seeder.getInstant(5, '20:00'),
-    approved: ['Theo', ...listRegulars(8, 4)],
+    approved: ['Theo', ...listCalendarPlayers(8, 4)],
     feeNote: '£7 each',
   });
   await seeder.addParticipant(approved, 'Alex');
@@ -95,7 +95,7 @@ async function seedGeneralMatches(seeder: MatchSeeder): Promise<Named<GeneralMat
     stadium: 'Canal Side Arena',
     startAt: seeder.getInstant(4, '19:00'),
     slots: [{ side: 'none', position: 'GK' }],
-    approved: listRegulars(2, 7),
+    approved: listCalendarPlayers(2, 7),
     feeNote: '£5 each',
     notes: 'Our weekly game. Rolling subs, and everyone takes a turn in goal unless a keeper joins.',
   });

@@ -7,7 +7,7 @@ const DAY_COUNT = 14;
 
 /** Players who are not test logins, so that the calendar leaves each login's activity readable. */
 // prettier-ignore
-const REGULARS: DemoNickname[] = [
+const CALENDAR_PLAYERS: DemoNickname[] = [
   'Zara', 'Idris', 'Freya', 'Mateo', 'Noor', 'Tariq', 'Jun', 'Kofi', 'Leila', 'Femi', 'Luca', 'Oscar', 'Elena',
   'Hugo', 'Ravi', 'Imani', 'Yusuf', 'Nico', 'Aisha',
 ];
@@ -37,9 +37,9 @@ const TEAM_MATCHES: (Omit<TeamMatchOptions, 'startAt'> & { dayOffset: number; ti
   { dayOffset: 13, time: '14:00', home: 'Holloway Athletic', away: 'Peckham Wanderers', stadium: 'Northfield Park', slots: [{ side: 'away', position: 'DF' }] },
 ];
 
-export function listRegulars(firstIndex: number, count: number): DemoNickname[] {
-  const start = firstIndex % REGULARS.length;
-  return [...REGULARS, ...REGULARS].slice(start, start + count);
+export function listCalendarPlayers(firstIndex: number, count: number): DemoNickname[] {
+  const start = firstIndex % CALENDAR_PLAYERS.length;
+  return [...CALENDAR_PLAYERS, ...CALENDAR_PLAYERS].slice(start, start + count);
 }
 
 /** Posts four to six recurring matches a day. The nearer a match is, the more players it has. */
@@ -50,7 +50,7 @@ export async function seedCalendar(seeder: MatchSeeder): Promise<void> {
       if (dayOffset === EMPTY_DAY_OFFSET || rotationIndex > 2) continue;
 
       const approvedCount = Math.max(rotationIndex, options.capacity - dayOffset - rotationIndex * 2);
-      const approved = listRegulars(dayOffset * 3 + index * 7, approvedCount);
+      const approved = listCalendarPlayers(dayOffset * 3 + index * 7, approvedCount);
       await seeder.postGeneralMatch({ ...options, approved, startAt: seeder.getInstant(dayOffset, time) });
     }
   }

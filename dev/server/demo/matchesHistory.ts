@@ -1,6 +1,6 @@
 import type { Match } from '@nearpost/domain';
 
-import { listRegulars } from './matchesCalendar';
+import { listCalendarPlayers } from './matchesCalendar';
 import type { MatchSeeder, TeamMatchOptions } from './matchesSeeder';
 import type { DemoNickname } from './players';
 
@@ -42,7 +42,7 @@ function seedWeeklyMatch(seeder: MatchSeeder, dayOffset: number): Promise<Match>
     startAt: seeder.getInstant(dayOffset, '19:00'),
     durationMin: 60,
     capacity: 10,
-    approved: ['Alex', 'Jonas', 'Theo', ...listRegulars(-dayOffset, 6)],
+    approved: ['Alex', 'Jonas', 'Theo', ...listCalendarPlayers(-dayOffset, 6)],
   });
 }
 

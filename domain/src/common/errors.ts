@@ -11,6 +11,13 @@ export abstract class DomainError extends Error {
 /** The current state does not allow the action. The API responds with 409. */
 export class RuleViolationError extends DomainError {}
 
+/** A client-generated id identifies something other than an earlier attempt of the same request. */
+export class IdInUseError extends RuleViolationError {
+  constructor(message = 'This couldn’t be saved. Start again.') {
+    super('id_in_use', message);
+  }
+}
+
 /** The user's role does not allow the action. The API responds with 403. */
 export class ForbiddenError extends DomainError {}
 

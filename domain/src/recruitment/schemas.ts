@@ -48,11 +48,11 @@ export const teamApplicationUpdateSchema = z.object({
 });
 export type TeamApplicationUpdate = z.infer<typeof teamApplicationUpdateSchema>;
 
-const MAX_MESSAGE_LENGTH = 500;
+const MAX_RECRUITMENT_MESSAGE_LENGTH = 500;
 
 export const offerFieldsSchema = z.object({
   position: slotPositionSchema,
-  message: createTextSchema({ maxLength: MAX_MESSAGE_LENGTH, isMultiline: true }),
+  message: createTextSchema({ maxLength: MAX_RECRUITMENT_MESSAGE_LENGTH, isMultiline: true }),
 });
 export type OfferFields = z.infer<typeof offerFieldsSchema>;
 
@@ -79,7 +79,7 @@ export type RecruitPost = {
 export const recruitPostFieldsSchema = z.object({
   positions: profileSchema.shape.positions,
   message: createTextSchema({
-    maxLength: MAX_MESSAGE_LENGTH,
+    maxLength: MAX_RECRUITMENT_MESSAGE_LENGTH,
     isMultiline: true,
     requiredMessage: 'Tell players a little about the team.',
   }),

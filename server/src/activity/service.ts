@@ -35,21 +35,21 @@ export async function listActivity(
     selectPendingApplications(pool, unstartedMatchIds),
   ]);
 
-  function listAwaitingDecision(row: ActivityRow): Application[] {
+  function listApplicationsToDecide(row: ActivityRow): Application[] {
     return pendingApplications.filter(
       (application) => application.matchId === row.id && getApproverId(row, application) === userId,
     );
   }
 
   const previewIds = rows
-    .flatMap((row) => listAwaitingDecision(row).slice(0, PREVIEW_APPLICATION_COUNT))
+    .flatMap((row) => listApplicationsToDecide(row).slice(0, PREVIEW_APPLICATION_COUNT))
     .map((application) => application.id);
   const previews = await selectApplicationDetails(pool, previewIds, now);
 
   const items = rows.map((row): ActivityItem => {
     const match = convertToMatchSummary(row, now);
     const matchApplications = ownApplications.filter(({ matchId }) => matchId === row.id);
-    // A member plays through the team, whatever became of an earlier application.
+    // A member plays through the team, regardless of an earlier application.
     const application = row.teamSide ? null : findUserApplication(matchApplications, userId);
     return {
       match,
@@ -57,7 +57,7 @@ export async function listActivity(
       teamSide: row.teamSide,
       application: application && applyApplicationDeadlines(application, match, now),
       invitationId: row.invitationId,
-      pendingCount: listAwaitingDecision(row).length,
+      pendingCount: listApplicationsToDecide(row).length,
       pendingApplications: previews.filter(({ matchId }) => matchId === row.id),
     };
   });

@@ -2,6 +2,7 @@ import {
   assertCanInvite,
   assertPermitted,
   getInvitationPermission,
+  IdInUseError,
   type InvitationUpdate,
   isApplicationOpen,
   type MatchInvitation,
@@ -15,7 +16,7 @@ import type { PoolClient } from 'pg';
 import { hasBlock } from '../blocks';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { createIdInUseError, notifyAboutMatch } from '../matches';
+import { notifyAboutMatch } from '../matches';
 import { lockTeamForShare } from '../teams';
 import { assignOpponent } from './approvals';
 import { closeInvitations, getInvitation, insertInvitation, selectInvitation } from './invitationQueries';
@@ -55,7 +56,7 @@ export function createInvitation(
 
     const earlierAttempt = state.invitations.find((invitation) => invitation.id === id);
     if (earlierAttempt && state.match.hostUserId === userId) return earlierAttempt;
-    if (id && (await selectInvitation(client, id))) throw createIdInUseError();
+    if (id && (await selectInvitation(client, id))) throw new IdInUseError();
     return inviteTeam(client, state, { id, team, userId }, now);
   });
 }

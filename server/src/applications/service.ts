@@ -7,6 +7,7 @@ import {
   getApproverId,
   getSlotLabel,
   getTransitionPermission,
+  IdInUseError,
   type Match,
   type NewApplication,
   RuleViolationError,
@@ -16,7 +17,7 @@ import type { PoolClient } from 'pg';
 import { hasBlock } from '../blocks';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { createIdInUseError, getMatch, notifyAboutMatch } from '../matches';
+import { getMatch, notifyAboutMatch } from '../matches';
 import { lockUserForShare } from '../users';
 import { approveApplication } from './approvals';
 import { declineApplication, withdrawApplication } from './departures';
@@ -38,7 +39,7 @@ export function createApplication(
 
     const earlierAttempt = state.applications.find((other) => other.id === id && other.userId === userId);
     if (earlierAttempt) return earlierAttempt;
-    if (id && (await selectApplication(client, id))) throw createIdInUseError();
+    if (id && (await selectApplication(client, id))) throw new IdInUseError();
     assertCanApply(state, viewer, input, now);
 
     const team = kind === 'team' ? viewer.ledTeam : null;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   assertIsTeamLeader,
   findNewMatchError,
+  IdInUseError,
   type MatchDetail,
   type NewMatch,
   padSlots,
@@ -13,7 +14,7 @@ import type { PoolClient } from 'pg';
 import { getMatchDetail, getMatchState, inviteTeam } from '../applications';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { createIdInUseError, insertMatch, insertSlots, selectMatch } from '../matches';
+import { insertMatch, insertSlots, selectMatch } from '../matches';
 import { getStadium } from '../stadiums';
 import { lockTeamForShare } from '../teams';
 import { lockUserForUpdate } from '../users';
@@ -47,7 +48,7 @@ export function createMatch(context: ServiceContext, userId: string, input: NewM
     const stadium = await getStadium(client, input.stadiumId);
 
     const match = { ...input, id, stadium, feeNote, notes, homeTeamId, hostUserId: userId };
-    if (!(await insertMatch(client, match, now))) throw createIdInUseError();
+    if (!(await insertMatch(client, match, now))) throw new IdInUseError();
     await insertSlots(client, id, padSlots(input));
     if (invitedTeam)
       await inviteTeam(client, await getMatchState(client, id, now), { team: invitedTeam, userId }, now);

@@ -1,4 +1,3 @@
-export { createIdInUseError } from './errors';
 export { describeMatch, notifyAboutMatch } from './notifications';
 export { decodeMatchCursor, getMatchSortKey, type MatchSortKey } from './pagination';
 export * from './queries';

@@ -1,8 +1,7 @@
-import type { Slot, SlotInput } from '@nearpost/domain';
+import { IdInUseError, type Slot, type SlotInput } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
 import { executeStatement, queryRows } from '../db/query';
-import { createIdInUseError } from './errors';
 
 export async function insertSlots(
   client: PoolClient,
@@ -18,7 +17,7 @@ export async function insertSlots(
      RETURNING id`,
     [matchId, JSON.stringify(slots)],
   );
-  if (rows.length < slots.length) throw createIdInUseError();
+  if (rows.length < slots.length) throw new IdInUseError();
 }
 
 export function deleteSlots(client: PoolClient, slots: Slot[]): Promise<void> {

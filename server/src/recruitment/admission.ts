@@ -4,7 +4,7 @@ import type { PoolClient } from 'pg';
 import { closeMercenaryApplications } from '../hosting';
 import { addTeamMember, lockTeamForUpdate } from '../teams';
 import { lockUserForUpdate } from '../users';
-import { updatePendingApplication } from './applicationQueries';
+import { updatePendingTeamApplication } from './applicationQueries';
 import { clearFreeAgentFlag } from './freeAgentQueries';
 import { updateActiveOffer } from './offerQueries';
 
@@ -29,7 +29,7 @@ export async function admitPlayer(
 ): Promise<void> {
   assertTeamHasSpace(team);
   const parties = { teamId: team.id, userId: user.id };
-  await updatePendingApplication(client, parties, 'approved');
+  await updatePendingTeamApplication(client, parties, 'approved');
   await updateActiveOffer(client, parties, 'accepted', now);
   await addTeamMember(client, team, user, now);
   await clearFreeAgentFlag(client, user.id);

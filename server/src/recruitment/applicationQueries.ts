@@ -3,28 +3,31 @@ import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
-import { buildTeamRequestSelect } from './requestSql';
+import { buildTeamRequestSql } from './requestSql';
 
-const SELECT_APPLICATIONS = buildTeamRequestSelect('team_applications', `'application' AS kind`);
+const SELECT_APPLICATIONS = buildTeamRequestSql('team_applications', `'application' AS kind`);
 
 type ApplicationRow = TeamApplication & { sequenceNumber: number };
 type ApplicationParties = Pick<TeamApplication, 'teamId' | 'userId'>;
 
-export function selectApplication(
+export function selectTeamApplication(
   database: Database,
   applicationId: string,
 ): Promise<TeamApplication | null> {
   return queryOptionalRow(database, `${SELECT_APPLICATIONS} WHERE request.id = $1`, [applicationId]);
 }
 
-export async function getApplication(database: Database, applicationId: string): Promise<TeamApplication> {
-  const application = await selectApplication(database, applicationId);
+export async function getTeamApplication(
+  database: Database,
+  applicationId: string,
+): Promise<TeamApplication> {
+  const application = await selectTeamApplication(database, applicationId);
   if (!application) throw new NotFoundError('application');
   return application;
 }
 
 /** Oldest first. */
-export function selectPendingApplications(
+export function selectPendingTeamApplications(
   database: Database,
   teamId: string,
   afterSequenceNumber: number | null,
@@ -40,7 +43,7 @@ export function selectPendingApplications(
 }
 
 /** Pending applications come first, so that the limit drops the oldest closed ones. */
-export function selectUserApplications(database: Database, userId: string): Promise<TeamApplication[]> {
+export function selectUserTeamApplications(database: Database, userId: string): Promise<TeamApplication[]> {
   return queryRows(
     database,
     `${SELECT_APPLICATIONS}
@@ -52,7 +55,7 @@ export function selectUserApplications(database: Database, userId: string): Prom
 }
 
 /** Returns false when `id` is taken, or the user has a pending application to the team. */
-export async function insertApplication(
+export async function insertTeamApplication(
   client: PoolClient,
   { id, teamId, userId }: ApplicationParties & { id: string },
   now: Date,
@@ -67,7 +70,7 @@ export async function insertApplication(
   return row !== null;
 }
 
-export function updatePendingApplication(
+export function updatePendingTeamApplication(
   client: PoolClient,
   { teamId, userId }: ApplicationParties,
   status: TeamApplicationStatus,

@@ -11,9 +11,9 @@ import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
-import { buildTeamRequestSelect } from './requestSql';
+import { buildTeamRequestSql } from './requestSql';
 
-const SELECT_OFFERS = buildTeamRequestSelect(
+const SELECT_OFFERS = buildTeamRequestSql(
   'offers',
   `'offer' AS kind, request.position, request.message, request.expires_at AS "expiresAt"`,
 );

@@ -1,7 +1,7 @@
 import type { TeamRequest } from '@nearpost/domain';
 
 import type { ServiceContext } from '../context';
-import { selectUserApplications } from './applicationQueries';
+import { selectUserTeamApplications } from './applicationQueries';
 import { selectUserOffers } from './offerQueries';
 
 /** The user's recent team applications and received offers, newest first. */
@@ -11,7 +11,7 @@ export async function listTeamRequests(
 ): Promise<TeamRequest[]> {
   const [offers, applications] = await Promise.all([
     selectUserOffers(pool, userId, clock.now()),
-    selectUserApplications(pool, userId),
+    selectUserTeamApplications(pool, userId),
   ]);
   return [...offers, ...applications].sort((first, second) =>
     second.createdAt.localeCompare(first.createdAt),

@@ -5,10 +5,7 @@ import { buildUserSummarySql } from '../users';
  * Builds the SELECT of the columns that applications and offers share, plus `extraColumns`.
  * The table's alias is `request`.
  */
-export function buildTeamRequestSelect(
-  tableName: 'team_applications' | 'offers',
-  extraColumns: string,
-): string {
+export function buildTeamRequestSql(tableName: 'team_applications' | 'offers', extraColumns: string): string {
   return `
     SELECT request.id, request.sequence_number AS "sequenceNumber", request.status,
            request.team_id AS "teamId", ${buildTeamSummarySql('teams')} AS team, teams.sport,
