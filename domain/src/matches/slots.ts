@@ -13,6 +13,10 @@ type SlotFields = Pick<NewMatch, 'type' | 'capacity' | 'slots'>;
 
 export type SlotChanges = { addedSlots: SlotInput[]; removedSlots: Slot[] };
 
+export function isSameSlotKind(first: SlotInput, second: SlotInput): boolean {
+  return first.side === second.side && first.position === second.position;
+}
+
 /** Returns every slot of the match: a general match pads its position slots with `ANY` up to `capacity`. */
 export function padSlots({ type, capacity, slots = [] }: SlotFields): SlotInput[] {
   const paddingCount = type === 'general' ? capacity - slots.length : 0;
@@ -34,7 +38,7 @@ export function mergeSlotFields(match: Match, update: MatchUpdate): SlotFields {
 
 /**
  * Computes the fewest changes that give `match` the host's `targetSlots`, keeping filled slots first.
- * A side that another leader manages is left alone unless `targetSlots` mentions it.
+ * A side that another leader manages is unchanged unless `targetSlots` includes it.
  */
 export function planSlotChanges(match: Match, targetSlots: SlotInput[]): SlotChanges {
   const sides = [...listManagedSides(match, match.hostUserId), ...targetSlots.map((slot) => slot.side)];
@@ -46,9 +50,7 @@ export function planSlotChanges(match: Match, targetSlots: SlotInput[]): SlotCha
 
   const addedSlots: SlotInput[] = [];
   for (const target of targetSlots) {
-    const index = unmatchedSlots.findIndex(
-      (slot) => slot.side === target.side && slot.position === target.position,
-    );
+    const index = unmatchedSlots.findIndex((slot) => isSameSlotKind(slot, target));
     if (index === -1) addedSlots.push(target);
     else unmatchedSlots.splice(index, 1);
   }

@@ -1,3 +1,3 @@
+export { SelectedDateProvider } from './components/SelectedDateProvider';
 export { MapScreen } from './screens/MapScreen';
 export { MatchesScreen } from './screens/MatchesScreen';
-export { SelectedDateProvider } from './SelectedDateProvider';

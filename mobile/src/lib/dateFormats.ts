@@ -50,6 +50,11 @@ export function formatTime(instant: Date | string, timeZone = getDeviceTimeZone(
   return getFormatter({ ...hourOptions, minute: '2-digit', timeZone }).format(new Date(instant));
 }
 
+/** For example "Sat 9 Jan, 19:00", in the device's time zone. */
+export function formatDateTime(instant: string): string {
+  return `${formatDate(instant, 'medium')}, ${formatTime(instant)}`;
+}
+
 /** Returns a label such as "Seoul time", or null when the device's clock shows the same time at `instant`. */
 export function getTimeZoneLabel(instant: Date | string, timeZone: string): string | null {
   if (formatTime(instant, timeZone) === formatTime(instant)) return null;

@@ -1,4 +1,5 @@
 import {
+  isSameSlotKind,
   POSITION_LABELS,
   type SlotInput,
   slotPositionSchema,
@@ -7,23 +8,22 @@ import {
   type Sport,
 } from '@nearpost/domain';
 
-function isSameKind(slot: SlotInput, kind: SlotInput): boolean {
-  return slot.side === kind.side && slot.position === kind.position;
-}
-
 export function countSlots(slots: SlotInput[], kind: SlotInput): number {
-  return slots.filter((slot) => isSameKind(slot, kind)).length;
+  return slots.filter((slot) => isSameSlotKind(slot, kind)).length;
 }
 
 export function replaceSlotCount(slots: SlotInput[], kind: SlotInput, count: number): SlotInput[] {
-  return [...slots.filter((slot) => !isSameKind(slot, kind)), ...Array.from({ length: count }, () => kind)];
+  return [
+    ...slots.filter((slot) => !isSameSlotKind(slot, kind)),
+    ...Array.from({ length: count }, () => kind),
+  ];
 }
 
 /** Orders by side, then from `GK` to `ANY`, so that equal sets of slots are equal lists. */
 export function sortSlots(slots: SlotInput[]): SlotInput[] {
   return slotSideSchema.options.flatMap((side) =>
     slotPositionSchema.options.flatMap((position) =>
-      slots.filter((slot) => isSameKind(slot, { side, position })),
+      slots.filter((slot) => isSameSlotKind(slot, { side, position })),
     ),
   );
 }

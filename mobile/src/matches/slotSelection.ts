@@ -1,18 +1,21 @@
-import type { Match, MatchDetail, Position, Slot, SlotInput } from '@nearpost/domain';
+import {
+  isSameSlotKind,
+  type Match,
+  type MatchDetail,
+  type Position,
+  type Slot,
+  type SlotInput,
+} from '@nearpost/domain';
 
 /** The first of `count` interchangeable empty slots. */
 export type SlotGroup = { slot: Slot; count: number };
 
 export type SlotSelection = { slot: Slot; onSelect(slot: Slot): void };
 
-function isSameKind(first: SlotInput, second: SlotInput): boolean {
-  return first.side === second.side && first.position === second.position;
-}
-
 export function groupEmptySlots(slots: Slot[]): SlotGroup[] {
   const groups: SlotGroup[] = [];
   for (const slot of slots.filter(({ filledBy }) => !filledBy)) {
-    const group = groups.find((candidate) => isSameKind(candidate.slot, slot));
+    const group = groups.find((candidate) => isSameSlotKind(candidate.slot, slot));
     if (group) group.count += 1;
     else groups.push({ slot, count: 1 });
   }
@@ -33,7 +36,7 @@ export function findSelectedSlot(
 ): Slot | undefined {
   const emptySlots = match.slots.filter((slot) => !slot.filledBy);
   return (
-    emptySlots.find((slot) => choice && isSameKind(slot, choice)) ??
+    emptySlots.find((slot) => choice && isSameSlotKind(slot, choice)) ??
     emptySlots.find((slot) => slot.position === 'ANY') ??
     emptySlots.find((slot) => positions.some((position) => position === slot.position)) ??
     emptySlots[0]

@@ -3,8 +3,8 @@ import type { TeamRequest } from '@nearpost/domain';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
 
-/** Confirms to the user who gave the request its current status. */
-export function confirmRequestChange({ status, team, user }: TeamRequest): void {
+/** Gives haptic and toast feedback to the user who has just set the request's `status`. */
+export function announceRequestStatus({ status, team, user }: TeamRequest): void {
   const messages = {
     pending: `Applied to ${team.name}`,
     approved: `${user.nickname} joined the team`,

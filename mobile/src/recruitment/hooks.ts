@@ -31,7 +31,7 @@ import {
   updateOffer,
   updateTeamApplication,
 } from './api';
-import { confirmRequestChange } from './confirmations';
+import { announceRequestStatus } from './confirmations';
 import { recruitmentKeys } from './queryKeys';
 
 /** The signed-in user's offers and team applications, newest first. */
@@ -78,7 +78,7 @@ export function useApplyToTeam(): UseMutationResult<TeamApplication, Error, NewT
   const api = useApi();
   return useMutation({
     mutationFn: (application) => applyToTeam(api, application),
-    onSuccess: confirmRequestChange,
+    onSuccess: announceRequestStatus,
   });
 }
 
@@ -88,7 +88,7 @@ export function useUpdateTeamApplication(
   const api = useApi();
   return useMutation({
     mutationFn: (status) => updateTeamApplication(api, applicationId, { status }),
-    onSuccess: confirmRequestChange,
+    onSuccess: announceRequestStatus,
   });
 }
 
@@ -98,7 +98,7 @@ export function useSendOffer(onSuccess: () => void): UseMutationResult<Offer, Er
   return useMutation({
     mutationFn: (offer) => sendOffer(api, offer),
     onSuccess(offer) {
-      confirmRequestChange(offer);
+      announceRequestStatus(offer);
       onSuccess();
     },
   });
@@ -108,7 +108,7 @@ export function useUpdateOffer(offerId: string): UseMutationResult<Offer, Error,
   const api = useApi();
   return useMutation({
     mutationFn: (status) => updateOffer(api, offerId, { status }),
-    onSuccess: confirmRequestChange,
+    onSuccess: announceRequestStatus,
   });
 }
 

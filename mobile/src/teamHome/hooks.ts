@@ -1,8 +1,7 @@
 import type { Team, TeamDetail, TeamFields } from '@nearpost/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
+import { useClientId } from '@/lib/useClientId';
 import { useApi, useSession } from '@/session';
 
 import {
@@ -23,7 +22,7 @@ export function useSaveTeam(
   onSuccess: () => void,
 ): UseMutationResult<void, Error, TeamSubmission> {
   const api = useApi();
-  const [newTeamId] = useState(() => randomUUID());
+  const { id: newTeamId } = useClientId();
   return useMutation({
     async mutationFn({ fields, logoChange }) {
       const { id } = team

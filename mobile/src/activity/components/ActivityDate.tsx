@@ -15,13 +15,13 @@ export function ActivityDate({ match: { startAt, stadium }, now }: Props): React
   const date = getLocalDate(startAt, stadium.timeZone);
   const today = getLocalDate(now, stadium.timeZone);
   const offsetMs = Date.parse(date) - Date.parse(today);
-  const isInComingWeek = offsetMs > 0 && offsetMs < WEEK_MS;
+  const isWithinNextWeek = offsetMs > 0 && offsetMs < WEEK_MS;
   const [year, , day] = date.split('-');
 
   return (
     <View className="min-w-9 items-center">
       <Text variant="caption" color="muted">
-        {date === today ? 'Today' : formatLocalDate(date, isInComingWeek ? 'weekday' : 'month')}
+        {date === today ? 'Today' : formatLocalDate(date, isWithinNextWeek ? 'weekday' : 'month')}
       </Text>
       <Text variant="header" weight="extrabold">
         {Number(day)}

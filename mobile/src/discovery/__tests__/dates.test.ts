@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@nearpost/domain';
 import { act, renderHook } from '@testing-library/react-native';
 
+import { SelectedDateProvider } from '../components/SelectedDateProvider';
 import { listStripDates } from '../matchDays';
-import { SelectedDateProvider, useSelectedDate } from '../SelectedDateProvider';
+import { useSelectedDate } from '../selectedDateContext';
 
 describe('useSelectedDate', () => {
   beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-05T23:59:30+09:00') }));

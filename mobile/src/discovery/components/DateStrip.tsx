@@ -6,7 +6,7 @@ import { formatLocalDate } from '@/lib/dateFormats';
 import { GUTTER } from '@/theme/measures';
 
 import { getMatchCount, listStripDates } from '../matchDays';
-import type { DateSelection } from '../SelectedDateProvider';
+import type { DateSelection } from '../selectedDateContext';
 import { DATE_CELL_WIDTH, DateCell } from './DateCell';
 
 const ITEM_WIDTH = DATE_CELL_WIDTH + 6;

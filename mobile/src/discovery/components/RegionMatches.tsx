@@ -12,7 +12,7 @@ import { FLOATING_SHADOW } from '@/theme/shadows';
 
 import { useAdjacentDayPrefetch, useMatchDays, useMatches } from '../hooks';
 import { findNextMatchDate, getMatchCount } from '../matchDays';
-import { useSelectedDate } from '../SelectedDateProvider';
+import { useSelectedDate } from '../selectedDateContext';
 import { DateStrip } from './DateStrip';
 import { MatchesHeader } from './MatchesHeader';
 import { MatchListHeader } from './MatchListHeader';

@@ -17,7 +17,7 @@ import { useDistanceOrigin } from '@/stadiums';
 
 import { useMatchDays, useStadiumPins } from '../hooks';
 import { formatMatchCount } from '../matchDays';
-import { useSelectedDate } from '../SelectedDateProvider';
+import { useSelectedDate } from '../selectedDateContext';
 import { useMapCamera } from '../useMapCamera';
 import { DateStrip } from './DateStrip';
 import { LocationBanner } from './LocationBanner';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatTime } from '@/lib/dateFormats';
+import { formatDateTime } from '@/lib/dateFormats';
 import { useCurrentUser } from '@/session';
 
 import { Bench } from './Bench';
@@ -50,7 +50,7 @@ export function FormationView({ formation }: Props): ReactNode {
         <View className="flex-row items-center justify-between gap-3 px-gutter py-3">
           <Chip label={formation.preset} tone="accent" />
           <Text variant="caption" color="muted" className="shrink">
-            Shared {formatDate(updatedAt, 'medium')}, {formatTime(updatedAt)}
+            Shared {formatDateTime(updatedAt)}
           </Text>
         </View>
         <View className="grow px-gutter">

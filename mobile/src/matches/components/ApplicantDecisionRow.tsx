@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 
+import { useUpdateApplication } from '../hooks';
 import { getApplicantName } from '../labels';
-import { useUpdateApplication } from '../mutations';
 import { ApplicantRow } from './ApplicantRow';
 
 type Props = { application: ApplicationDetail; sport: Sport };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 
-import { useUpdateInvitation } from '../mutations';
+import { useUpdateInvitation } from '../hooks';
 
 type Props = { invitationId: string; size?: 'large' | 'small' };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
-import { useUpdateApplication } from '../mutations';
+import { useUpdateApplication } from '../hooks';
 
 type Props = { application: Application; onClose(): void };
 

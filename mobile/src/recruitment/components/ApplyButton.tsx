@@ -1,15 +1,15 @@
 import type { Team } from '@nearpost/domain';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useClientId } from '@/lib/useClientId';
 
 import { useApplyToTeam } from '../hooks';
 
 type Props = { team: Team; size: 'small' | 'large'; isDisabled?: boolean };
 
 export function ApplyButton({ team, size, isDisabled }: Props): ReactNode {
-  const [id, setId] = useState(() => randomUUID());
+  const { id, renewId } = useClientId();
   const mutation = useApplyToTeam();
 
   return (
@@ -19,7 +19,7 @@ export function ApplyButton({ team, size, isDisabled }: Props): ReactNode {
       size={size}
       isDisabled={isDisabled}
       isLoading={mutation.isPending}
-      onPress={() => mutation.mutate({ id, teamId: team.id }, { onSuccess: () => setId(randomUUID()) })}
+      onPress={() => mutation.mutate({ id, teamId: team.id }, { onSuccess: renewId })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatTime } from '@/lib/dateFormats';
+import { formatDate, formatDateTime } from '@/lib/dateFormats';
 import { useNow } from '@/lib/useNow';
 import { useCurrentUser } from '@/session';
 
@@ -58,7 +58,7 @@ export function OfferDetails({ offer, onRefresh }: Props): ReactNode {
               icon="time-outline"
               tone="accent"
               title={formatTimeLeft(expiresAt, now)}
-              subtitle={`Expires ${formatDate(expiresAt, 'medium')}, ${formatTime(expiresAt)}`}
+              subtitle={`Expires ${formatDateTime(expiresAt)}`}
             />
           ) : (
             <Row

@@ -7,14 +7,14 @@ import {
   type SlotPosition,
   type Team,
 } from '@nearpost/domain';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import { useClientId } from '@/lib/useClientId';
 import { type StoredValue, useDraftAutosave } from '@/session';
 
 import { useSendOffer } from '../hooks';
@@ -29,7 +29,7 @@ type Props = {
 };
 
 export function OfferForm({ team, freeAgent, defaultPosition, draft, onSent }: Props): ReactNode {
-  const [id] = useState(() => randomUUID());
+  const { id } = useClientId();
   const mutation = useSendOffer(() => draft.saveValue(null));
   const form = useForm<OfferFields>({
     resolver: zodResolver(offerFieldsSchema),

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Coordinates, newStadiumSchema, type Stadium } from '@nearpost/domain';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -8,6 +7,7 @@ import type { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { showFormError } from '@/lib/formErrors';
+import { useClientId } from '@/lib/useClientId';
 import { RegionField } from '@/regions';
 import { type StoredValue, useDraftAutosave } from '@/session';
 
@@ -25,7 +25,7 @@ type Props = {
 };
 
 export function NewStadiumForm({ pin, defaultRegionId, draft, onAdd }: Props): ReactNode {
-  const [id] = useState(() => randomUUID());
+  const { id } = useClientId();
   const [regionId, setRegionId] = useState(defaultRegionId);
   const addStadium = useAddStadium();
   const form = useForm({

@@ -6,14 +6,14 @@ import {
   type MatchDetail,
   type Slot,
 } from '@nearpost/domain';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { useClientId } from '@/lib/useClientId';
 
+import { useCreateApplication } from '../../hooks';
 import { formatStartDateTime } from '../../labels';
-import { useCreateApplication } from '../../mutations';
 import { ActionHint } from '../ActionHint';
 import { OverlapBanner } from './OverlapBanner';
 
@@ -48,8 +48,7 @@ function describeDeadline(match: MatchDetail): string {
 }
 
 export function ApplyBar({ match, selectedSlot }: Props): ReactNode {
-  // A retry after a timeout sends the same id.
-  const [id] = useState(randomUUID);
+  const { id } = useClientId();
   const { mutate: createApplication, isPending, variables } = useCreateApplication();
   const options = listApplyOptions(match, selectedSlot);
   const mainPermission = options[0].permission;

@@ -8,23 +8,22 @@ import {
   type TeamSide,
   teamSideSchema,
 } from '@nearpost/domain';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { useClientId } from '@/lib/useClientId';
 
-import { useAddSlot } from '../../mutations';
+import { useAddSlot } from '../../hooks';
 
 const SIDE_OPTIONS = teamSideSchema.options.map((value) => ({ value, label: TEAM_SIDE_LABELS[value] }));
 
 type Props = { match: Match; managedSides: SlotSide[]; onClose(): void };
 
 export function AddSlotSheet({ match, managedSides, onClose }: Props): ReactNode {
-  // A retry after a timeout sends the same id.
-  const [id] = useState(randomUUID);
+  const { id } = useClientId();
   const [side, setSide] = useState<TeamSide>(managedSides.includes('home') ? 'home' : 'away');
   const [position, setPosition] = useState<SlotPosition>('ANY');
   const { mutate: addSlot, isPending } = useAddSlot(match.id);

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
+import { useUpdateApplication } from '../../hooks';
 import { getApplicantName } from '../../labels';
-import { useUpdateApplication } from '../../mutations';
 import { ApplicantRow } from '../ApplicantRow';
 
 const ATTENDANCE_OPTIONS = [

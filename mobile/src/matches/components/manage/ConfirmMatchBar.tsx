@@ -4,7 +4,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
-import { useUpdateMatch } from '../../mutations';
+import { useUpdateMatch } from '../../hooks';
 
 type Props = { matchId: string };
 

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 
-import { useRemoveSlot } from '../../mutations';
+import { useRemoveSlot } from '../../hooks';
 
 type Props = { slot: Slot; sport: Sport };
 

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 
-import { useUpdateMatch } from '../../mutations';
+import { useUpdateMatch } from '../../hooks';
 
 type Props = { match: MatchDetail };
 

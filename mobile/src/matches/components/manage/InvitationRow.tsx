@@ -5,7 +5,7 @@ import { Crest } from '@/components/ui/Crest';
 import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 
-import { useUpdateInvitation } from '../../mutations';
+import { useUpdateInvitation } from '../../hooks';
 
 type Props = { invitation: MatchInvitation };
 

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { TeamPickerSheet } from '@/teams';
 
-import { useCreateInvitation } from '../../mutations';
+import { useCreateInvitation } from '../../hooks';
 import { InvitationRow } from './InvitationRow';
 import { ParticipantRow } from './ParticipantRow';
 

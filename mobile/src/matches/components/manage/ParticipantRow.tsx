@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
 
+import { useUpdateApplication } from '../../hooks';
 import { getApplicantName } from '../../labels';
-import { useUpdateApplication } from '../../mutations';
 import { ApplicantRow } from '../ApplicantRow';
 
 type Props = { application: ApplicationDetail; sport: Sport };

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 
-import { useUpdateMatch } from '../../mutations';
+import { useUpdateMatch } from '../../hooks';
 
 type Props = { match: Match };
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchCurrentUser } from './api';
-import { sessionKeys } from './queryKeys';
-import { useSession } from './sessionContext';
+import { fetchCurrentUser } from '../api';
+import { sessionKeys } from '../queryKeys';
+import { useSession } from '../sessionContext';
 
 /** Keeps the session's user equal to the server's, which another phone or a team action can change. */
 export function UserRefresher(): null {

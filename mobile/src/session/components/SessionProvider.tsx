@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/services';
 
-import { SessionContext } from './sessionContext';
-import { SessionManager } from './sessionManager';
+import { SessionContext } from '../sessionContext';
+import { SessionManager } from '../sessionManager';
 import { UserRefresher } from './UserRefresher';
 
 type Props = { children: ReactNode };

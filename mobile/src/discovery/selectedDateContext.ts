@@ -1,18 +1,10 @@
 import { getLocalDate } from '@nearpost/domain';
-import { createContext, type ReactNode, use, useState } from 'react';
+import { createContext, use } from 'react';
 
 import { useNow } from '@/lib/useNow';
 
 /** The date is null until the user selects one. */
-const SelectedDateContext = createContext<[string | null, (date: string) => void] | null>(null);
-
-type Props = { children: ReactNode };
-
-/** Holds the date that Matches and Map share. */
-export function SelectedDateProvider({ children }: Props): ReactNode {
-  const state = useState<string | null>(null);
-  return <SelectedDateContext value={state}>{children}</SelectedDateContext>;
-}
+export const SelectedDateContext = createContext<[string | null, (date: string) => void] | null>(null);
 
 export type DateSelection = { today: string; date: string; selectDate(date: string): void };
 
