@@ -1,13 +1,8 @@
 import { type MatchPeriod, MAX_MATCH_DURATION_MIN, PAGE_SIZE, type TeamSide } from '@nearpost/domain';
 
 import { type Database, queryRows } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
-import {
-  MATCH_SUMMARY_COLUMNS,
-  MATCH_SUMMARY_JOINS,
-  type MatchSortKey,
-  type MatchSummaryRow,
-} from '../matches';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
+import { MATCH_SUMMARY_COLUMNS, MATCH_SUMMARY_JOINS, type MatchSummaryRow } from '../matches';
 
 // In every statement, $1 is the user's id, $2 is the time, and ($3, $4) is the sort key that precedes the page.
 
@@ -91,7 +86,7 @@ export type ActivityRow = MatchSummaryRow & {
 /** A match is in `past` when it concerns the user and is not in `upcoming`, whatever its date. */
 export function selectActivityRows(
   database: Database,
-  { userId, period, sortKey }: { userId: string; period: MatchPeriod; sortKey: MatchSortKey },
+  { userId, period, sortKey }: { userId: string; period: MatchPeriod; sortKey: InstantSortKey },
   now: Date,
 ): Promise<ActivityRow[]> {
   return queryRows(database, SELECT_ACTIVITY[period], [userId, now, ...sortKey]);

@@ -1,7 +1,7 @@
 import type { BlockedPlayer } from '@nearpost/domain';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 
 export type Block = { blockerId: string; blockedId: string };
 
@@ -35,15 +35,15 @@ export function deleteBlock(database: Database, { blockerId, blockedId }: Block)
 export function selectBlockedPlayers(
   database: Database,
   blockerId: string,
-  before: Pick<BlockedPlayer, 'blockedAt' | 'id'> | null,
+  before: InstantSortKey,
 ): Promise<BlockedPlayer[]> {
   return queryRows(
     database,
     `SELECT u.id, u.nickname, u.positions, u.avatar_url AS "avatarUrl", b.created_at AS "blockedAt"
      FROM blocks b JOIN users u ON u.id = b.blocked_id
-     WHERE b.blocker_id = $1 AND ($2::timestamptz IS NULL OR (b.created_at, u.id) < ($2, $3::uuid))
+     WHERE b.blocker_id = $1 AND (b.created_at, u.id) < ($2, $3)
      ORDER BY b.created_at DESC, u.id DESC
      LIMIT ${PAGE_ROW_LIMIT}`,
-    [blockerId, before?.blockedAt, before?.id],
+    [blockerId, ...before],
   );
 }

@@ -1,10 +1,16 @@
-import { type Page, PAGE_SIZE } from '@nearpost/domain';
-import type { ZodType } from 'zod';
+import { idSchema, instantSchema, type Page, PAGE_SIZE } from '@nearpost/domain';
+import { z, type ZodType } from 'zod';
 
 import { InvalidFieldError } from './errors';
 
 /** The `LIMIT` of a paged query. The extra row shows that another page exists. */
 export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const instantSortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** The sort key of a list that is ordered by an instant, then by id. */
+export type InstantSortKey = [instant: string, id: string];
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
@@ -18,6 +24,16 @@ export function decodeCursor<SortKey>(cursor: string | undefined, schema: ZodTyp
   } catch {
     throw new InvalidFieldError('cursor', 'This list has changed. Refresh it and try again.');
   }
+}
+
+/** Returns the exclusive lower bound of a page in ascending order. */
+export function decodeOldestFirstCursor(cursor: string | undefined): InstantSortKey {
+  return decodeCursor(cursor, instantSortKeySchema) ?? ['-infinity', NIL_UUID];
+}
+
+/** Returns the exclusive upper bound of a page in descending order. */
+export function decodeNewestFirstCursor(cursor: string | undefined): InstantSortKey {
+  return decodeCursor(cursor, instantSortKeySchema) ?? ['infinity', NIL_UUID];
 }
 
 /** Builds a page from at most `PAGE_ROW_LIMIT` rows. */

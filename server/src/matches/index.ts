@@ -1,5 +1,5 @@
 export { describeMatch, notifyAboutMatch } from './notifications';
-export { decodeMatchCursor, getMatchSortKey, type MatchSortKey } from './pagination';
+export { decodeMatchCursor, getMatchSortKey } from './pagination';
 export * from './queries';
 export { createMatchesRouter } from './routes';
 export * from './slotQueries';

@@ -1,8 +1,7 @@
 import type { MatchPeriod, TeamMatchRecord, TeamResult } from '@nearpost/domain';
 
 import { type Database, queryRow, queryRows } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
-import type { MatchSortKey } from './pagination';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 import {
   buildTeamLookupSql,
   MATCH_SUMMARY_COLUMNS,
@@ -31,7 +30,7 @@ const SELECT_TEAM_MATCHES: Record<MatchPeriod, string> = {
 
 export function selectTeamMatches(
   database: Database,
-  { teamId, period, sortKey }: { teamId: string; period: MatchPeriod; sortKey: MatchSortKey },
+  { teamId, period, sortKey }: { teamId: string; period: MatchPeriod; sortKey: InstantSortKey },
   now: Date,
 ): Promise<MatchSummaryRow[]> {
   return queryRows(database, SELECT_TEAM_MATCHES[period], [teamId, now, ...sortKey]);

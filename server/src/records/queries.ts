@@ -2,7 +2,7 @@ import { type MatchRecord, NotFoundError, type ServerRecord } from '@nearpost/do
 import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 
 const SELECT_USER_RECORDS = `
   SELECT id, user_id AS "userId", match_id AS "matchId", source, started_at AS "startedAt", ended_at AS "endedAt",
@@ -14,8 +14,6 @@ const SELECT_USER_RECORDS = `
      WHERE matches.id = records.match_id) AS "matchLabel"
   FROM records
   WHERE user_id = $1`;
-
-export type RecordSortKey = [startedAt: string, id: string];
 
 /** Another user's record is indistinguishable from one that does not exist. */
 export async function getRecord(database: Database, userId: string, recordId: string): Promise<ServerRecord> {
@@ -31,13 +29,12 @@ export async function getRecord(database: Database, userId: string, recordId: st
 export function selectRecords(
   database: Database,
   userId: string,
-  after: RecordSortKey | null,
+  before: InstantSortKey,
 ): Promise<ServerRecord[]> {
-  const [startedAt, id] = after ?? ['infinity', null];
   return queryRows(
     database,
     `${SELECT_USER_RECORDS} AND (started_at, id) < ($2, $3) ORDER BY started_at DESC, id DESC LIMIT ${PAGE_ROW_LIMIT}`,
-    [userId, startedAt, id],
+    [userId, ...before],
   );
 }
 

@@ -1,6 +1,4 @@
 import {
-  idSchema,
-  instantSchema,
   isMatchParticipant,
   type MatchRecord,
   NotFoundError,
@@ -9,11 +7,10 @@ import {
   RuleViolationError,
   type ServerRecord,
 } from '@nearpost/domain';
-import { z } from 'zod';
 
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeNewestFirstCursor } from '../http/pagination';
 import { selectMatch } from '../matches';
 import { lockUserForShare, lockUserForUpdate } from '../users';
 import {
@@ -24,8 +21,6 @@ import {
   selectRecords,
   updateRecordMatch,
 } from './queries';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 async function canLinkMatch(
   context: ServiceContext,
@@ -42,7 +37,7 @@ export async function listRecords(
   userId: string,
   { cursor }: PageQuery,
 ): Promise<Page<ServerRecord>> {
-  const records = await selectRecords(context.pool, userId, decodeCursor(cursor, sortKeySchema));
+  const records = await selectRecords(context.pool, userId, decodeNewestFirstCursor(cursor));
   return buildPage(records, ({ startedAt, id }) => [startedAt, id]);
 }
 

@@ -7,8 +7,7 @@ import {
 } from '@nearpost/domain';
 
 import { type Database, executeStatement, queryOptionalRow, queryRowsUnprepared } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
-import type { NewestFirstSortKey } from '../teams';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 
 // These conditions on `users` read the parameters $1 to $4, which getScoutParameters returns.
 const IS_AVAILABLE = `
@@ -40,7 +39,7 @@ export async function getOfferRecipient(
   return recipient;
 }
 
-type FreeAgentFilter = Omit<FreeAgentQuery, 'cursor'> & { before: NewestFirstSortKey };
+type FreeAgentFilter = Omit<FreeAgentQuery, 'cursor'> & { before: InstantSortKey };
 
 /** Newest account first. */
 export function selectFreeAgents(

@@ -18,9 +18,9 @@ import { z } from 'zod';
 
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeCursor, decodeNewestFirstCursor } from '../http/pagination';
 import { insertNotifications } from '../notifications';
-import { decodeNewestFirstCursor, getTeam } from '../teams';
+import { getTeam } from '../teams';
 import { admitPlayer, lockPlayerAndTeam } from './admission';
 import { getOfferRecipient, selectFreeAgents } from './freeAgentQueries';
 import { buildOfferNotification } from './notifications';

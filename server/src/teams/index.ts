@@ -11,4 +11,3 @@ export {
 } from './queries';
 export { createTeamsRouter } from './routes';
 export { createTeam, getTeamDetail } from './service';
-export { decodeNewestFirstCursor, type NewestFirstSortKey } from './sortKey';

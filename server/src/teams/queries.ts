@@ -17,8 +17,7 @@ import {
   queryRows,
   queryRowsUnprepared,
 } from '../db/query';
-import { PAGE_ROW_LIMIT } from '../http/pagination';
-import type { NewestFirstSortKey } from './sortKey';
+import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 
 const TEAM_COLUMNS = `
   teams.id, teams.name, teams.logo_url AS "logoUrl", teams.sport, teams.region,
@@ -75,7 +74,7 @@ export function selectTeamListings(
   database: Database,
   userId: string,
   { region, sport, query = '', includeClosed = false }: TeamQuery,
-  before: NewestFirstSortKey,
+  before: InstantSortKey,
 ): Promise<TeamListingRow[]> {
   // The best index depends on `region`, and on how many names contain `query`.
   return queryRowsUnprepared(

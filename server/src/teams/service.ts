@@ -17,7 +17,7 @@ import type { PoolClient } from 'pg';
 import type { ServiceContext } from '../context';
 import type { Database } from '../db/query';
 import { runInTransaction } from '../db/transaction';
-import { buildPage } from '../http/pagination';
+import { buildPage, decodeNewestFirstCursor } from '../http/pagination';
 import { insertImage } from '../images';
 import { assertRegionExists } from '../regions';
 import { lockUserForUpdate } from '../users';
@@ -32,7 +32,6 @@ import {
   updateTeamColumns,
   updateTeamLogo,
 } from './queries';
-import { decodeNewestFirstCursor } from './sortKey';
 
 /** Includes a disbanded team, which past matches still link to. */
 export async function getTeamDetail(database: Database, teamId: string): Promise<TeamDetail> {
