@@ -2,7 +2,7 @@ import type { GeneralMatchOptions, MatchSeeder, TeamMatchOptions } from './match
 import type { DemoNickname } from './players';
 
 /** Days from today. No demo match falls on it, so that the empty state can be seen. */
-export const EMPTY_DAY_OFFSET = 3;
+const EMPTY_DAY_OFFSET = 3;
 const DAY_COUNT = 14;
 
 /** Players who are not test logins, so that the calendar leaves each login's activity readable. */

@@ -6,7 +6,7 @@ import { regionIdSchema } from '../regions';
 import { bboxSchema, type Stadium } from '../stadiums';
 
 /** `mercenary` selects the team matches that have an empty slot. */
-export const matchFilterSchema = z.object({
+const matchFilterSchema = z.object({
   type: z.enum([...matchTypeSchema.options, 'mercenary']).optional(),
   sport: sportSchema.optional(),
 });

@@ -4,21 +4,12 @@ import { idSchema, instantSchema } from '../common';
 
 export const MAX_RECORD_EVENT_COUNT = 500;
 
-export const recordSourceSchema = z.enum(['watch', 'phone']);
-export type RecordSource = z.infer<typeof recordSourceSchema>;
+const recordSourceSchema = z.enum(['watch', 'phone']);
 
-export const recordEventTypeSchema = z.enum([
-  'start',
-  'goal',
-  'assist',
-  'break',
-  'resume',
-  'next_segment',
-  'end',
-]);
+const recordEventTypeSchema = z.enum(['start', 'goal', 'assist', 'break', 'resume', 'next_segment', 'end']);
 export type RecordEventType = z.infer<typeof recordEventTypeSchema>;
 
-export const recordEventSchema = z.object({
+const recordEventSchema = z.object({
   type: recordEventTypeSchema,
   at: instantSchema,
   segmentIndex: z.int().min(0),
@@ -26,7 +17,6 @@ export const recordEventSchema = z.object({
 export type RecordEvent = z.infer<typeof recordEventSchema>;
 
 const recordSegmentSchema = z.object({ index: z.int().min(0), startAt: instantSchema, endAt: instantSchema });
-export type RecordSegment = z.infer<typeof recordSegmentSchema>;
 
 function isChronological(instants: string[]): boolean {
   return instants.every((instant, index) => instant >= (instants[index - 1] ?? instant));

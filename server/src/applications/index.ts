@@ -1,7 +1,7 @@
 export { settleDueMatches } from './deadlines';
 export { closeTeamMemberApplications, withdrawApplication, withdrawPlayerApplications } from './departures';
 export { closeInvitations, selectInvitedLeaderIds } from './invitationQueries';
-export { createInvitation, inviteTeam, updateInvitation } from './invitationService';
+export { inviteTeam } from './invitationService';
 export { getMatchDetail } from './matchDetail';
 export { getMatchState, lockMatchState } from './matchState';
 export {

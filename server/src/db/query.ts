@@ -1,4 +1,4 @@
-import pg from 'pg';
+import type pg from 'pg';
 
 /** The pool, or the client of a transaction. */
 export type Database = pg.Pool | pg.PoolClient;
@@ -57,8 +57,4 @@ export async function executeStatement(
   values: unknown[] = [],
 ): Promise<void> {
   await queryRows(database, sql, values);
-}
-
-export function isUniqueViolation(error: unknown, constraintName: string): boolean {
-  return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraintName;
 }

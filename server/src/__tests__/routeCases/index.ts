@@ -7,7 +7,7 @@ import { RECORD_CASES } from './records';
 import type { RouteCase } from './routeCase';
 import { TEAM_CASES } from './teams';
 
-export { arrangeRequest, type RouteCase, type RouteRequest, sendRequest } from './routeCase';
+export { arrangeRequest, type RouteCase, sendRequest } from './routeCase';
 
 /** At least one case for each route. Include optional fields: the malformed input tests replace each field. */
 export const ROUTE_CASES: RouteCase[] = [
