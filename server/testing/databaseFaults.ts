@@ -11,11 +11,20 @@ export function runWithBlockedWrites<Result>(pool: Pool, tableName: string, body
   });
 }
 
+/** Counts the connections to the database of `pool` that wait for a lock. `applicationName` filters them. */
+export async function countBlockedConnections(pool: Pool, applicationName?: string) {
+  const { rows } = await pool.query(
+    `SELECT FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'
+       AND ($1::text IS NULL OR application_name = $1)`,
+    [applicationName],
+  );
+  return rows.length;
+}
+
 /** Resolves when a connection to the database of `pool` that has `applicationName` waits for a lock. */
 export async function waitForBlockedQuery(pool: Pool, applicationName: string) {
-  const sql = `SELECT FROM pg_stat_activity
-               WHERE datname = current_database() AND application_name = $1 AND wait_event_type = 'Lock'`;
-  await vi.waitUntil(async () => (await pool.query(sql, [applicationName])).rowCount, { timeout: 20_000 });
+  await vi.waitUntil(() => countBlockedConnections(pool, applicationName), { timeout: 20_000 });
 }
 
 /** Terminates the connections to the database of `pool` that have `applicationName`. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AuthResult, SessionTokens, User, UserUpdate } from '@nearpost/domain';
+import type { AuthResult, Credentials, SessionTokens, User, UserUpdate } from '@nearpost/domain';
 
 import type { TestServer } from '../testServer';
 import { LONDON } from './regions';
@@ -27,4 +27,20 @@ export async function createPlayer(server: TestServer, update: UserUpdate = {}):
 
   const updatedUser = await getSuccessBody<User>(api.patch('/users/me').send(profile));
   return { ...updatedUser, password: credentials.password, tokens, accessToken, api };
+}
+
+export function sendSignIn(server: TestServer, { email, password }: Credentials) {
+  return server.guest.post('/auth/login').send({ email, password });
+}
+
+export function sendAccountDeletion({ api, password }: TestPlayer) {
+  return api.delete('/users/me').send({ password });
+}
+
+export function deleteAccount(player: TestPlayer) {
+  return sendAccountDeletion(player).expect(204);
+}
+
+export function blockPlayer(blocker: TestPlayer, player: TestPlayer) {
+  return blocker.api.put(`/blocks/${player.id}`).expect(204);
 }

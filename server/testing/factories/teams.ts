@@ -53,6 +53,18 @@ export async function getTeamMemberIds(viewer: TestPlayer, team: Team) {
   return (await getTeamDetail(viewer, team)).members.map((member) => member.userId);
 }
 
+export function sendMemberRemoval(actor: TestPlayer, team: Team, member: TestPlayer) {
+  return actor.api.delete(`/teams/${team.id}/members/${member.id}`);
+}
+
 export function leaveTeam(member: TestPlayer, team: Team) {
-  return getSuccessBody(member.api.delete(`/teams/${team.id}/members/${member.id}`));
+  return getSuccessBody(sendMemberRemoval(member, team, member));
+}
+
+export function sendLeadershipTransfer(leader: TestPlayer, team: Team, successor: TestPlayer) {
+  return leader.api.put(`/teams/${team.id}/leader`).send({ userId: successor.id });
+}
+
+export function sendTeamDisbanding(leader: TestPlayer, team: Team) {
+  return leader.api.delete(`/teams/${team.id}`);
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
+import { blockPlayer, createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
 import { createTeam } from '../../../../server/testing/factories/teams';
 import { enterText, pressButton, pressControl } from '../../../testing/actions';
@@ -113,7 +113,7 @@ describe('another player', () => {
   });
 
   it('is unblocked from Blocked players', async () => {
-    await player.api.put(`/blocks/${otherPlayer.id}`);
+    await blockPlayer(player, otherPlayer);
     await openProfileTab();
     await pressButton('Blocked players');
 

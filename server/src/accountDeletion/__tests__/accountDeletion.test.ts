@@ -12,9 +12,19 @@ import {
   updateMatch,
 } from '../../../testing/factories/matches';
 import { getNotificationKinds } from '../../../testing/factories/notifications';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import {
+  createPlayer,
+  deleteAccount,
+  sendAccountDeletion,
+  type TestPlayer,
+} from '../../../testing/factories/players';
 import { createSocialGrant, signInWithProvider } from '../../../testing/factories/socialAuth';
-import { addTeamMember, createTeam, getTeamDetail } from '../../../testing/factories/teams';
+import {
+  addTeamMember,
+  createTeam,
+  getTeamDetail,
+  sendLeadershipTransfer,
+} from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer({ hasIdentityProvider: true });
@@ -25,7 +35,6 @@ beforeEach(async () => {
   [user, otherUser] = await Promise.all([createPlayer(server), createPlayer(server)]);
 });
 
-const deleteUser = () => user.api.delete('/users/me').send({ password: user.password }).expect(204);
 const getIsDeleted = async (userId: string) =>
   (await server.guest.get(`/users/${userId}/deletion`)).body.isDeleted;
 
@@ -40,9 +49,7 @@ describe('reauthentication', () => {
   });
 
   it('responds 401, not 403, to the second of two concurrent deletions', async () => {
-    const sendDeletion = () => user.api.delete('/users/me').send({ password: user.password });
-
-    const responses = await Promise.all([sendDeletion(), sendDeletion()]);
+    const responses = await Promise.all([sendAccountDeletion(user), sendAccountDeletion(user)]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 401]);
   });
@@ -74,13 +81,13 @@ describe('GET /users/:id/deletion', () => {
 
 describe('sessions', () => {
   it('invalidates access tokens', async () => {
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await user.api.get('/notifications')).status).toBe(401);
   });
 
   it('invalidates refresh tokens', async () => {
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await server.guest.post('/auth/refresh').send(user.tokens)).status).toBe(401);
   });
@@ -88,13 +95,13 @@ describe('sessions', () => {
   it('disconnects sockets', async () => {
     const { socket } = await connectChatClient(server, user.accessToken);
 
-    await deleteUser();
+    await deleteAccount(user);
 
     await expect.poll(() => socket.connected, { timeout: 30_000 }).toBe(false);
   });
 
   it('frees the email for a new account', async () => {
-    await deleteUser();
+    await deleteAccount(user);
 
     const response = await server.guest
       .post('/auth/register')
@@ -109,7 +116,7 @@ describe('matches', () => {
     const match = await createMatch(server, otherUser, { capacity: 1 });
     await addParticipant(otherUser, user, match);
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await getMatchDetail(otherUser, match)).status).toBe('open');
   });
@@ -117,7 +124,7 @@ describe('matches', () => {
   it('cancels a future hosted match with a notification', async () => {
     await addParticipant(user, otherUser, await createMatch(server, user));
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect(await getNotificationKinds(otherUser)).toContain('cancellation');
   });
@@ -127,7 +134,7 @@ describe('matches', () => {
     await addParticipant(otherUser, user, match);
     server.clock.advanceTime(2 * DAY_MS);
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await getMatchDetail(otherUser, match)).slots[0].player?.nickname).toBe('Deleted player');
   });
@@ -135,7 +142,7 @@ describe('matches', () => {
   it('leaves no pending application from concurrent requests', async () => {
     const matches = await Promise.all(Array.from({ length: 5 }, () => createMatch(server, otherUser)));
 
-    await Promise.all([deleteUser(), ...matches.map((match) => sendApplication(user, match))]);
+    await Promise.all([deleteAccount(user), ...matches.map((match) => sendApplication(user, match))]);
 
     expect((await server.pool.query(`SELECT FROM applications WHERE status = 'pending'`)).rowCount).toBe(0);
   });
@@ -147,7 +154,7 @@ describe('teams', () => {
     await addTeamMember(server, team, otherUser);
     await addTeamMember(server, team, await createPlayer(server));
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await getTeamDetail(otherUser, team)).leaderId).toBe(otherUser.id);
   });
@@ -157,7 +164,7 @@ describe('teams', () => {
     await addTeamMember(server, team, otherUser);
     const match = await createTeamMatch(server, user, team);
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect(await getMatchDetail(otherUser, match)).toMatchObject({
       status: 'open',
@@ -169,10 +176,10 @@ describe('teams', () => {
     const team = await createTeam(user);
     await addTeamMember(server, team, otherUser);
     const match = await createTeamMatch(server, user, team, { notes: 'Call 07700 900123', feeNote: '£5' });
-    await user.api.put(`/teams/${team.id}/leader`).send({ userId: otherUser.id }).expect(200);
+    await sendLeadershipTransfer(user, team, otherUser).expect(200);
     await updateMatch(otherUser, match, { feeNote: '£6' });
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect(await getMatchDetail(otherUser, match)).toMatchObject({ notes: '', feeNote: '£6' });
   });
@@ -180,7 +187,7 @@ describe('teams', () => {
   it('disbands a team without other members', async () => {
     await createTeam(user);
 
-    await deleteUser();
+    await deleteAccount(user);
 
     expect((await server.pool.query('SELECT FROM teams WHERE disbanded_at IS NULL')).rowCount).toBe(0);
   });

@@ -10,7 +10,12 @@ import {
   getInstantAfter,
   updateMatch,
 } from '../../../testing/factories/matches';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import {
+  blockPlayer,
+  createPlayer,
+  deleteAccount,
+  type TestPlayer,
+} from '../../../testing/factories/players';
 import { uploadAvatar } from '../../../testing/factories/profiles';
 import { createRecord, createRecordWithSamples } from '../../../testing/factories/records';
 import {
@@ -21,7 +26,13 @@ import {
   sendOffer,
 } from '../../../testing/factories/recruitment';
 import { createSocialGrant } from '../../../testing/factories/socialAuth';
-import { addTeamMember, createTeam, createTeamWithMember } from '../../../testing/factories/teams';
+import {
+  addTeamMember,
+  createTeam,
+  createTeamWithMember,
+  sendLeadershipTransfer,
+  sendMemberRemoval,
+} from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer({ hasIdentityProvider: true });
@@ -86,9 +97,9 @@ async function addFormerTeam(user: TestPlayer) {
   const { leader, team } = await createTeamWithMember(server);
   await patchTeamApplication(user, await applyToTeam(user, team), 'withdrawn').expect(200);
   await patchOffer(user, await sendOffer(leader, team, user), 'accepted').expect(200);
-  await leader.api.put(`/teams/${team.id}/leader`).send({ userId: user.id }).expect(200);
-  await user.api.put(`/teams/${team.id}/leader`).send({ userId: leader.id }).expect(200);
-  await user.api.delete(`/teams/${team.id}/members/${user.id}`).expect(204);
+  await sendLeadershipTransfer(leader, team, user).expect(200);
+  await sendLeadershipTransfer(user, team, leader).expect(200);
+  await sendMemberRemoval(user, team, user).expect(204);
   await user.api.patch('/users/me').send({ isFreeAgent: true }).expect(200);
 }
 
@@ -112,7 +123,7 @@ async function addTeamActivity(user: TestPlayer, otherLeader: TestPlayer) {
 async function blockAndReport(actor: TestPlayer, target: TestPlayer) {
   const report = { targetType: 'player', targetId: target.id, reason: 'other', details: PERSONAL_TEXT };
   await actor.api.post('/abuse-reports').send(report).expect(204);
-  await actor.api.put(`/blocks/${target.id}`).expect(204);
+  await blockPlayer(actor, target);
 }
 
 async function createUserInEveryTable() {
@@ -135,9 +146,6 @@ async function createUserInEveryTable() {
   await server.pool.query(`INSERT INTO social_identities VALUES ('issuer', 'subject', $1)`, [user.id]);
   return user;
 }
-
-const deleteAccount = ({ api, password }: TestPlayer) =>
-  api.delete('/users/me').send({ password }).expect(204);
 
 it('has a fixture row for every foreign key to users', async () => {
   const user = await createUserInEveryTable();

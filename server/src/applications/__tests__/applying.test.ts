@@ -10,7 +10,7 @@ import {
   getMatchDetail,
 } from '../../../testing/factories/matches';
 import { getNotificationKinds, getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import { describeRefusal } from '../../../testing/factories/refusals';
 import { addTeamMember, createTeam } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
@@ -99,7 +99,7 @@ describe('a general application', () => {
 
   it('is refused when the host has blocked the applicant', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server);
-    await host.api.put(`/blocks/${player.id}`);
+    await blockPlayer(host, player);
 
     expect(describeRefusal(await sendApplication(player, match))).toBe('409 not_accepted');
   });

@@ -16,7 +16,7 @@ import {
   getOwnApplication,
 } from '../../../testing/factories/matches';
 import { getNotificationKinds, getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import { describeRefusal } from '../../../testing/factories/refusals';
 import { createTeam } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
@@ -58,7 +58,7 @@ describe('sending an invitation', () => {
 
   it('is refused when the leader has blocked the host', async () => {
     const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
-    await awayLeader.api.put(`/blocks/${homeLeader.id}`);
+    await blockPlayer(awayLeader, homeLeader);
 
     expect(describeRefusal(await sendInvitation(homeLeader, match, awayTeam))).toBe('409 not_accepted');
   });

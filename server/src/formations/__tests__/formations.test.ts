@@ -10,6 +10,7 @@ import {
 } from '../../../testing/factories/formations';
 import { getNotificationKinds } from '../../../testing/factories/notifications';
 import { createPlayer } from '../../../testing/factories/players';
+import { sendLeadershipTransfer } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -111,7 +112,7 @@ describe('PUT /formations/:matchId', () => {
 
   it('refuses a former leader', async () => {
     const { match, homeTeam, homeLeader, member } = await createSquadMatch(server);
-    await homeLeader.api.put(`/teams/${homeTeam.id}/leader`).send({ userId: member.id });
+    await sendLeadershipTransfer(homeLeader, homeTeam, member);
 
     expect((await sendFormation(homeLeader, match, buildFormationInput([member]))).status).toBe(403);
   });

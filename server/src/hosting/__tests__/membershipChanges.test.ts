@@ -14,11 +14,11 @@ import {
   getMatchDetail,
 } from '../../../testing/factories/matches';
 import { getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import { createPlayer, deleteAccount, type TestPlayer } from '../../../testing/factories/players';
 import { applyToTeam, patchTeamApplication } from '../../../testing/factories/recruitment';
 import { describeRefusal } from '../../../testing/factories/refusals';
 import { getSuccessBody } from '../../../testing/factories/responses';
-import { addTeamMember } from '../../../testing/factories/teams';
+import { addTeamMember, sendLeadershipTransfer, sendTeamDisbanding } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -27,15 +27,11 @@ const HOME_SLOT = { slots: [{ side: 'home', position: 'GK' }] } satisfies Partia
 
 async function transferLeadership(leader: TestPlayer, team: Team, successor: TestPlayer) {
   await addTeamMember(server, team, successor);
-  await getSuccessBody(leader.api.put(`/teams/${team.id}/leader`).send({ userId: successor.id }));
+  await getSuccessBody(sendLeadershipTransfer(leader, team, successor));
 }
 
 function disbandTeam(leader: TestPlayer, team: Team) {
-  return getSuccessBody(leader.api.delete(`/teams/${team.id}`));
-}
-
-function deleteAccount({ api, password }: TestPlayer) {
-  return getSuccessBody(api.delete('/users/me').send({ password }));
+  return getSuccessBody(sendTeamDisbanding(leader, team));
 }
 
 describe('a new leader', () => {

@@ -13,7 +13,7 @@ import {
   getOwnApplication,
 } from '../../../testing/factories/matches';
 import { getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer, type TestPlayer } from '../../../testing/factories/players';
 import { applyToTeam, getTeamRequestStatus, sendOffer } from '../../../testing/factories/recruitment';
 import { addTeamMember, createTeam, createTeamWithLeader } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
@@ -29,14 +29,12 @@ beforeEach(async () => {
   ]);
 });
 
-const blockOffender = () => blocker.api.put(`/blocks/${offender.id}`).expect(204);
-
 describe('match applications', () => {
   it('rejects a pending application to the blocker', async () => {
     const match = await createMatch(server, blocker);
     await applyToMatch(offender, match);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getOwnApplication(offender, match)).toMatchObject({
       status: 'rejected',
@@ -48,7 +46,7 @@ describe('match applications', () => {
     const match = await createMatch(server, blocker);
     await addParticipant(blocker, offender, match);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect((await getOwnApplication(offender, match))?.status).toBe('approved');
   });
@@ -57,7 +55,7 @@ describe('match applications', () => {
     const match = await createMatch(server, await createPlayer(server));
     await applyToMatch(offender, match);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect((await getOwnApplication(offender, match))?.status).toBe('pending');
   });
@@ -65,7 +63,10 @@ describe('match applications', () => {
   it('leaves no pending application from concurrent requests', async () => {
     const matches = await Promise.all(Array.from({ length: 5 }, () => createMatch(server, blocker)));
 
-    await Promise.all([...matches.map((match) => sendApplication(offender, match)), blockOffender()]);
+    await Promise.all([
+      ...matches.map((match) => sendApplication(offender, match)),
+      blockPlayer(blocker, offender),
+    ]);
 
     expect((await server.pool.query(`SELECT FROM applications WHERE status = 'pending'`)).rowCount).toBe(0);
   });
@@ -76,7 +77,7 @@ describe('match invitations', () => {
     const match = await createTeamMatch(server, offender, await createTeam(offender));
     await inviteTeam(offender, match, await createTeam(blocker));
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect((await getMatchDetail(offender, match)).invitations).toMatchObject([{ status: 'declined' }]);
   });
@@ -87,7 +88,7 @@ describe('match invitations', () => {
     const match = await createTeamMatch(server, offender, await createTeam(offender));
     await inviteTeam(offender, match, team);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect((await getMatchDetail(offender, match)).invitations).toMatchObject([{ status: 'sent' }]);
   });
@@ -97,7 +98,7 @@ describe('team requests', () => {
   it('rejects a pending application to the team of the blocker', async () => {
     const application = await applyToTeam(offender, await createTeam(blocker));
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getTeamRequestStatus(offender, application)).toBe('rejected');
   });
@@ -105,7 +106,7 @@ describe('team requests', () => {
   it('declines an offer to the blocker', async () => {
     const offer = await sendOffer(offender, await createTeam(offender), blocker);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getTeamRequestStatus(blocker, offer)).toBe('declined');
   });
@@ -114,7 +115,7 @@ describe('team requests', () => {
     const { leader, team } = await createTeamWithLeader(server);
     const offer = await sendOffer(leader, team, blocker);
 
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getTeamRequestStatus(blocker, offer)).toBe('sent');
   });
@@ -127,13 +128,13 @@ describe('notifications', () => {
   });
 
   it('sends none to the blocked player', async () => {
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getNotifications(offender)).toEqual([]);
   });
 
   it('deletes those that announced the applications', async () => {
-    await blockOffender();
+    await blockPlayer(blocker, offender);
 
     expect(await getNotifications(blocker)).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { addParticipant, applyToMatch } from '../../../testing/factories/applications';
 import { connectChatClient } from '../../../testing/factories/chat';
 import { createMatch, createTeamMatch, getMatchDetail } from '../../../testing/factories/matches';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import { createPlayer, sendSignIn, type TestPlayer } from '../../../testing/factories/players';
 import { applyToTeam, getTeamRequestStatus } from '../../../testing/factories/recruitment';
 import { addTeamMember, createTeam, getTeamDetail } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
@@ -18,8 +18,6 @@ beforeEach(async () => {
 });
 
 const suspendOffender = () => runOperatorCommand(server.context, ['suspend', offender.id]);
-const signIn = ({ email, password }: TestPlayer) =>
-  server.guest.post('/auth/login').send({ email, password });
 
 it('invalidates access tokens', async () => {
   await suspendOffender();
@@ -38,7 +36,7 @@ it('disconnects sockets', async () => {
 it('refuses sign-in', async () => {
   await suspendOffender();
 
-  expect((await signIn(offender)).body.error.code).toBe('account_suspended');
+  expect((await sendSignIn(server, offender)).body.error.code).toBe('account_suspended');
 });
 
 it('allows sign-in after reinstatement', async () => {
@@ -46,7 +44,7 @@ it('allows sign-in after reinstatement', async () => {
 
   await runOperatorCommand(server.context, ['reinstate', offender.id]);
 
-  expect((await signIn(offender)).status).toBe(200);
+  expect((await sendSignIn(server, offender)).status).toBe(200);
 });
 
 it('cancels a future general match that the user hosts', async () => {

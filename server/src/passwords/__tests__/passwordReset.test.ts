@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@nearpost/domain';
 import { describe, expect, it, vi } from 'vitest';
 
 import { getLatestResetCode } from '../../../testing/factories/passwords';
-import { createPlayer } from '../../../testing/factories/players';
+import { createPlayer, sendSignIn } from '../../../testing/factories/players';
 import { signInWithProvider } from '../../../testing/factories/socialAuth';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { purgeExpiredResetCodes } from '../index';
@@ -15,8 +15,7 @@ const WRONG_CODE = '00000000';
 const requestReset = (email: string) => server.guest.post('/auth/password-reset').send({ email });
 const confirmReset = (email: string, code: string) =>
   server.guest.post('/auth/password-reset/confirm').send({ email, code, newPassword: NEW_PASSWORD });
-const signIn = (email: string, password: string) =>
-  server.guest.post('/auth/login').send({ email, password });
+const signIn = (email: string, password: string) => sendSignIn(server, { email, password });
 
 async function createPlayerWithCode() {
   const player = await createPlayer(server);

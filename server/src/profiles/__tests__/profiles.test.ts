@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import { uploadAvatar } from '../../../testing/factories/profiles';
 import { createTeam } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
@@ -40,7 +40,7 @@ describe('GET /users/:id', () => {
 
   it('reveals a block only to the blocker', async () => {
     const [blocker, player] = [await createPlayer(server), await createPlayer(server)];
-    await blocker.api.put(`/blocks/${player.id}`);
+    await blockPlayer(blocker, player);
 
     const responses = [
       await blocker.api.get(`/users/${player.id}`),

@@ -1,19 +1,13 @@
 import type { Test } from 'supertest';
 import { describe, expect, it } from 'vitest';
 
+import { countBlockedConnections } from '../../../testing/databaseFaults';
 import { createPlayer } from '../../../testing/factories/players';
 import { countServerRows, createRecord, sendSamples } from '../../../testing/factories/records';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { runInTransaction } from '../../db/transaction';
 
 const server = await setUpTestServer();
-
-async function countBlockedConnections() {
-  const { rowCount } = await server.pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 /** Runs `sql` in a transaction, sends each request once the previous one is blocked, and then commits. */
 async function sendDuringTransaction(sql: string, requests: Test[]) {
@@ -22,7 +16,9 @@ async function sendDuringTransaction(sql: string, requests: Test[]) {
     await client.query(sql);
     for (const request of requests) {
       pendingStatuses.push(request.then(({ status }) => status));
-      await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(pendingStatuses.length);
+      await expect
+        .poll(() => countBlockedConnections(server.pool), { timeout: 10_000 })
+        .toBe(pendingStatuses.length);
     }
   });
   return Promise.all(pendingStatuses);

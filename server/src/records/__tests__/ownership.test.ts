@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createPlayer } from '../../../testing/factories/players';
+import { createPlayer, deleteAccount } from '../../../testing/factories/players';
 import {
   buildSamples,
   countServerRows,
@@ -79,7 +79,7 @@ describe('record ownership', () => {
     const { owner, otherPlayer } = await createOwnerAndOtherPlayer();
     await createRecord(otherPlayer);
 
-    await owner.api.delete('/users/me').send({ password: owner.password });
+    await deleteAccount(owner);
 
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
   });

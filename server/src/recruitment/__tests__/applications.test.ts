@@ -2,7 +2,7 @@ import { MAX_TEAM_MEMBER_COUNT } from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
 import { getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import {
   applyToTeam,
   getTeamRequests,
@@ -53,7 +53,7 @@ describe('POST /team-applications', () => {
   it('refuses a player whom the leader has blocked', async () => {
     const { leader, team } = await createTeamWithLeader(server);
     const player = await createPlayer(server);
-    await leader.api.put(`/blocks/${player.id}`);
+    await blockPlayer(leader, player);
 
     await expect(applyToTeam(player, team)).rejects.toThrow(/409.*team_closed/);
   });

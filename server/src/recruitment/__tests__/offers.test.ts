@@ -2,7 +2,7 @@ import { DAY_MS } from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
 import { getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import {
   getTeamRequests,
   getTeamRequestStatus,
@@ -44,7 +44,7 @@ describe('POST /offers', () => {
 
   it('refuses a free agent who has blocked the leader', async () => {
     const { leader, team, freeAgent } = await createTeamAndFreeAgent();
-    await freeAgent.api.put(`/blocks/${leader.id}`);
+    await blockPlayer(freeAgent, leader);
 
     expect((await postOffer(leader, team, freeAgent)).body.error.code).toBe('not_free_agent');
   });

@@ -1,4 +1,4 @@
-import { DAY_MS, type Team } from '@nearpost/domain';
+import { DAY_MS } from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -8,7 +8,7 @@ import {
   updateMatch,
 } from '../../../testing/factories/matches';
 import { getNotifications } from '../../../testing/factories/notifications';
-import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
+import { createPlayer } from '../../../testing/factories/players';
 import { applyToTeam, getTeamRequestStatus, sendOffer } from '../../../testing/factories/recruitment';
 import {
   addTeamMember,
@@ -17,28 +17,19 @@ import {
   createTeamWithMember,
   getTeamDetail,
   getTeamMemberIds,
+  sendLeadershipTransfer,
+  sendMemberRemoval,
+  sendTeamDisbanding,
 } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer();
 
-function removeMember(actor: TestPlayer, team: Team, member: TestPlayer) {
-  return actor.api.delete(`/teams/${team.id}/members/${member.id}`);
-}
-
-function transferLeadership(leader: TestPlayer, team: Team, successor: TestPlayer) {
-  return leader.api.put(`/teams/${team.id}/leader`).send({ userId: successor.id });
-}
-
-function disbandTeam(leader: TestPlayer, team: Team) {
-  return leader.api.delete(`/teams/${team.id}`);
-}
-
 describe('DELETE /teams/:id/members/:userId', () => {
   it.each(['member', 'leader'] as const)("removes a member at the %s's request", async (role) => {
     const { team, ...players } = await createTeamWithMember(server);
 
-    await removeMember(players[role], team, players.member);
+    await sendMemberRemoval(players[role], team, players.member);
 
     expect(await getTeamMemberIds(players.leader, team)).toEqual([players.leader.id]);
   });
@@ -46,7 +37,7 @@ describe('DELETE /teams/:id/members/:userId', () => {
   it('notifies the leader when a member leaves', async () => {
     const { leader, member, team } = await createTeamWithMember(server);
 
-    await removeMember(member, team, member);
+    await sendMemberRemoval(member, team, member);
 
     expect(await getNotifications(leader)).toMatchObject([{ body: 'Amara left Marsh Rovers.' }]);
   });
@@ -54,7 +45,7 @@ describe('DELETE /teams/:id/members/:userId', () => {
   it('notifies a removed member', async () => {
     const { leader, member, team } = await createTeamWithMember(server);
 
-    await removeMember(leader, team, member);
+    await sendMemberRemoval(leader, team, member);
 
     expect(await getNotifications(member)).toMatchObject([{ title: 'Removed from the team' }]);
   });
@@ -62,16 +53,16 @@ describe('DELETE /teams/:id/members/:userId', () => {
   it('refuses to let the leader leave', async () => {
     const { leader, team } = await createTeamWithMember(server);
 
-    const response = await removeMember(leader, team, leader);
+    const response = await sendMemberRemoval(leader, team, leader);
 
     expect(response).toMatchObject({ status: 409, body: { error: { code: 'leader_cannot_leave' } } });
   });
 
   it('lets the leader leave after a transfer', async () => {
     const { leader, member, team } = await createTeamWithMember(server);
-    await transferLeadership(leader, team, member);
+    await sendLeadershipTransfer(leader, team, member);
 
-    await removeMember(leader, team, leader);
+    await sendMemberRemoval(leader, team, leader);
 
     expect(await getTeamMemberIds(member, team)).toEqual([member.id]);
   });
@@ -81,7 +72,7 @@ describe('PUT /teams/:id/leader', () => {
   it('swaps the roles', async () => {
     const { leader, member, team } = await createTeamWithMember(server);
 
-    const response = await transferLeadership(leader, team, member);
+    const response = await sendLeadershipTransfer(leader, team, member);
 
     expect(response.body).toMatchObject({
       leaderId: member.id,
@@ -92,7 +83,7 @@ describe('PUT /teams/:id/leader', () => {
   it('refuses a user outside the team', async () => {
     const { leader, team } = await createTeamWithLeader(server);
 
-    const response = await transferLeadership(leader, team, await createPlayer(server));
+    const response = await sendLeadershipTransfer(leader, team, await createPlayer(server));
 
     expect(response.body.error.code).toBe('not_team_member');
   });
@@ -102,7 +93,7 @@ describe('PUT /teams/:id/leader', () => {
     const teammate = await createPlayer(server);
     await addTeamMember(server, team, teammate);
 
-    await transferLeadership(leader, team, member);
+    await sendLeadershipTransfer(leader, team, member);
 
     expect(await getNotifications(member)).toMatchObject([{ title: 'You’re the leader now' }]);
     expect(await getNotifications(teammate)).toMatchObject([{ body: 'Amara now leads Marsh Rovers.' }]);
@@ -112,7 +103,7 @@ describe('PUT /teams/:id/leader', () => {
     const { leader, member, team } = await createTeamWithMember(server);
     const match = await createTeamMatch(server, leader, team);
 
-    await transferLeadership(leader, team, member);
+    await sendLeadershipTransfer(leader, team, member);
 
     expect((await getMatchDetail(member, match)).hostUserId).toBe(member.id);
   });
@@ -122,13 +113,13 @@ describe('DELETE /teams/:id', () => {
   it('refuses while the team has other members', async () => {
     const { leader, team } = await createTeamWithMember(server);
 
-    expect((await disbandTeam(leader, team)).body.error.code).toBe('team_has_members');
+    expect((await sendTeamDisbanding(leader, team)).body.error.code).toBe('team_has_members');
   });
 
   it('keeps the team readable, without members', async () => {
     const { leader, team } = await createTeamWithLeader(server);
 
-    await disbandTeam(leader, team);
+    await sendTeamDisbanding(leader, team);
 
     expect(await getTeamDetail(leader, team)).toMatchObject({ isDisbanded: true, members: [] });
   });
@@ -136,7 +127,7 @@ describe('DELETE /teams/:id', () => {
   it('makes the team uneditable', async () => {
     const { leader, team } = await createTeamWithLeader(server);
 
-    await disbandTeam(leader, team);
+    await sendTeamDisbanding(leader, team);
 
     expect((await leader.api.patch(`/teams/${team.id}`).send({ isOpen: true })).status).toBe(404);
   });
@@ -144,7 +135,7 @@ describe('DELETE /teams/:id', () => {
   it('lets the leader create another team in the sport', async () => {
     const { leader, team } = await createTeamWithLeader(server);
 
-    await disbandTeam(leader, team);
+    await sendTeamDisbanding(leader, team);
 
     expect(await createTeam(leader)).toMatchObject({ leaderId: leader.id });
   });
@@ -155,7 +146,7 @@ describe('DELETE /teams/:id', () => {
     const application = await applyToTeam(player, team);
     const offer = await sendOffer(leader, team, player);
 
-    await disbandTeam(leader, team);
+    await sendTeamDisbanding(leader, team);
 
     expect(await getTeamRequestStatus(player, application)).toBe('rejected');
     expect(await getTeamRequestStatus(player, offer)).toBe('expired');
@@ -165,7 +156,7 @@ describe('DELETE /teams/:id', () => {
   it('cancels future home matches', async () => {
     const { match, homeLeader, homeTeam } = await createTeamMatchWithOpponent(server);
 
-    await disbandTeam(homeLeader, homeTeam);
+    await sendTeamDisbanding(homeLeader, homeTeam);
 
     expect((await getMatchDetail(homeLeader, match)).status).toBe('cancelled');
   });
@@ -173,7 +164,7 @@ describe('DELETE /teams/:id', () => {
   it('withdraws from future away matches', async () => {
     const { match, awayLeader, awayTeam } = await createTeamMatchWithOpponent(server);
 
-    await disbandTeam(awayLeader, awayTeam);
+    await sendTeamDisbanding(awayLeader, awayTeam);
 
     expect(await getMatchDetail(awayLeader, match)).toMatchObject({ status: 'open', awayTeamId: null });
   });
@@ -183,7 +174,7 @@ describe('DELETE /teams/:id', () => {
     server.clock.advanceTime(2 * DAY_MS);
     await updateMatch(homeLeader, match, { score: { home: 2, away: 1 } });
 
-    await disbandTeam(awayLeader, awayTeam).expect(204);
+    await sendTeamDisbanding(awayLeader, awayTeam).expect(204);
 
     const response = await homeLeader.api.get(`/teams/${homeTeam.id}/record`);
     expect(response.body).toMatchObject({ winCount: 1, recentResults: [{ opponent: { name: 'Dockside' } }] });

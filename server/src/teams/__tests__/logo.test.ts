@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { TestPlayer } from '../../../testing/factories/players';
 import { getSuccessBody } from '../../../testing/factories/responses';
-import { createTeamWithLeader } from '../../../testing/factories/teams';
+import { createTeamWithLeader, sendTeamDisbanding } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -54,7 +54,7 @@ describe('team logo', () => {
   it('is deleted when the team disbands', async () => {
     const { leader, team, logoUrl } = await createTeamWithLogo();
 
-    await leader.api.delete(`/teams/${team.id}`);
+    await sendTeamDisbanding(leader, team);
 
     expect((await server.guest.get(logoUrl)).status).toBe(404);
   });

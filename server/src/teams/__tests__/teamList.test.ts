@@ -5,7 +5,7 @@ import { createPlayer, type TestPlayer } from '../../../testing/factories/player
 import { applyToTeam, createRecruitPost } from '../../../testing/factories/recruitment';
 import { LONDON, SEOUL } from '../../../testing/factories/regions';
 import { getSuccessBody } from '../../../testing/factories/responses';
-import { createTeamWithLeader, insertFreeAgents } from '../../../testing/factories/teams';
+import { createTeamWithLeader, insertFreeAgents, sendTeamDisbanding } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { createTeam } from '../service';
 
@@ -42,7 +42,7 @@ describe('GET /teams', () => {
 
   it('omits disbanded teams', async () => {
     const { leader, team } = await createTeamWithLeader(server);
-    await leader.api.delete(`/teams/${team.id}`);
+    await sendTeamDisbanding(leader, team);
 
     expect(await getTeamNames({ includeClosed: true })).toEqual([]);
   });
