@@ -59,3 +59,12 @@ it('shows the reason when the next match is more than 24 hours away', async () =
 
   expect(screen.getByText('No match in 24 hours')).toBeVisible();
 });
+
+it('prompts for sign-in when the phone has no session', async () => {
+  const { watch } = await launchApp(server);
+  await screen.unmountAsync();
+
+  await renderAsync(<WatchSimulator watch={watch} />);
+
+  expect(screen.getByText('Sign in on your phone')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { getLocalDate, type TileState, type WatchMatch } from '@nearpost/domain';
+import { DAY_MS, getLocalDate, type TileState, type WatchMatch } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { formatDate, formatTime } from '@/lib/dateFormats';
@@ -8,26 +8,40 @@ import { WatchButton } from './WatchButton';
 import { WATCH_CLOCK_STYLE, WatchText } from './WatchText';
 
 const STATUS_TEXTS = {
-  ready: { title: '● Ready', advice: null },
-  not_paired: { title: 'Phone not paired', advice: 'Install Nearpost on your Android phone' },
-  no_match: { title: 'No match in 24 hours', advice: null },
-  permissions_needed: { title: 'Permissions needed', advice: 'Allow heart rate and location' },
-};
+  ready: { title: '● Ready', color: 'primary', advice: null },
+  not_paired: {
+    title: 'Phone not paired',
+    color: 'accent',
+    advice: 'Install Nearpost on your Android phone',
+  },
+  no_match: { title: 'No match in 24 hours', color: 'muted', advice: null },
+  permissions_needed: {
+    title: 'Permissions needed',
+    color: 'accent',
+    advice: 'Allow heart rate and location',
+  },
+} as const;
 
-function describeMatch({ startAt, timeZone, stadiumName }: WatchMatch, now: Date): string {
-  const isToday = getLocalDate(startAt, timeZone) === getLocalDate(now, timeZone);
-  return joinDetails(isToday ? 'Today' : formatDate(startAt, 'medium', timeZone), stadiumName);
+function describeDay({ startAt, timeZone }: WatchMatch, now: Date): string {
+  const offsetMs = Date.parse(getLocalDate(startAt, timeZone)) - Date.parse(getLocalDate(now, timeZone));
+  if (offsetMs === 0) return 'Today';
+  return offsetMs === DAY_MS ? 'Tomorrow' : formatDate(startAt, 'medium', timeZone);
 }
 
-type Props = { tile: TileState; now: Date; onOpen(): void };
+function describeNextMatch(match: WatchMatch | null, isSignedIn: boolean, now: Date): string {
+  if (!isSignedIn) return 'Sign in on your phone';
+  return match ? joinDetails(describeDay(match, now), match.stadiumName) : 'Find one on your phone';
+}
 
-export function TileFace({ tile: { status, nextMatch }, now, onOpen }: Props): ReactNode {
-  const { title, advice } = STATUS_TEXTS[status];
+type Props = { tile: TileState; isSignedIn: boolean; now: Date; onOpen(): void };
+
+export function TileFace({ tile: { status, nextMatch }, isSignedIn, now, onOpen }: Props): ReactNode {
+  const { title, color, advice } = STATUS_TEXTS[status];
   const isReady = status === 'ready';
 
   return (
     <>
-      <WatchText weight="bold" color={isReady ? 'primary' : 'accent'}>
+      <WatchText weight="bold" color={color}>
         {title}
       </WatchText>
       {nextMatch && (
@@ -36,7 +50,7 @@ export function TileFace({ tile: { status, nextMatch }, now, onOpen }: Props): R
         </WatchText>
       )}
       <WatchText color="muted" numberOfLines={2}>
-        {advice ?? (nextMatch ? describeMatch(nextMatch, now) : 'Find one on your phone')}
+        {advice ?? describeNextMatch(nextMatch, isSignedIn, now)}
       </WatchText>
       <WatchButton
         label={isReady ? 'Record' : 'Open'}

@@ -18,6 +18,7 @@ type Props = { watch: SimulatedWatch };
 export function WatchFace({ watch }: Props): ReactNode {
   const now = useNow(SECOND_MS);
   const recording = useStore(watch.store, (state) => state.recording);
+  const isSignedIn = useStore(watch.store, (state) => state.context.user !== null);
   const tile = useStore(
     watch.store,
     useShallow(() => watch.getTile(now.getTime())),
@@ -28,7 +29,7 @@ export function WatchFace({ watch }: Props): ReactNode {
     if (recording) return <RecordingFace watch={watch} events={recording.events} nowMs={now.getTime()} />;
     if (isStartOpen)
       return <StartFace watch={watch} match={tile.recordableMatch} onClose={() => setIsStartOpen(false)} />;
-    return <TileFace tile={tile} now={now} onOpen={() => setIsStartOpen(true)} />;
+    return <TileFace tile={tile} isSignedIn={isSignedIn} now={now} onOpen={() => setIsStartOpen(true)} />;
   }
 
   return (

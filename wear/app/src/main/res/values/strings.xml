@@ -50,11 +50,11 @@
     <string name="next_segment">Next segment</string>
     <string name="end">End</string>
     <string name="end_title">End the match?</string>
-    <string name="end_message">You can’t add to it afterward.</string>
+    <string name="end_message">You can’t add to it afterwards.</string>
     <string name="saving">Saving…</string>
     <string name="storage_error">Watch storage full</string>
     <string name="storage_error_hint">Free some space to save this match.</string>
-    <string name="retry">Try again</string>
+    <string name="retry">Retry</string>
 
     <string name="saved_records">Saved records</string>
     <string name="record_count">%1$d on this watch</string>
