@@ -8,6 +8,7 @@ import {
   type FormationInput,
   getFormationSide,
   type Match,
+  type UserSummary,
 } from '@nearpost/domain';
 
 import type { ServiceContext } from '../context';
@@ -18,10 +19,17 @@ import { insertNotifications } from '../notifications';
 import { lockTeamForShare } from '../teams';
 import { replaceFormation, selectFormation, selectPlayers } from './queries';
 
+/** A mercenary plays the position of their slot, whatever their profile prefers. */
+function applySlotPosition(player: UserSummary, { slots }: Match): UserSummary {
+  const position = slots.find((slot) => slot.filledBy === player.id)?.position;
+  return position && position !== 'ANY' ? { ...player, positions: [position] } : player;
+}
+
 async function readFormation(database: Database, match: Match, userId: string): Promise<Formation> {
   const side = getFormationSide(match, userId);
   const key = { matchId: match.id, teamId: side.teamId };
   const stored = await selectFormation(database, key);
+  const players = await selectPlayers(database, side.userIds);
 
   return {
     ...key,
@@ -30,7 +38,7 @@ async function readFormation(database: Database, match: Match, userId: string): 
     sport: match.sport,
     preset: stored?.preset ?? FORMATION_PRESETS[match.sport][0],
     placements: stored?.placements ?? [],
-    players: await selectPlayers(database, side.userIds),
+    players: players.map((player) => applySlotPosition(player, match)),
     canEdit: findFormationEditError(match, side, userId) === null,
   };
 }

@@ -56,6 +56,16 @@ describe('GET /formations/:matchId', () => {
     expect(await getFormation(mercenary, match)).toMatchObject(input);
   });
 
+  it('lists a mercenary with the position of their slot', async () => {
+    const { match, homeLeader } = await createSquadMatch(server, WITH_HOME_SLOT);
+    const mercenary = await createPlayer(server, { positions: ['FW'] });
+    await addParticipant(homeLeader, mercenary, match);
+
+    const { players } = await getFormation(homeLeader, match);
+
+    expect(players).toContainEqual(expect.objectContaining({ id: mercenary.id, positions: ['GK'] }));
+  });
+
   it('refuses a pending mercenary', async () => {
     const { match } = await createSquadMatch(server, WITH_HOME_SLOT);
     const mercenary = await createPlayer(server);
