@@ -59,7 +59,7 @@ test('Manage Match', async ({ openApp, demo: { matches } }) => {
 
   const leader = await openApp({ player: 'Sam', path: `/matches/${matches.withTeamApplicants.id}` });
   await pressButton(leader, 'Manage match');
-  await captureWithText(leader, 'Invite a team', 'manage-team', 1150);
+  await captureWithText(leader, 'Invite an opponent', 'manage-team', 1150);
   await pressButton(leader, 'Add a slot');
   await captureWithText(leader, 'Add a mercenary slot', 'manage-add-slot');
 

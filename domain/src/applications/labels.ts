@@ -17,7 +17,7 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
 export const REJECTION_REASON_LABELS: Record<RejectionReason, string> = {
   declined: 'Your application was declined',
   removed: 'You were removed from the match',
-  no_space: 'No slot was left for you',
+  no_space: 'No spot was left for you',
   opponent_chosen: 'Another team was chosen',
   applications_closed: 'The host closed applications',
   joined_team: 'You now play with your team',

@@ -16,7 +16,7 @@ export const MAX_MATCH_DURATION_MIN = 240;
 export const MAX_MATCH_LEAD_TIME_MS = 366 * DAY_MS;
 export const MAX_GOAL_COUNT = 99;
 
-export const SLOT_COUNT_MESSAGE = `A match has at most ${MAX_SLOT_COUNT} slots.`;
+export const SLOT_COUNT_MESSAGE = `A match has at most ${MAX_SLOT_COUNT} spots.`;
 const DURATION_MESSAGE = `A match lasts ${MIN_MATCH_DURATION_MIN} to ${MAX_MATCH_DURATION_MIN} minutes.`;
 const GOAL_COUNT_MESSAGE = `Enter a score from 0 to ${MAX_GOAL_COUNT}.`;
 

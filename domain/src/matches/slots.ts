@@ -66,7 +66,7 @@ export function assertCanChangeSlots(
   if ([...addedSlots, ...removedSlots].some((slot) => !managedSides.includes(slot.side)))
     throw new ForbiddenError('not_manager', 'Each leader manages their own side’s slots.');
   if (removedSlots.some((slot) => slot.filledBy))
-    throw new RuleViolationError('slot_filled', 'A filled slot can’t be removed. Remove its player first.');
+    throw new RuleViolationError('slot_filled', 'A filled spot can’t be removed. Remove its player first.');
   if (match.capacity + addedSlots.length - removedSlots.length > MAX_SLOT_COUNT)
     throw new RuleViolationError('too_many_slots', SLOT_COUNT_MESSAGE);
 }

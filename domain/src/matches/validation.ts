@@ -25,7 +25,7 @@ export function findSlotsError({
     return { field: 'slots', message: 'Only a team match has home and away slots.' };
   if (capacity < 1) return { field: 'capacity', message: 'Make room for at least one player.' };
   if (capacity < slots.length)
-    return { field: 'capacity', message: 'There are more position slots than players.' };
+    return { field: 'capacity', message: 'There are more reserved spots than players.' };
   return null;
 }
 

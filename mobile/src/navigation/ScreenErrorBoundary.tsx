@@ -21,7 +21,7 @@ export class ScreenErrorBoundary extends Component<Props, State> {
     return (
       <View className="flex-1 justify-center bg-background">
         <EmptyState icon="alert-circle-outline" tone="danger" title="This screen ran into a problem">
-          <Button label="Try again" onPress={() => this.setState({ hasError: false })} />
+          <Button label="Retry" onPress={() => this.setState({ hasError: false })} />
         </EmptyState>
       </View>
     );

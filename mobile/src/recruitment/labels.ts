@@ -19,11 +19,11 @@ export type StatusChip = { label: string; tone: Tone };
 export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], StatusChip> = {
   pending: { label: 'Pending', tone: 'accent' },
   approved: { label: 'Approved', tone: 'primary' },
-  rejected: { label: 'Rejected', tone: 'danger' },
+  rejected: { label: 'Rejected', tone: 'neutral' },
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
-  sent: { label: 'Waiting', tone: 'accent' },
+  sent: { label: 'Pending', tone: 'accent' },
   accepted: { label: 'Accepted', tone: 'primary' },
-  declined: { label: 'Declined', tone: 'danger' },
+  declined: { label: 'Declined', tone: 'neutral' },
   expired: { label: 'Expired', tone: 'neutral' },
 };
 

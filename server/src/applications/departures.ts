@@ -98,7 +98,7 @@ async function releaseSlotAnonymously(
   await notifyAboutMatch(client, state.match, now, {
     recipientIds: [getApproverId(state.match, application)],
     kind: 'withdrawal',
-    title: 'A player’s slot is open again',
+    title: 'A player’s spot is open again',
   });
 }
 

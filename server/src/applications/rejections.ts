@@ -17,7 +17,7 @@ import { getMatchState } from './matchState';
 import { updateApplicationStatuses } from './queries';
 
 const REOPENING_TITLES = {
-  no_space: 'A slot has opened up',
+  no_space: 'A spot has opened up',
   opponent_chosen: 'This match needs an opponent again',
   applications_closed: 'Applications are open again',
 } satisfies Partial<Record<RejectionReason, string>>;

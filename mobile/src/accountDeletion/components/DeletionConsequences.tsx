@@ -41,7 +41,7 @@ export function DeletionConsequences(): ReactNode {
             icon="calendar-outline"
             tone="neutral"
             title="Your matches"
-            subtitle="Your slots reopen, and general matches you host are cancelled. Past matches show “Deleted player”."
+            subtitle="Your spots reopen, and general matches you host are cancelled. Past matches show “Deleted player”."
           />
           {teams.map((team) => (
             <Row

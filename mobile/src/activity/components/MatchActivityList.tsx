@@ -42,7 +42,7 @@ export function MatchActivityList(): ReactNode {
         >
           <Button label="Find a match" onPress={() => navigation.navigate('Tabs', { screen: 'Matches' })} />
           <Button
-            label="Host a match"
+            label="Create a match"
             variant="secondary"
             onPress={() => navigation.navigate('CreateMatch')}
           />

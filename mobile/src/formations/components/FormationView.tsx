@@ -33,7 +33,7 @@ export function FormationView({ formation }: Props): ReactNode {
       <EmptyState
         icon="grid-outline"
         title="No formation yet"
-        message="The line-up appears here once the leader shares it."
+        message="It appears here once the leader shares it."
       >
         <Button
           label="Open the chat"

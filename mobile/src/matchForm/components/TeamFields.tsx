@@ -61,7 +61,7 @@ export function TeamFields({ form }: Props): ReactNode {
           />
         ) : (
           <Row
-            icon="mail-outline"
+            icon="paper-plane-outline"
             title="Invite an opponent"
             subtitle="Optional. Any team can apply."
             onPress={() => setIsPickerOpen(true)}

@@ -121,7 +121,7 @@ describe('before the match', () => {
     const { homeLeader, match } = await createTeamMatchWithRival(server);
     await openManageMatch(homeLeader, match);
 
-    await pressButton(/Invite a team/);
+    await pressButton(/Invite an opponent/);
     await pressButton(/Dockside/);
 
     expect(

@@ -11,7 +11,7 @@ function describeConsequence({ kind, status }: Application): string {
   if (status === 'pending') return 'You can apply again while applications are open.';
   return kind === 'team'
     ? 'Your team leaves the match and its chat. The host and all players are told.'
-    : 'Your slot opens to other players, and you leave the match chat.';
+    : 'Your spot opens to other players, and you leave the match chat.';
 }
 
 export function WithdrawSheet({ application, onClose }: Props): ReactNode {

@@ -26,7 +26,7 @@ export function ImportFailureBanners(): ReactNode {
         <Banner
           icon="warning-outline"
           message={`${formatEntryCount('storage_error')} couldn’t be saved yet. Check this phone’s free space.`}
-          action={{ label: 'Try again', onPress: () => void importer.importInbox() }}
+          action={{ label: 'Retry', onPress: () => void importer.importInbox() }}
         />
       )}
       {failures.includes('newer_version') && (

@@ -24,7 +24,7 @@ export function ClosePostButton({ post, onClosed }: Props): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Close this post?"
-          message="It’s deleted from your team’s page and from Find. Players who have applied stay in Applicants."
+          message="It’s deleted from your team’s page and from Find a team. Players who have applied stay in Applicants."
           confirmLabel="Close post"
           isLoading={mutation.isPending}
           onConfirm={() => mutation.mutate(post, { onSuccess: onClosed })}

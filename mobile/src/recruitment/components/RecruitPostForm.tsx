@@ -79,7 +79,7 @@ export function RecruitPostForm({ team, post, draft }: Props): ReactNode {
           name="message"
           label="Message"
           placeholder="Your level, when and where you play, and any fees"
-          hint="Shown on your team’s page and in Find."
+          hint="Shown on your team’s page and in Find a team."
           multiline
         />
         {draft.value && <TextButton label="Discard draft" onPress={() => finishEditing('Draft discarded')} />}

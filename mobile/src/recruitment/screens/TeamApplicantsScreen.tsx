@@ -27,7 +27,7 @@ export function TeamApplicantsScreen({ navigation, route }: ScreenProps<'TeamApp
           <EmptyState
             icon="person-add-outline"
             title="No one is waiting"
-            message="A recruit post puts your team at the top of Find."
+            message="A recruit post puts your team at the top of Find a team."
           >
             <Button
               label="Write a recruit post"

@@ -41,7 +41,7 @@ export function LeaderTools({ teamId }: Props): ReactNode {
         />
         <LeaderToolButton
           icon="football-outline"
-          label="New match"
+          label="Create match"
           onPress={() => navigate('CreateMatch', { homeTeamId: teamId })}
         />
         <LeaderToolButton

@@ -15,7 +15,7 @@ export function CreateTeamScreen({ route }: ScreenProps<'CreateTeam'>): ReactNod
   const initialValues = { name: '', sport, region: homeRegion ?? '', isOpen: true };
 
   return (
-    <Screen header={<DetailHeader title="New team" />}>
+    <Screen header={<DetailHeader title="Create team" />}>
       {draft.isLoaded && <TeamForm initialValues={initialValues} draft={draft} />}
     </Screen>
   );

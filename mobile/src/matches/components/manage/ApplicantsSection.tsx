@@ -25,7 +25,7 @@ export function ApplicantsSection({ match }: Props): ReactNode {
           <Row
             icon="people-outline"
             tone="neutral"
-            title="Nobody is waiting"
+            title="No one is waiting"
             action={
               <TextButton
                 label="Share"

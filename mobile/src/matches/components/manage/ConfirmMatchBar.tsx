@@ -18,7 +18,7 @@ export function ConfirmMatchBar({ matchId }: Props): ReactNode {
       {isSheetOpen && (
         <ConfirmSheet
           title="Is the match on?"
-          message="All players are told that it’s going ahead. Empty slots still take applications."
+          message="All players are told that it’s going ahead. Open spots still take applications."
           confirmLabel="Yes, confirm"
           variant="primary"
           isLoading={isPending}

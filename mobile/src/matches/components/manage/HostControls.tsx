@@ -29,7 +29,7 @@ export function HostControls({ match }: Props): ReactNode {
         <Row
           icon="create-outline"
           title="Edit match"
-          subtitle="Time, stadium, slots, fee and notes"
+          subtitle="Time, stadium, players, fee and notes"
           onPress={() => navigation.navigate('EditMatch', { matchId: match.id })}
         />
         <SwitchRow

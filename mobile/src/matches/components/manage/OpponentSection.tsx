@@ -30,7 +30,7 @@ export function OpponentSection({ match }: Props): ReactNode {
         {match.actions.invite.availability === 'enabled' && (
           <Row
             icon="paper-plane-outline"
-            title="Invite a team"
+            title="Invite an opponent"
             subtitle="The first to accept is your opponent"
             onPress={() => setIsPickerOpen(true)}
           />

@@ -17,7 +17,7 @@ export function ParticipantRow({ application, sport }: Props): ReactNode {
   const name = getApplicantName(application);
   const consequence = application.team
     ? 'The match needs an opponent again.'
-    : 'Their slot opens to other players.';
+    : 'Their spot opens to other players.';
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
