@@ -1,14 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { MatchDetail, MatchUpdate, NewMatch, Sport, Team } from '@nearpost/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { type StoredValue, useApi, useCurrentUser, useDraftAutosave, useStoredValue } from '@/session';
+import { type StoredValue, useApi, useCurrentUser, useStoredValue } from '@/session';
 import { useMyTeams } from '@/teams';
 
 import { createMatch, editMatch } from './api';
-import { type MatchForm, matchFormSchema, type MatchFormValues } from './formSchema';
+import type { MatchFormValues } from './formSchema';
 
 export type MatchDraft = StoredValue<MatchFormValues>;
 
@@ -19,27 +16,6 @@ export function useCreateDraft(sourceId = 'blank'): MatchDraft {
 
 export function useEditDraft(matchId: string): MatchDraft {
   return useStoredValue(`editMatchDraft:${matchId}`);
-}
-
-type DraftForm = { form: MatchForm; isDraftRestored: boolean; discardDraft(): void };
-
-/** A form that starts from `draft` if there is one, and saves every change to it. */
-export function useMatchForm(draft: MatchDraft, initialValues: MatchFormValues): DraftForm {
-  const [isDraftRestored, setIsDraftRestored] = useState(draft.value !== null);
-  const form = useForm({
-    resolver: zodResolver(matchFormSchema),
-    mode: 'onChange',
-    defaultValues: draft.value ?? initialValues,
-  });
-  useDraftAutosave(form, draft);
-
-  function discardDraft(): void {
-    form.reset(initialValues);
-    draft.saveValue(null);
-    setIsDraftRestored(false);
-  }
-
-  return { form, isDraftRestored, discardDraft };
 }
 
 /** The team that the user leads in `sport`. */

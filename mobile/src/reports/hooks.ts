@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { StoredRecord } from '@/records';
 import { useServices } from '@/services';
 
-import { getRecordLocalDate, getRecordTitle } from './recordLabels';
+import { getRecordLocalDate, getRecordTitle } from './labels';
 
 export function useExportGpx(record: StoredRecord): UseMutationResult<void, Error, SampleSeries> {
   const { fileSharer } = useServices();

@@ -3,7 +3,7 @@ import { groups } from 'd3-array';
 
 import type { StoredRecord } from '@/records';
 
-import { getRecordLocalDate } from './recordLabels';
+import { getRecordLocalDate } from './labels';
 
 export type ReportListRow =
   | { kind: 'season'; id: string; year: number; totals: SeasonTotals }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { FLOATING_ACTION_CLEARANCE, FloatingAction } from '@/components/ui/FloatingAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -17,8 +18,6 @@ import { DateStrip } from './DateStrip';
 import { MatchesHeader } from './MatchesHeader';
 import { MatchListHeader } from './MatchListHeader';
 import { NoMatches } from './NoMatches';
-
-const FLOATING_BUTTON_CLEARANCE = 68;
 
 type Props = { region: Region };
 
@@ -51,7 +50,7 @@ export function RegionMatches({ region }: Props): ReactNode {
         key={`${region.id}:${date}`}
         query={matchesQuery}
         items={matches}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        bottomPadding={FLOATING_ACTION_CLEARANCE}
         header={
           <MatchListHeader date={date} matchCount={matchCount} filter={filter} onFilterChange={setFilter} />
         }
@@ -69,9 +68,11 @@ export function RegionMatches({ region }: Props): ReactNode {
         }
       />
       {matches?.length !== 0 && (
-        <View className="absolute bottom-4 right-gutter rounded-row" style={FLOATING_SHADOW}>
-          <IconButton variant="floating" icon="add" label="Create a match" onPress={openCreateMatch} />
-        </View>
+        <FloatingAction>
+          <View className="rounded-row" style={FLOATING_SHADOW}>
+            <IconButton variant="floating" icon="add" label="Create a match" onPress={openCreateMatch} />
+          </View>
+        </FloatingAction>
       )}
     </Screen>
   );

@@ -12,8 +12,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useBackHandler } from '@/lib/useBackHandler';
 
 import type { MatchFormValues } from '../formSchema';
-import { type MatchDraft, useLedTeam, useMatchForm } from '../hooks';
+import { type MatchDraft, useLedTeam } from '../hooks';
 import { STEP_INDEXES, STEPS } from '../steps';
+import { useMatchForm } from '../useMatchForm';
 import { usePostMatch } from '../usePostMatch';
 import { DraftBanner } from './DraftBanner';
 import { MatchKindFields } from './MatchKindFields';

@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { showErrorToast, showSuccessToast } from '@/lib/toasts';
 
 import { convertToFormValues } from '../formValues';
-import { type MatchDraft, useEditMatch, useMatchForm } from '../hooks';
+import { type MatchDraft, useEditMatch } from '../hooks';
 import { buildMatchUpdate } from '../requests';
+import { useMatchForm } from '../useMatchForm';
 import { DraftBanner } from './DraftBanner';
 import { PlayerFields } from './PlayerFields';
 import { VenueFields } from './VenueFields';

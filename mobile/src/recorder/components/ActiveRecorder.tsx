@@ -12,8 +12,9 @@ import { playImpactHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/numberFormats';
 
 import { applyTap } from '../applyTap';
-import { type PhoneRecording, useRunningRecording, useStoredRecording } from '../hooks';
-import { getStatusLabel } from '../statusLabels';
+import { getStatusLabel } from '../labels';
+import { useRunningRecording } from '../useRunningRecording';
+import { type PhoneRecording, useStoredRecording } from '../useStoredRecording';
 import { RecordedEvents } from './RecordedEvents';
 import { RecorderControls } from './RecorderControls';
 import { RecorderHeader } from './RecorderHeader';

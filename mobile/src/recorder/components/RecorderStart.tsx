@@ -12,7 +12,7 @@ import { playImpactHaptic } from '@/lib/haptics';
 import { useMatch } from '@/matches';
 import { useCurrentUser } from '@/session';
 
-import type { PhoneRecording } from '../hooks';
+import type { PhoneRecording } from '../useStoredRecording';
 import { RecorderHeader } from './RecorderHeader';
 
 type Props = { matchId: string | null; onStart(recording: PhoneRecording): void };

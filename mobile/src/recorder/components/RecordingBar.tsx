@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useStoredRecording } from '../hooks';
+import { useStoredRecording } from '../useStoredRecording';
 import { RecordingBarContent } from './RecordingBarContent';
 
 /** Sits above the tab bar while a recording is in progress, and opens it. */

@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { formatClock } from '@/lib/durationFormats';
 import { showSuccessToast } from '@/lib/toasts';
 
-import { type PhoneRecording, useRunningRecording } from '../hooks';
-import { getStatusLabel } from '../statusLabels';
+import { getStatusLabel } from '../labels';
+import { useRunningRecording } from '../useRunningRecording';
+import type { PhoneRecording } from '../useStoredRecording';
 
 type Props = { recording: PhoneRecording };
 

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { ActiveRecorder } from '../components/ActiveRecorder';
 import { RecorderStart } from '../components/RecorderStart';
-import { useStoredRecording } from '../hooks';
+import { useStoredRecording } from '../useStoredRecording';
 
 /** A recording in progress takes precedence over the route's `matchId`. */
 export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): ReactNode {

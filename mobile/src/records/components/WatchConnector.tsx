@@ -1,4 +1,5 @@
-import { useInboxImport, useWatchContextUpdates } from '../watch/hooks';
+import { useInboxImport } from '../watch/useInboxImport';
+import { useWatchContextUpdates } from '../watch/useWatchContextUpdates';
 
 /** Exchanges data with the watch during one session. */
 export function WatchConnector(): null {

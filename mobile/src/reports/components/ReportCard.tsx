@@ -11,7 +11,7 @@ import { joinDetails } from '@/lib/textFormats';
 import type { StoredRecord } from '@/records';
 import { SyncStateChip } from '@/recordSync';
 
-import { formatRecordDate, formatRecordTime, getRecordLocalDate, getRecordTitle } from '../recordLabels';
+import { formatRecordDate, formatRecordTime, getRecordLocalDate, getRecordTitle } from '../labels';
 
 type Props = { record: StoredRecord };
 

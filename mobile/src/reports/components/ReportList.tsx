@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FLOATING_ACTION_CLEARANCE, FloatingAction } from '@/components/ui/FloatingAction';
 import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
 import { useImportFailures, useRecords } from '@/records';
@@ -12,8 +13,6 @@ import { buildReportListRows, type ReportListRow } from '../reportListRows';
 import { ReportCard } from './ReportCard';
 import { ReportListEmptyState } from './ReportListEmptyState';
 import { SeasonCard } from './SeasonCard';
-
-const FLOATING_BUTTON_CLEARANCE = 68;
 
 function renderRow(row: ReportListRow): ReactElement {
   switch (row.kind) {
@@ -42,18 +41,19 @@ export function ReportList(): ReactNode {
         getItemType={(row) => row.kind}
         header={hasImportFailure ? <ImportFailureBanners /> : undefined}
         emptyState={<ReportListEmptyState />}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        bottomPadding={FLOATING_ACTION_CLEARANCE}
         onRefresh={refreshRecords}
       />
       {rows && rows.length > 0 && (
-        <Button
-          label="Record"
-          accessibilityLabel="Record a match"
-          icon="stopwatch-outline"
-          variant="accent"
-          className="absolute bottom-4 right-gutter"
-          onPress={() => navigation.navigate('Recorder')}
-        />
+        <FloatingAction>
+          <Button
+            label="Record"
+            accessibilityLabel="Record a match"
+            icon="stopwatch-outline"
+            variant="accent"
+            onPress={() => navigation.navigate('Recorder')}
+          />
+        </FloatingAction>
       )}
     </View>
   );

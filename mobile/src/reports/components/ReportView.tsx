@@ -8,7 +8,7 @@ import { joinDetails } from '@/lib/textFormats';
 import { type StoredRecord, useRecordSamples } from '@/records';
 import { RecordSyncBadges } from '@/recordSync';
 
-import { formatRecordDate, formatRecordTime } from '../recordLabels';
+import { formatRecordDate, formatRecordTime } from '../labels';
 import { HeroFigures } from './HeroFigures';
 import { ReportBody } from './ReportBody';
 import { ReportMenu } from './ReportMenu';

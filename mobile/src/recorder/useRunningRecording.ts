@@ -2,9 +2,7 @@ import {
   buildFinishedRecord,
   endRecorderIfExpired,
   getRecorderView,
-  type RecorderEvents,
   type RecorderView,
-  type RecordMatchLabel,
   SECOND_MS,
 } from '@nearpost/domain';
 import { useIsFocused } from '@react-navigation/native';
@@ -12,26 +10,13 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useNow } from '@/lib/useNow';
 import { useSavePhoneRecord } from '@/records';
-import { type StoredValue, useStoredValue } from '@/session';
 
-/** `id` becomes the record's id, so that saving it twice stores one record. */
-export type PhoneRecording = {
-  id: string;
-  ownerId: string;
-  matchId: string | null;
-  matchLabel: RecordMatchLabel | null;
-  events: RecorderEvents;
-};
-
-/** The user's recording in progress. Its timers derive from its events, so they run while the app does not. */
-export function useStoredRecording(): StoredValue<PhoneRecording> {
-  return useStoredValue('phoneRecording');
-}
+import { type PhoneRecording, useStoredRecording } from './useStoredRecording';
 
 type RunningRecording = { view: RecorderView; hasSaveFailed: boolean; retrySave(): void };
 
 /**
- * Updates the view each second. Once the recording has ended, by hand or after its maximum duration, the
+ * Updates the view each second. Once the recording has ended, manually or after its maximum duration, the
  * focused screen saves it as a record, and only then deletes the stored recording.
  */
 export function useRunningRecording(recording: PhoneRecording, onSaved: () => void): RunningRecording {
