@@ -7,9 +7,11 @@ export async function getSamples(
   userId: string,
   recordId: string,
 ): Promise<SampleSeries> {
+  // pg parses JSON several times faster than PostgreSQL's array format.
   const samples = await queryOptionalRow<SampleSeries>(
     database,
-    `SELECT offsets_ms AS "offsetsMs", latitudes, longitudes, heart_rates AS "heartRates"
+    `SELECT to_json(offsets_ms) AS "offsetsMs", to_json(latitudes) AS latitudes,
+            to_json(longitudes) AS longitudes, to_json(heart_rates) AS "heartRates"
      FROM record_samples WHERE user_id = $1 AND record_id = $2`,
     [userId, recordId],
   );
