@@ -1,3 +1,4 @@
+import type { Credentials } from '@nearpost/domain';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, type Role } from 'react-native';
 
@@ -16,6 +17,16 @@ export function pressTab(name: string | RegExp) {
 
 export async function enterText(label: string | RegExp, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function enterCredentials({ email, password }: Credentials) {
+  await enterText('Email', email);
+  await enterText('Password', password);
+}
+
+export async function signIn(credentials: Credentials) {
+  await enterCredentials(credentials);
+  await pressButton('Sign in');
 }
 
 /** Moves the app to the background and back. */

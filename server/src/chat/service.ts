@@ -4,12 +4,12 @@ import {
   type ChatMessagePage,
   type ChatMessageQuery,
   getMatchChatAccess,
+  IdInUseError,
   instantSchema,
   listParticipantIds,
   type Match,
   type NewChatMessage,
   NotFoundError,
-  RuleViolationError,
 } from '@nearpost/domain';
 
 import type { ServiceContext } from '../context';
@@ -50,7 +50,7 @@ export async function sendMessage(
     (await insertMessage(pool, { ...newMessage, ...room, senderId }, clock.now())) ??
     (await selectMessage(pool, newMessage.id));
   if (message?.senderId !== senderId || message.matchId !== match.id)
-    throw new RuleViolationError('id_in_use', 'This message couldn’t be sent. Write it again.');
+    throw new IdInUseError('This message couldn’t be sent. Write it again.');
   return message;
 }
 

@@ -6,7 +6,7 @@ import { buildStorageKey } from '@/lib/storageKeys';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
 import { dropResponses, suspendNextRequest } from '../../../../server/testing/interceptors';
-import { enterText, pressButton, pressControl } from '../../../testing/actions';
+import { enterText, pressButton, pressControl, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { loadPendingDeletion } from '../storage';
@@ -32,12 +32,6 @@ async function confirmDeletion(password: string) {
 async function deleteAccount() {
   await confirmDeletion(player.password);
   await screen.findByText('Your account has been deleted');
-}
-
-async function signIn({ email, password }: TestPlayer) {
-  await enterText('Email', email);
-  await enterText('Password', password);
-  await pressButton('Sign in');
 }
 
 async function getLocalRecords() {

@@ -3,24 +3,25 @@ import { screen } from '@testing-library/react-native';
 import { getLatestResetCode } from '../../../../server/testing/factories/passwords';
 import { createPlayer } from '../../../../server/testing/factories/players';
 import { LONDON } from '../../../../server/testing/factories/regions';
-import { enterText, pressButton, pressControl, pressTab } from '../../../testing/actions';
+import {
+  enterCredentials,
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+  signIn,
+} from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
 const server = setUpServer();
 const CREDENTIALS = { email: 'mina@example.com', password: 'correct horse battery' };
 
-async function submitCredentials({ email, password }: typeof CREDENTIALS, buttonName = 'Sign in') {
-  await enterText('Email', email);
-  await enterText('Password', password);
-  await pressButton(buttonName);
-}
-
 describe('password sign-in', () => {
   it('opens the Matches tab', async () => {
     await launchApp(server);
 
-    await submitCredentials(await createPlayer(server));
+    await signIn(await createPlayer(server));
 
     expect(await screen.findByRole('tab', { name: 'Matches' })).toBeSelected();
   });
@@ -31,7 +32,7 @@ describe('password sign-in', () => {
     await pressTab('Profile');
     await pressButton('Sign in');
 
-    await submitCredentials(await createPlayer(server, { nickname: 'Mina' }));
+    await signIn(await createPlayer(server, { nickname: 'Mina' }));
 
     expect(await screen.findByRole('heading', { name: 'Mina' })).toBeOnTheScreen();
   });
@@ -39,7 +40,7 @@ describe('password sign-in', () => {
   it('shows wrong credentials as a field error', async () => {
     await launchApp(server);
 
-    await submitCredentials(CREDENTIALS);
+    await signIn(CREDENTIALS);
 
     expect(await screen.findByRole('alert')).toHaveTextContent('That email and password don’t match.');
   });
@@ -48,7 +49,7 @@ describe('password sign-in', () => {
     const app = await launchApp(server);
     await app.setOnline(false);
 
-    await submitCredentials(CREDENTIALS);
+    await signIn(CREDENTIALS);
 
     await screen.findByText("You're offline");
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(CREDENTIALS.password);
@@ -58,7 +59,7 @@ describe('password sign-in', () => {
     await launchApp(server);
     server.setInterceptor((request, _response, next) => request.method === 'GET' && next());
 
-    await submitCredentials(CREDENTIALS);
+    await signIn(CREDENTIALS);
 
     await screen.findByRole('button', { name: 'Sign in', busy: true });
     await screen.findByText('This is taking too long. Try again.', {}, { timeout: 60_000 });
@@ -70,7 +71,8 @@ describe('sign-up', () => {
   beforeEach(async () => {
     await launchApp(server);
     await pressButton('Create an account');
-    await submitCredentials(CREDENTIALS, 'Create account');
+    await enterCredentials(CREDENTIALS);
+    await pressButton('Create account');
   });
 
   it('saves the profile before it opens the Matches tab', async () => {

@@ -8,7 +8,7 @@ import {
   sendMessage,
   sendMessages,
 } from '../../../../server/testing/factories/chat';
-import { enterText, pressButton } from '../../../testing/actions';
+import { enterText, pressButton, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { getListedBodies, sendText, waitUntilJoined } from './chatRoomActions';
@@ -75,9 +75,7 @@ describe('reconnection', () => {
     await enterText('Message', 'Running late');
 
     await server.guest.post('/auth/logout').send(player.tokens);
-    await enterText('Email', player.email);
-    await enterText('Password', player.password);
-    await pressButton('Sign in');
+    await signIn(player);
 
     await waitUntilJoined();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Running late');

@@ -11,7 +11,7 @@ import { SEOUL } from '../../../../server/testing/factories/regions';
 import { createStadium } from '../../../../server/testing/factories/stadiums';
 import { createTeam } from '../../../../server/testing/factories/teams';
 import { dropRequests } from '../../../../server/testing/interceptors';
-import { enterText, pressButton, pressControl } from '../../../testing/actions';
+import { enterText, pressButton, pressControl, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
@@ -179,9 +179,7 @@ describe('a guest', () => {
     await selectDate(tomorrow);
 
     await pressButton(/^Lea Meadow, 19:00/);
-    await enterText('Email', player.email);
-    await enterText('Password', player.password);
-    await pressButton('Sign in');
+    await signIn(player);
 
     expect(await screen.findByText('Bring studs.')).toBeOnTheScreen();
   });

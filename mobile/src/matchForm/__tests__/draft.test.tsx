@@ -5,7 +5,7 @@ import { getLondonDate } from '../../../../server/testing/factories/discovery';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { createStadium } from '../../../../server/testing/factories/stadiums';
 import { dropResponses } from '../../../../server/testing/interceptors';
-import { enterText, pressButton } from '../../../testing/actions';
+import { enterText, pressButton, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { continueToStep, fillInMatch, getUpcomingMatches, openCreateMatch, postMatch } from './formActions';
@@ -64,9 +64,7 @@ describe('a Create Match draft', () => {
     await server.guest.post('/auth/logout').send({ refreshToken: player.tokens.refreshToken });
 
     await pressButton('Post match');
-    await enterText('Email', player.email);
-    await enterText('Password', player.password);
-    await pressButton('Sign in');
+    await signIn(player);
     await postMatch();
 
     expect(await getUpcomingMatches(player)).toMatchObject([{ feeNote: '£6 each' }]);

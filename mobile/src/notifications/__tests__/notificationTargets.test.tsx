@@ -8,7 +8,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createNotification, getNotifications } from '../../../../server/testing/factories/notifications';
 import { createPlayer } from '../../../../server/testing/factories/players';
-import { enterText, pressButton } from '../../../testing/actions';
+import { signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { SCENARIOS } from './scenarios';
@@ -41,9 +41,7 @@ describe.each(NOTIFICATION_KINDS)('the target of a notification of kind %s', (ki
     const { player, notification } = await causeNotification(kind);
     await launchApp(server, { path: getNotificationPath(notification) });
 
-    await enterText('Email', player.email);
-    await enterText('Password', player.password);
-    await pressButton('Sign in');
+    await signIn(player);
 
     await expectTargetScreen(kind);
   });

@@ -20,7 +20,7 @@ import {
 } from '../../../../server/testing/factories/matches';
 import { createPlayer, type TestPlayer } from '../../../../server/testing/factories/players';
 import { applyToTeam, patchOffer, sendOffer } from '../../../../server/testing/factories/recruitment';
-import { addTeamMember, createTeam } from '../../../../server/testing/factories/teams';
+import { addTeamMember, createTeam, sendMemberRemoval } from '../../../../server/testing/factories/teams';
 import type { TestServer } from '../../../../server/testing/testServer';
 
 type Scenario = {
@@ -156,7 +156,7 @@ export const SCENARIOS: Record<NotificationKind, Scenario> = {
     async causeNotification(server) {
       const { leader, team, player } = await createTeamAndFreeAgent(server);
       await addTeamMember(server, team, player);
-      await leader.api.delete(`/teams/${team.id}/members/${player.id}`);
+      await sendMemberRemoval(leader, team, player);
       return player;
     },
   },

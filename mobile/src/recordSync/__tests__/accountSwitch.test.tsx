@@ -12,11 +12,11 @@ import {
   createRecord,
 } from '../../../../server/testing/factories/records';
 import { suspendNextResponse } from '../../../../server/testing/interceptors';
-import { returnToForeground } from '../../../testing/actions';
+import { returnToForeground, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
-import { launchWithWatch, openReports, signIn, signOut } from './syncActions';
+import { launchWithWatch, openReports, signOut } from './syncActions';
 
 const server = setUpServer();
 

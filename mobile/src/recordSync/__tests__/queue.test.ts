@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createPlayer } from '../../../../server/testing/factories/players';
 import { buildRecord, countServerRows } from '../../../../server/testing/factories/records';
-import { failRequests, filterRequests, interceptRequests } from '../../../../server/testing/interceptors';
+import { dropRequests, failRequests, filterRequests } from '../../../../server/testing/interceptors';
 import { createHeadlessPhone, type HeadlessPhone } from '../../../testing/headlessPhone';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -104,7 +104,7 @@ describe('a failing upload', () => {
 
   it.each([
     ['the phone is offline', () => onlineManager.setOnline(false)],
-    ['the server is unreachable', () => interceptRequests(server, /./, (request) => request.destroy())],
+    ['the server is unreachable', () => dropRequests(server, /./)],
     ['the session has expired', () => server.pool.query('DELETE FROM sessions')],
   ])('consumes no attempt while %s', async (_title, interruptSync) => {
     const phone = await createPhoneWithRecord();

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-
 
 import type { TestPlayer } from '../../../../server/testing/factories/players';
 import type { TestServer } from '../../../../server/testing/testServer';
-import { enterText, pressButton, pressTab } from '../../../testing/actions';
+import { pressButton, pressTab } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 
 /** Launches the app, and waits until the watch knows `player`, so that its records have an owner. */
@@ -28,10 +28,4 @@ export async function signOut() {
   const sheet = within(await screen.findByLabelText('Sign out?'));
   await fireEventAsync.press(sheet.getByRole('button', { name: 'Sign out' }));
   await screen.findByLabelText('Email');
-}
-
-export async function signIn({ email, password }: TestPlayer) {
-  await enterText('Email', email);
-  await enterText('Password', password);
-  await pressButton('Sign in');
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../../server/testing/factories/recruitment';
 import { createTeamWithLeader, createTeamWithMember } from '../../../../server/testing/factories/teams';
 import { suspendRequests } from '../../../../server/testing/interceptors';
-import { enterText, pressButton, pressControl } from '../../../testing/actions';
+import { enterText, pressButton, pressControl, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -41,9 +41,7 @@ describe('recruit post', () => {
     server.clock.advanceTime(400 * DAY_MS);
 
     await pressButton('Publish post');
-    await enterText('Email', leader.email);
-    await enterText('Password', leader.password);
-    await pressButton('Sign in');
+    await signIn(leader);
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Safe hands needed.');
     expect(screen.getByRole('checkbox', { name: 'Goalkeeper' })).toBeChecked();

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createChatRoom, sendMessage, sendMessages } from '../../../testing/factories/chat';
 import { getNotifications } from '../../../testing/factories/notifications';
-import type { TestPlayer } from '../../../testing/factories/players';
+import { blockPlayer, type TestPlayer } from '../../../testing/factories/players';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { removeMessage } from '../queries';
 
@@ -50,7 +50,7 @@ describe('chat notifications', () => {
 
   it('does not notify a user who has blocked the sender', async () => {
     const { host, player, match } = await createChatRoom(server);
-    await player.api.put(`/blocks/${host.id}`);
+    await blockPlayer(player, host);
 
     await sendMessage(server, host, match.id, 'Hello');
 
@@ -61,7 +61,7 @@ describe('chat notifications', () => {
     const { host, player, match } = await createChatRoom(server);
     await sendMessage(server, host, match.id, 'Hello');
 
-    await player.api.put(`/blocks/${host.id}`);
+    await blockPlayer(player, host);
 
     expect(await getChatNotifications(player)).toEqual([]);
   });

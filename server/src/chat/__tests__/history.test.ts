@@ -13,7 +13,7 @@ import {
   sendMessages,
 } from '../../../testing/factories/chat';
 import { updateMatch } from '../../../testing/factories/matches';
-import { createPlayer } from '../../../testing/factories/players';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { eraseUserMessages, removeMessage } from '../queries';
 
@@ -91,7 +91,7 @@ describe('GET /matches/:id/messages', () => {
     await sendMessage(server, host, match.id, 'From the host');
     await sendMessage(server, player, match.id, 'From the player');
 
-    await player.api.put(`/blocks/${host.id}`);
+    await blockPlayer(player, host);
 
     expect(await getMessageBodies(player, match.id)).toEqual(['From the player']);
     expect(await getMessageBodies(host, match.id)).toEqual(['From the host', 'From the player']);
@@ -122,7 +122,7 @@ describe('history revision', () => {
     const { host, player, match } = await createChatRoom(server);
     const { revision } = await getMessagePage(player, match.id);
 
-    await player.api.put(`/blocks/${host.id}`);
+    await blockPlayer(player, host);
 
     expect((await getMessagePage(player, match.id)).revision).not.toBe(revision);
   });

@@ -3,8 +3,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { applyToMatch, setApplicationStatus } from '../../../testing/factories/applications';
 import { createChatRoom, sendMessage } from '../../../testing/factories/chat';
 import { createTeamMatchWithOpponent } from '../../../testing/factories/matches';
-import { createPlayer } from '../../../testing/factories/players';
-import { addTeamMember } from '../../../testing/factories/teams';
+import { blockPlayer, createPlayer } from '../../../testing/factories/players';
+import { addTeamMember, sendMemberRemoval } from '../../../testing/factories/teams';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { connectClient, connectToRoom, flushEvents, waitUntil } from './clients';
 
@@ -50,7 +50,7 @@ describe('loss of access on an open socket', () => {
     await addTeamMember(server, awayTeam, member);
     const client = await connectToRoom(server, member, match.id);
 
-    await awayLeader.api.delete(`/teams/${awayTeam.id}/members/${member.id}`);
+    await sendMemberRemoval(awayLeader, awayTeam, member);
 
     await waitUntil(() => client.evictedMatchIds.length > 0);
     expect(client.evictedMatchIds).toEqual([match.id]);
@@ -86,7 +86,7 @@ describe('message:new', () => {
   it('skips a user who has blocked the sender', async () => {
     const { host, player, match } = await createChatRoom(server);
     const client = await connectToRoom(server, player, match.id);
-    await player.api.put(`/blocks/${host.id}`);
+    await blockPlayer(player, host);
 
     await sendMessage(server, host, match.id, 'Hello');
 
