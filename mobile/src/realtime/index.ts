@@ -1,3 +1,3 @@
 export { getRetryDelayMs } from './realtimeConnection';
 export { useConnectionId, useRealtime } from './realtimeContext';
-export { RealtimeProvider } from './RealtimeProvider';
+export { RealtimeProvider } from './components/RealtimeProvider';

@@ -12,10 +12,10 @@ import type { StoredValue } from '@/session';
 
 import { buildChatRows, type ChatRow } from '../chatRows';
 import type { ChatHistory } from '../history';
-import { useOlderMessages } from '../hooks/useChatHistory';
-import { useMarkRoomRead } from '../hooks/useMarkRoomRead';
-import { useOutbox } from '../hooks/useOutbox';
-import { type RoomStatus, useRoomSubscription } from '../hooks/useRoomSubscription';
+import { useMarkRoomRead } from '../useMarkRoomRead';
+import { useOlderMessages } from '../useOlderMessages';
+import { useOutbox } from '../useOutbox';
+import { type RoomStatus, useRoomSubscription } from '../useRoomSubscription';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 

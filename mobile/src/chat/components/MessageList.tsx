@@ -9,8 +9,8 @@ import { playImpactHaptic } from '@/lib/haptics';
 import { GAP, GUTTER } from '@/theme/measures';
 
 import type { ChatRow } from '../chatRows';
-import type { OlderMessages } from '../hooks/useChatHistory';
-import type { Outbox } from '../hooks/useOutbox';
+import type { OlderMessages } from '../useOlderMessages';
+import type { Outbox } from '../useOutbox';
 import { DaySeparator } from './DaySeparator';
 import { MessageMenu, type MessageMenuState } from './MessageMenu';
 import { MessageRow } from './MessageRow';

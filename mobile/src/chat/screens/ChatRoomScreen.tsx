@@ -10,7 +10,7 @@ import { ChatHeader } from '../components/ChatHeader';
 import { ClosedRoom } from '../components/ClosedRoom';
 import { Conversation } from '../components/Conversation';
 import type { ChatHistory } from '../history';
-import { useChatHistory } from '../hooks/useChatHistory';
+import { useChatHistory } from '../useChatHistory';
 
 export function ChatRoomScreen({ navigation, route }: ScreenProps<'ChatRoom'>): ReactNode {
   const { matchId } = route.params;

@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getRetryDelayMs, useConnectionId, useRealtime } from '@/realtime';
 import { useCurrentUser, useSession } from '@/session';
 
-import { joinRoom } from '../api';
+import { joinRoom } from './api';
 import { cacheMessage, restartHistorySync } from './useChatHistory';
 
 export type RoomStatus = 'joining' | 'joined' | 'disconnected';

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { notificationKeys } from '@/notifications';
 import { useSession } from '@/session';
 
-import { markRoomRead } from '../api';
+import { markRoomRead } from './api';
 
 /** Marks the room's notification read when the user enters and leaves, rather than once per message. */
 export function useMarkRoomRead(matchId: string): void {

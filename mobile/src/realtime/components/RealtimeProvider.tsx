@@ -5,8 +5,8 @@ import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import { useServices } from '@/services';
 import { useSession } from '@/session';
 
-import { RealtimeConnection } from './realtimeConnection';
-import { RealtimeContext } from './realtimeContext';
+import { RealtimeConnection } from '../realtimeConnection';
+import { RealtimeContext } from '../realtimeContext';
 
 type Props = { children: ReactNode };
 

@@ -6,8 +6,8 @@ import { showErrorToast } from '@/lib/toasts';
 import { useRealtime } from '@/realtime';
 import { type StoredValue, useSession } from '@/session';
 
-import { sendMessage } from '../api';
-import type { OutgoingMessage } from '../chatRows';
+import { sendMessage } from './api';
+import type { OutgoingMessage } from './chatRows';
 import { cacheMessage } from './useChatHistory';
 
 export type Outbox = {
