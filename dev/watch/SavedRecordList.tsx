@@ -28,7 +28,7 @@ export function SavedRecordList({ watch }: Props): ReactNode {
             action={
               <>
                 {isTransferred && (
-                  <TextButton label="Send again" onPress={() => watch.sendAgain(record.id)} />
+                  <TextButton label="Send again" onPress={() => watch.resendRecord(record.id)} />
                 )}
                 <IconButton
                   variant="plain"

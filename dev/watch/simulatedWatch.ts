@@ -40,7 +40,7 @@ export type SimulatedWatch = {
   applyAction(action: RecorderAction, nowMs?: number): void;
   endRecordingIfExpired(nowMs?: number): void;
   addRecord(finishedRecord: FinishedRecord): void;
-  sendAgain(recordId: string): void;
+  resendRecord(recordId: string): void;
   deleteRecord(recordId: string): void;
   /** Writes `text` straight to the phone's inbox, to simulate a malformed or newer payload. */
   addInboxEntry(text: string): void;
@@ -136,7 +136,7 @@ export function createSimulatedWatch({ generateSamples }: Options = {}): Simulat
     endRecordingIfExpired(nowMs = Date.now()) {
       updateRecording((events) => endRecorderIfExpired(events, nowMs));
     },
-    sendAgain(recordId) {
+    resendRecord(recordId) {
       setIsTransferred(recordId, false);
       synchronizeWithPhone();
     },

@@ -5,7 +5,7 @@ CREATE TABLE images (
   created_at timestamptz NOT NULL
 );
 
--- A deleted account keeps its row with every personal column erased, so that past matches stay whole.
+-- A deleted account keeps its row with every personal column erased, because past matches reference it.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text UNIQUE,

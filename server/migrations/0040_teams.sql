@@ -1,5 +1,5 @@
 -- Up Migration
--- A disbanded team keeps its row and has no members, so that its results stay whole.
+-- A disbanded team keeps its row and has no members, because its matches reference it.
 CREATE TABLE teams (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,

@@ -21,7 +21,7 @@ describe('projectCoordinates', () => {
     expect(point).toEqual({ x: expect.closeTo(-120), y: expect.closeTo(340) });
   });
 
-  it('takes the short way across the antimeridian', () => {
+  it('takes the shorter path across the antimeridian', () => {
     expect(projectCoordinates({ lat: 0, lng: 179, worldSize: 360 }, { lat: 0, lng: -179 }).x).toBeCloseTo(2);
   });
 });

@@ -4,7 +4,7 @@ import type { ActivityItem } from './types';
 
 export type ActivitySection = 'hosting' | 'invited' | 'applied' | 'approved' | 'participating' | 'past';
 
-/** Takes `now`, so that a cached item moves on with the clock. */
+/** Takes `now`, so that the section of a cached item follows the clock. */
 export function getActivitySection(item: ActivityItem, now: Date): ActivitySection {
   const matchStatus = getCurrentMatchStatus(item.match, now);
   const applicationStatus =

@@ -13,7 +13,7 @@ function computeMoveCost(placement: Placement, spot: FormationSpot): number {
   return placement.position === spot.position ? distance : distance + POSITION_CHANGE_COST;
 }
 
-/** Gives each placement the nearest free spot of `preset`. Players beyond its spot count are left out. */
+/** Gives each placement the nearest free spot of `preset`. Players beyond its spot count are omitted. */
 export function buildLineup({ preset, placements }: FormationInput): Lineup {
   const spots = listFormationSpots(preset);
   const candidates = placements
@@ -44,7 +44,7 @@ export function changeLineupPreset(lineup: Lineup, preset: FormationPreset): Lin
   return buildLineup({ preset, placements: listPlacements(lineup) });
 }
 
-/** Moves a player to `targetIndex`, or to the bench when it is null. The spot's player goes the other way. */
+/** Moves a player to `targetIndex`, or to the bench when it is null. It swaps them with the spot's current player. */
 export function moveLineupPlayer(lineup: Lineup, userId: string, targetIndex: number | null): Lineup {
   const displacedUserId = targetIndex === null ? null : (lineup.userIds[targetIndex] ?? null);
   const userIds = lineup.userIds.map((spotUserId, spotIndex) => {

@@ -52,7 +52,7 @@ function computeExtent(values: number[]): { center: number; length: number } {
   return { center: (min + max) / 2, length: (max - min) * MARGIN_FACTOR };
 }
 
-/** Fits a frame to `positions`, with their long axis horizontal. It uses quantiles, which ignore stray fixes. */
+/** Fits a frame to `positions`, with their long axis horizontal. It uses quantiles, which ignore outliers. */
 export function fitHeatMapFrame(positions: Coordinates[]): HeatMapFrame {
   const originLat = computeQuantile(
     positions.map(({ lat }) => lat),

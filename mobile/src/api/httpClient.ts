@@ -36,7 +36,7 @@ export function createHttpClient(baseURL: string, tokenSource: AccessTokenSource
     transitional: { clarifyTimeoutError: true },
   });
 
-  async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
+  async function attemptRequest<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
     assertIsOnline();
     const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
     try {
@@ -47,14 +47,14 @@ export function createHttpClient(baseURL: string, tokenSource: AccessTokenSource
   }
 
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-    if (!tokenSource) return sendOnce(config);
+    if (!tokenSource) return attemptRequest(config);
 
     const accessToken = tokenSource.getAccessToken();
     try {
-      return await sendOnce(config, accessToken);
+      return await attemptRequest(config, accessToken);
     } catch (error) {
       if (!hasErrorCode(error, 'unauthenticated')) throw error;
-      return sendOnce(config, await tokenSource.renewAccessToken(accessToken));
+      return attemptRequest(config, await tokenSource.renewAccessToken(accessToken));
     }
   }
 

@@ -40,7 +40,7 @@ function groupByDay(messages: ChatMessage[], timeZone: string): MessageDay[] {
   return days;
 }
 
-function continuesGroup(message: ChatMessage, previous: ChatMessage): boolean {
+function isGroupContinuation(message: ChatMessage, previous: ChatMessage): boolean {
   const gapMs = Date.parse(message.sentAt) - Date.parse(previous.sentAt);
   return message.senderId === previous.senderId && gapMs <= MAX_GROUP_GAP_MS;
 }
@@ -56,7 +56,7 @@ export function buildChatRows(
   for (const { localDate, dayMessages } of groupByDay(messages, timeZone)) {
     dayMessages.forEach((message, index) => {
       const previous = dayMessages[index + 1];
-      const isGroupStart = !previous || !continuesGroup(message, previous);
+      const isGroupStart = !previous || !isGroupContinuation(message, previous);
       rows.push({ type: 'message', key: message.id, message, isGroupStart });
     });
     rows.push({ type: 'day', key: localDate, localDate });

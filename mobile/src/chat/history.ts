@@ -3,10 +3,10 @@ import type { ChatMessage, ChatMessagePage, ChatMessageQuery, ChatRefusal } from
 import { ApiError } from '@/api/errors';
 
 const MAX_PERSISTED_MESSAGE_COUNT = 100;
-/** Past this, the newest page replaces the history, and the rest loads on scroll. */
+/** Above this page count, the newest page replaces the history, and the rest loads on scroll. */
 const MAX_CATCH_UP_PAGE_COUNT = 4;
 
-/** What this phone holds of one room. */
+/** The cached messages and sync state of one room. */
 export type ChatHistory = {
   refusal: ChatRefusal | null;
   /** Null until the first sync. */

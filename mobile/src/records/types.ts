@@ -20,7 +20,7 @@ export type StoredRecord = MatchRecord & {
   /** True while the server holds the samples. */
   healthIncluded: boolean;
   sampleDeletionCount: number;
-  /** When the server first stored the record. Null until this phone has seen it there. */
+  /** When the server first stored the record. Null until a server response includes it. */
   serverCreatedAt: string | null;
 };
 

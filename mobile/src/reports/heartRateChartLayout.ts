@@ -16,7 +16,7 @@ export type HeartRateChartLayout = {
   goalXs: number[];
 };
 
-/** A break that lasts until the end is left out: it can be hours long when the player forgets to end. */
+/** A break that lasts until the end is omitted: it can be hours long when the player forgets to end. */
 function getChartEndMs({ breaks, elapsedMs }: MatchReport): number {
   return breaks.find(({ endOffsetMs }) => endOffsetMs >= elapsedMs)?.startOffsetMs ?? elapsedMs;
 }

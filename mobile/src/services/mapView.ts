@@ -18,7 +18,7 @@ export type MapViewProps = {
   pins: MapPin[];
   selectedPinId: string | null;
   userPosition: Coordinates | null;
-  /** Receives the visible area each time the map comes to rest. */
+  /** Receives the visible area each time a camera movement ends. */
   onAreaChange(area: GeoArea): void;
   /** Must keep its identity between renders, or every marker renders again. */
   onPinPress(pinId: string): void;

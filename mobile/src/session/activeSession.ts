@@ -11,7 +11,7 @@ type Dependencies = {
   onExpire(): void;
 };
 
-/** The tokens of one sign-in. After `close`, it neither hands out nor stores a token. */
+/** The tokens of one sign-in. After `close`, it neither returns nor stores a token. */
 export class ActiveSession implements AccessTokenSource {
   private isClosed = false;
   private pendingRefresh: Promise<void> | null = null;

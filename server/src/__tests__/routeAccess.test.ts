@@ -19,7 +19,7 @@ function listRoutes(router: Router): string[] {
 
 const servedRoutes = new Set(listRoutes(createApp(server.context).router));
 
-async function sendAs(caller: 'guest' | 'unrelatedUser' | 'owner', routeCase: RouteCase) {
+async function sendRequestAs(caller: 'guest' | 'unrelatedUser' | 'owner', routeCase: RouteCase) {
   const { owner, request } = await arrangeRequest(server, routeCase);
   if (caller === 'guest') return sendRequest(server.guest, routeCase.route, request);
 
@@ -51,9 +51,9 @@ describe('every route that Express serves', () => {
 
 describe('the statuses for a guest, an unrelated user and the owner', () => {
   it.each(ROUTE_CASES)('are $statuses on $route', async (routeCase) => {
-    const guestResponse = await sendAs('guest', routeCase);
-    const unrelatedUserResponse = await sendAs('unrelatedUser', routeCase);
-    const ownerResponse = await sendAs('owner', routeCase);
+    const guestResponse = await sendRequestAs('guest', routeCase);
+    const unrelatedUserResponse = await sendRequestAs('unrelatedUser', routeCase);
+    const ownerResponse = await sendRequestAs('owner', routeCase);
 
     expect([guestResponse.status, unrelatedUserResponse.status, ownerResponse.status]).toEqual(
       routeCase.statuses,
@@ -67,7 +67,7 @@ describe('the response to a guest', () => {
   );
 
   it.each(publicReads)('has no user id, nickname, email or notes on $route', async (routeCase) => {
-    const { headers, text } = await sendAs('guest', routeCase);
+    const { headers, text } = await sendRequestAs('guest', routeCase);
 
     const responseText = JSON.stringify({ headers, text });
     const leakedValues = (await selectPrivateValues()).filter((value) => responseText.includes(value));

@@ -16,7 +16,7 @@ export function createAccountDeletionRouter(context: ServiceContext): Router {
     response.status(204).end();
   });
 
-  // Public, because a phone that lost the deletion's response has no session left to ask with.
+  // Public, because a phone that lost the deletion's response has no valid session.
   router.get('/users/:id/deletion', async (request, response) => {
     const isDeleted = await isUserDeleted(context.pool, idParamsSchema.parse(request.params).id);
     response.json({ isDeleted } satisfies DeletionStatus);

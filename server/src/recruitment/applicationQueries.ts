@@ -54,7 +54,7 @@ export function selectUserTeamApplications(database: Database, userId: string): 
   );
 }
 
-/** Returns false when `id` is taken, or the user has a pending application to the team. */
+/** Returns false when `id` is in use, or the user has a pending application to the team. */
 export async function insertTeamApplication(
   client: PoolClient,
   { id, teamId, userId }: ApplicationParties & { id: string },

@@ -70,7 +70,7 @@ export function selectUserOffers(database: Database, userId: string, now: Date):
   );
 }
 
-/** Returns false when `id` is taken. */
+/** Returns false when `id` is in use. */
 export async function insertOffer(
   client: PoolClient,
   offer: NewOffer & { id: string; authorId: string },

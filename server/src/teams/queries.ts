@@ -95,7 +95,7 @@ export function selectTeamListings(
 
 type NewTeamRow = TeamFields & { id: string; leaderId: string };
 
-/** Returns false when `id` is taken. */
+/** Returns false when `id` is in use. */
 export async function insertTeam(client: PoolClient, team: NewTeamRow, now: Date): Promise<boolean> {
   const row = await queryOptionalRow(
     client,

@@ -40,12 +40,12 @@ it('rotates a north-south pitch to span the width', () => {
 });
 
 it('keeps its scale when a minute of mutually consistent fixes lies 2 km away', () => {
-  const strayFixes = Array.from({ length: 60 }, (_value, index) => ({
+  const outlierFixes = Array.from({ length: 60 }, (_value, index) => ({
     second: 1000 + index,
     east: 2000 + index,
   }));
 
-  const { cellSizeMeters } = getHeatMap([...buildLaps(), ...strayFixes]);
+  const { cellSizeMeters } = getHeatMap([...buildLaps(), ...outlierFixes]);
 
   expect(cellSizeMeters).toBeCloseTo(getHeatMap(buildLaps()).cellSizeMeters, 1);
 });

@@ -80,7 +80,7 @@ it('samples during a break change nothing', () => {
   );
 });
 
-it('one stray fix at any time and distance changes the heat map scale by less than 5%', () => {
+it('one outlier at any time and distance changes the heat map scale by less than 5%', () => {
   const record = buildRecord(['end', END_SECOND]);
   const laps = Array.from({ length: END_SECOND }, (_value, second) => ({
     second,
@@ -94,8 +94,8 @@ it('one stray fix at any time and distance changes the heat map scale by less th
   fc.assert(
     fc.property(
       fc.record({ second: fc.nat(END_SECOND - 1), east: metersArbitrary, north: metersArbitrary }),
-      (strayFix) => {
-        const samples = laps.map((fix) => (fix.second === strayFix.second ? strayFix : fix));
+      (outlierFix) => {
+        const samples = laps.map((fix) => (fix.second === outlierFix.second ? outlierFix : fix));
 
         expect(getCellSize(samples) / getCellSize(laps)).toBeCloseTo(1, 1);
       },

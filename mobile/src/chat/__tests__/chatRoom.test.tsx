@@ -34,13 +34,21 @@ describe('messages', () => {
     expect(await screen.findByLabelText(/^Priya, \d\d:\d\d: And a ball$/)).toBeVisible();
   });
 
-  it('lists a sent message once, and clears the input', async () => {
+  it('lists a sent message once', async () => {
     await openRoom();
 
     await sendText('Will do');
 
     await screen.findByLabelText(/^You, .*Will do$/);
     expect(getListedBodies()).toEqual(['Bring bibs', 'Will do']);
+  });
+
+  it('clears the input after a send', async () => {
+    await openRoom();
+
+    await sendText('Will do');
+
+    await screen.findByLabelText(/^You, .*Will do$/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
@@ -100,7 +108,7 @@ describe('scroll position', () => {
 });
 
 describe('composer', () => {
-  it('disables Send above 1,000 characters, and says why', async () => {
+  it('disables Send above 1,000 characters, with the reason', async () => {
     await openRoom();
 
     await enterText('Message', 'a'.repeat(MAX_MESSAGE_LENGTH + 1));

@@ -33,7 +33,7 @@ function suspendDraftReads() {
   return resumeReads;
 }
 
-it('offers no editor until a slow response brings the saved formation', async () => {
+it('offers no editor until a slow response returns the saved formation', async () => {
   const launchOptions = await createSavedFormation();
   const resumeRequests = suspendRequests(server, / \/formations/);
   await launchApp(server, launchOptions);
@@ -141,7 +141,7 @@ it('keeps unsaved changes across a restart', async () => {
   expect(await screen.findByRole('button', { name: 'Forward 1: Amara' })).toBeOnTheScreen();
 });
 
-it('offers no editor until a slow storage read brings the draft', async () => {
+it('offers no editor until a slow storage read returns the draft', async () => {
   const launchOptions = await createSavedFormation();
   const app = await launchApp(server, launchOptions);
   await pressControl('radio', '4-3-3');

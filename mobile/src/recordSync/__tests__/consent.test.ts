@@ -92,7 +92,7 @@ describe('adding a record without an owner to an account', () => {
     await importer.importInbox();
   }
 
-  async function addToAccount(phone: HeadlessPhone, player: TestPlayer) {
+  async function addRecordToAccount(phone: HeadlessPhone, player: TestPlayer) {
     const [record] = await phone.readRecords();
     await phone.store.write((database) => assignRecordOwner(database, record, player.id, server.clock.now()));
     await phone.synchronize();
@@ -105,7 +105,7 @@ describe('adding a record without an owner to an account', () => {
     server.clock.advanceTime(HOUR_MS);
     await phone.engine.grantConsent();
 
-    await addToAccount(phone, player);
+    await addRecordToAccount(phone, player);
 
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
   });
@@ -115,7 +115,7 @@ describe('adding a record without an owner to an account', () => {
     const phone = createHeadlessPhone(server, player);
     await receiveUnownedRecord(phone);
 
-    await addToAccount(phone, player);
+    await addRecordToAccount(phone, player);
 
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 1 });
   });

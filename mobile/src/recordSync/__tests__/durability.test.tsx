@@ -42,7 +42,7 @@ it('recovers the samples from the watch after a reinstall with consent off', asy
   await pressButton(/1 goal/);
   await screen.findByRole('heading', { name: 'Segment 1' });
 
-  await act(async () => previousInstall.watch.sendAgain(record.id));
+  await act(async () => previousInstall.watch.resendRecord(record.id));
 
   expect(await screen.findByRole('img', HEART_RATE_CHART)).toBeOnTheScreen();
   await screen.findByRole('button', { name: 'Synced · Health data not uploaded' });

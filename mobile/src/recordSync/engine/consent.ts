@@ -31,7 +31,7 @@ export async function sendOptIn({ store, api, userId, setUser }: SyncContext): P
 
 export async function requestEarlierUploads(context: SyncContext): Promise<void> {
   const { store, api, userId } = context;
-  // Refreshes each record's deletion count, which the uploads must quote.
+  // Refreshes each record's deletion count, which the uploads must send.
   await restoreRecords(context);
 
   // Dating the request by the server's clock makes it valid for exactly the current opt-in.

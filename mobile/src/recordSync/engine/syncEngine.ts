@@ -10,7 +10,7 @@ import { deleteServerCopies } from './serverCopies';
 import type { SyncContext } from './syncContext';
 import { attemptTask } from './taskHandlers';
 
-/** After a failure that no task is charged for, such as an unreachable server. */
+/** After a failure that counts as no task's attempt, such as an unreachable server. */
 const INTERRUPTION_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /**

@@ -29,7 +29,7 @@ export async function logSessionChange(
 }
 
 /**
- * A disconnected watch keeps naming the last user that it knew. Returns null when that user had signed out
+ * A disconnected watch keeps the user of its last context. Returns null when that user had signed out
  * on this phone by `startedAt`. A record that precedes their first sign-in here, as after a reinstall,
  * stays theirs.
  */

@@ -11,8 +11,8 @@ import { SegmentChips } from './SegmentChips';
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  return `${value}${ORDINAL_SUFFIXES[isTeen ? 0 : value % 10] ?? 'th'}`;
+  const hasTensDigitOne = Math.floor(value / 10) % 10 === 1;
+  return `${value}${ORDINAL_SUFFIXES[hasTensDigitOne ? 0 : value % 10] ?? 'th'}`;
 }
 
 type Props = { heatMap: HeatMap };

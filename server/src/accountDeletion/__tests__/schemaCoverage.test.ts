@@ -37,7 +37,7 @@ import { setUpTestServer } from '../../../testing/setUpTestServer';
 
 const server = await setUpTestServer({ hasIdentityProvider: true });
 
-/** These keep referencing the anonymized row, so that past matches and disbanded teams stay whole. */
+/** These keep referencing the anonymized row, so that past matches and disbanded teams stay valid. */
 const RETAINED_REFERENCES = [
   'applications.user_id',
   'matches.host_user_id',
@@ -120,7 +120,7 @@ async function addTeamActivity(user: TestPlayer, otherLeader: TestPlayer) {
   await saveFormation(user, teamMatch, buildFormationInput([user]));
 }
 
-async function blockAndReport(actor: TestPlayer, target: TestPlayer) {
+async function blockAndReportPlayer(actor: TestPlayer, target: TestPlayer) {
   const report = { targetType: 'player', targetId: target.id, reason: 'other', details: PERSONAL_TEXT };
   await actor.api.post('/abuse-reports').send(report).expect(204);
   await blockPlayer(actor, target);
@@ -136,8 +136,8 @@ async function createUserInEveryTable() {
   await addMatchActivity(user, otherUser);
   await addFormerTeam(user);
   await addTeamActivity(user, otherUser);
-  await blockAndReport(user, otherUser);
-  await blockAndReport(otherUser, user);
+  await blockAndReportPlayer(user, otherUser);
+  await blockAndReportPlayer(otherUser, user);
   await uploadAvatar(user);
   await createRecordWithSamples(user);
   await user.api.delete(`/records/${(await createRecord(user)).id}`);

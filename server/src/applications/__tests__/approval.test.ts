@@ -131,7 +131,7 @@ describe('approval', () => {
     );
   });
 
-  it('falls to the host for a side without a team', async () => {
+  it('is assigned to the host for a side without a team', async () => {
     const { match, homeLeader } = await createTeamMatchWithRival(server, { slots: [AWAY_GOALKEEPER] });
     const application = await applyToMatch(await createPlayer(server), match);
 
@@ -172,7 +172,7 @@ describe('approval', () => {
 });
 
 describe("the approver's rejection", () => {
-  it('bars the user from reapplying', async () => {
+  it('prevents the user from reapplying', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server);
     await setApplicationStatus(host, await applyToMatch(player, match), 'rejected');
 

@@ -76,7 +76,7 @@ describe('answering an invitation', () => {
     });
   });
 
-  it.each(['accepted', 'declined'] as const)('tells the host that it was %s', async (status) => {
+  it.each(['accepted', 'declined'] as const)('notifies the host that it was %s', async (status) => {
     const { homeLeader, awayLeader, invitation } = await createInvitedMatch();
 
     await setInvitationStatus(awayLeader, invitation, status);

@@ -99,7 +99,7 @@ describe('an edit', () => {
     });
   });
 
-  it.each(['approvedPlayer', 'pendingPlayer'] as const)('tells %s what changed', async (role) => {
+  it.each(['approvedPlayer', 'pendingPlayer'] as const)('notifies %s of the changed fields', async (role) => {
     const { host, match, ...players } = await createMatchWithApplicants();
     const stadium = await createStadium(host);
 

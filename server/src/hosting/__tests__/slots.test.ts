@@ -47,7 +47,7 @@ describe("the host's edit of the slots", () => {
     expect(describeRefusal(response)).toBe('409 slot_filled');
   });
 
-  it('tells the users rejected for lack of space that capacity has grown', async () => {
+  it('notifies the users rejected for lack of space that capacity has grown', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server, { capacity: 1 });
     await applyToMatch(player, match);
     await addParticipant(host, await createPlayer(server), match);

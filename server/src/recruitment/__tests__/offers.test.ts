@@ -101,12 +101,19 @@ describe('GET /offers/:id', () => {
 });
 
 describe('PATCH /offers/:id', () => {
-  it('creates the membership and clears isFreeAgent on acceptance', async () => {
+  it('creates the membership on acceptance', async () => {
     const { leader, team, freeAgent, offer } = await createSentOffer();
 
     await patchOffer(freeAgent, offer, 'accepted');
 
     expect(await getTeamMemberIds(leader, team)).toEqual([leader.id, freeAgent.id]);
+  });
+
+  it('clears isFreeAgent on acceptance', async () => {
+    const { freeAgent, offer } = await createSentOffer();
+
+    await patchOffer(freeAgent, offer, 'accepted');
+
     expect((await freeAgent.api.get('/users/me')).body.isFreeAgent).toBe(false);
   });
 
