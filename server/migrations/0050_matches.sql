@@ -83,3 +83,4 @@ CREATE TABLE match_invitations (
 );
 CREATE UNIQUE INDEX one_sent_invitation ON match_invitations (team_id, match_id) WHERE status = 'sent';
 CREATE INDEX ON match_invitations (match_id);
+CREATE INDEX ON match_invitations (team_id);

@@ -1,6 +1,10 @@
 import type { Application, ApplicationDetail } from '../applications';
 import type { MatchSummary, TeamSide } from '../matches';
 
+/** How the team's part in a match ended without its playing. */
+export type TeamExitReason =
+  'withdrawn' | 'removed' | 'invitation_declined' | 'invitation_withdrawn' | 'invitation_expired';
+
 /** One match in My Activity, with every way in which it concerns the user. */
 export type ActivityItem = {
   match: MatchSummary;
@@ -11,6 +15,8 @@ export type ActivityItem = {
   application: Application | null;
   /** An unanswered invitation to the team that the user leads. */
   invitationId: string | null;
+  /** The latest one of the user's team; an invitation counts only for its leader. Null when the team plays. */
+  teamExitReason: TeamExitReason | null;
   /** How many applications await the user's decision. */
   pendingCount: number;
   /** The oldest few of those applications. */

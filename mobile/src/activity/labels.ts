@@ -10,6 +10,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   REJECTION_REASON_LABELS,
+  type TeamExitReason,
 } from '@nearpost/domain';
 
 import type { Tone } from '@/components/ui/tones';
@@ -17,6 +18,19 @@ import { formatCount } from '@/lib/numberFormats';
 import { getMatchStatusChip } from '@/matchCards';
 
 type ActivityDescription = { chip: { label: string; tone: Tone }; detail: string };
+
+const TEAM_EXIT_TEXTS: Record<TeamExitReason, { label: string; detail: string }> = {
+  withdrawn: { label: 'Withdrawn', detail: 'Your team withdrew' },
+  removed: { label: 'Removed', detail: 'The host removed your team' },
+  invitation_declined: { label: 'Declined', detail: 'Your team declined the invitation' },
+  invitation_withdrawn: { label: 'Withdrawn', detail: 'The host withdrew the invitation' },
+  invitation_expired: { label: 'Expired', detail: 'The invitation is no longer open' },
+};
+
+function describeTeamExit(reason: TeamExitReason): ActivityDescription {
+  const { label, detail } = TEAM_EXIT_TEXTS[reason];
+  return { chip: { label, tone: 'neutral' }, detail };
+}
 
 function describeRole({ match, application, isHost }: ActivityItem): string {
   if (isHost) return 'You hosted';
@@ -41,10 +55,13 @@ function describeOccupancy({ match: { type, awayTeam, capacity, openSlotCount } 
 }
 
 function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
-  const { match, isHost } = item;
+  const { match, isHost, teamExitReason } = item;
   const application = item.application && applyApplicationDeadlines(item.application, match, now);
   const role = describeRole(item);
 
+  // A player can go on to apply as a mercenary once their team is out.
+  if (teamExitReason && application?.kind !== 'mercenary') return describeTeamExit(teamExitReason);
+  if (item.invitationId && !application) return describeTeamExit('invitation_expired');
   if (application?.status === 'withdrawn')
     return { chip: { label: APPLICATION_STATUS_LABELS.withdrawn, tone: 'neutral' }, detail: role };
   if (match.status === 'cancelled') return { chip: getMatchStatusChip('cancelled'), detail: role };
@@ -54,10 +71,10 @@ function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
   }
   if (isHost && match.awayTeam && !match.score)
     return { chip: { label: 'Add score', tone: 'accent' }, detail: role };
-  if (isHost && match.openSlotCount < match.capacity && now < getAttendanceDeadline(match))
+  if (isHost && !match.score && match.openSlotCount < match.capacity && now < getAttendanceDeadline(match))
     return { chip: getMatchStatusChip('finished'), detail: 'Check attendance' };
 
-  const detail = match.score ? `Ended ${match.score.home}–${match.score.away}` : role;
+  const detail = match.score ? `Final score ${match.score.home}–${match.score.away}` : role;
   if (application?.status === 'no_show')
     return { chip: { label: APPLICATION_STATUS_LABELS.no_show, tone: 'danger' }, detail };
   if (application?.status === 'participated')

@@ -1,4 +1,10 @@
-import { type MatchPeriod, MAX_MATCH_DURATION_MIN, PAGE_SIZE, type TeamSide } from '@nearpost/domain';
+import {
+  type MatchPeriod,
+  MAX_MATCH_DURATION_MIN,
+  PAGE_SIZE,
+  type TeamExitReason,
+  type TeamSide,
+} from '@nearpost/domain';
 
 import { type Database, queryRows } from '../db/query';
 import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
@@ -28,6 +34,19 @@ const UNDECIDED_MATCH_IDS = `
   SELECT match_id FROM applications WHERE user_id = $1 AND status = 'pending' AND match_start_at > $2
   UNION SELECT match_id FROM open_invitations`;
 
+/** The withdrawals and removals of the user's teams, and the closed invitations to those that they lead. */
+const TEAM_EXITS = `(
+  SELECT match_start_at, match_id, applications.created_at, coalesce(rejection_reason, status) AS reason
+  FROM applications JOIN team_members USING (team_id)
+  WHERE team_members.user_id = $1 AND joined_at < match_start_at
+    AND (status = 'withdrawn' OR rejection_reason = 'removed')
+  UNION ALL
+  SELECT start_at, match_id, match_invitations.created_at,
+    'invitation_' || CASE status WHEN 'sent' THEN 'expired' ELSE status END
+  FROM match_invitations JOIN teams ON teams.id = team_id JOIN matches ON matches.id = match_id
+  WHERE leader_id = $1 AND status <> 'accepted' AND (status <> 'sent' OR start_at <= $2)
+) AS team_exits`;
+
 function buildUnfinishedMatchesSql(idsSql: string): string {
   return `SELECT start_at, id FROM matches WHERE id = ANY(ARRAY(${idsSql})) AND end_at > $2 AND cancelled_at IS NULL`;
 }
@@ -48,6 +67,7 @@ function buildTeamPastPageSql(teamIdColumn: string): string {
 const PAST_MATCHES = `
   ${buildPastPageSql('SELECT start_at, id FROM matches WHERE host_user_id = $1')}
   UNION ${buildPastPageSql('SELECT match_start_at, match_id FROM applications WHERE user_id = $1')}
+  UNION ${buildPastPageSql(`SELECT match_start_at, match_id FROM ${TEAM_EXITS}`)}
   UNION ${buildTeamPastPageSql('home_team_id')}
   UNION ${buildTeamPastPageSql('away_team_id')}`;
 
@@ -59,6 +79,9 @@ function buildActivitySql(matchesSql: string, direction: 'ASC' | 'DESC'): string
     SELECT ${MATCH_SUMMARY_COLUMNS}, host_user_id AS "hostUserId",
       (SELECT leader_id FROM teams WHERE id = away_team_id) AS "awayLeaderId",
       (SELECT id FROM open_invitations WHERE match_id = matches.id) AS "invitationId",
+      CASE WHEN matches.type = 'team' THEN (
+        SELECT reason FROM ${TEAM_EXITS} WHERE match_id = page.id ORDER BY team_exits.created_at DESC LIMIT 1
+      ) END AS "teamExitReason",
       (SELECT CASE team_id WHEN home_team_id THEN 'home' ELSE 'away' END FROM team_members
        WHERE user_id = $1 AND team_id IN (home_team_id, away_team_id) AND joined_at < end_at) AS "teamSide"
     FROM page JOIN matches ON matches.id = page.id ${MATCH_SUMMARY_JOINS}
@@ -80,6 +103,7 @@ export type ActivityRow = MatchSummaryRow & {
   hostUserId: string;
   awayLeaderId: string | null;
   invitationId: string | null;
+  teamExitReason: TeamExitReason | null;
   teamSide: TeamSide | null;
 };
 

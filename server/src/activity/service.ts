@@ -57,6 +57,7 @@ export async function listActivity(
       teamSide: row.teamSide,
       application: application && applyApplicationDeadlines(application, match, now),
       invitationId: row.invitationId,
+      teamExitReason: row.teamSide ? null : row.teamExitReason,
       pendingCount: listApplicationsToDecide(row).length,
       pendingApplications: previews.filter(({ matchId }) => matchId === row.id),
     };

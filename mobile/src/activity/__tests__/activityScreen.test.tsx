@@ -81,6 +81,18 @@ it('moves an accepted invitation to Approved', async () => {
   ).toBeOnTheScreen();
 });
 
+it('moves a declined invitation to Past', async () => {
+  const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
+  await inviteTeam(homeLeader, match, awayTeam);
+  await launchApp(server, { player: awayLeader, path });
+
+  await pressButton('Decline invitation');
+
+  expect(
+    await screen.findByRole('button', { name: /Your team declined the invitation, Declined$/ }),
+  ).toBeOnTheScreen();
+});
+
 it('opens the report of a past match', async () => {
   const { host, match } = await createGeneralMatchWithPlayer(server);
   server.clock.setTime(match.endAt);

@@ -7,6 +7,7 @@ import {
   applyToMatch,
   inviteTeam,
   setApplicationStatus,
+  setInvitationStatus,
 } from '../../../testing/factories/applications';
 import {
   createGeneralMatchWithPlayer,
@@ -14,6 +15,7 @@ import {
   createTeamMatchWithOpponent,
   createTeamMatchWithRival,
   getInstantAfter,
+  getOwnApplication,
   updateMatch,
 } from '../../../testing/factories/matches';
 import { createPlayer, type TestPlayer } from '../../../testing/factories/players';
@@ -147,6 +149,56 @@ describe('GET /users/me/activity', () => {
     await inviteTeam(homeLeader, match, awayTeam);
 
     expect(await listSections(awayLeader)).toEqual(['upcoming: invited']);
+  });
+
+  it.each([
+    { role: 'awayLeader', status: 'declined', teamExitReason: 'invitation_declined' },
+    { role: 'homeLeader', status: 'withdrawn', teamExitReason: 'invitation_withdrawn' },
+  ] as const)('puts a $status invitation in Past', async ({ role, status, teamExitReason }) => {
+    const fixture = await createTeamMatchWithRival(server);
+    const invitation = await inviteTeam(fixture.homeLeader, fixture.match, fixture.awayTeam);
+
+    await setInvitationStatus(fixture[role], invitation, status);
+
+    expect((await getActivityPage(fixture.awayLeader, 'past')).items).toMatchObject([{ teamExitReason }]);
+  });
+
+  it('moves an unanswered invitation to Past at startAt', async () => {
+    const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
+    await inviteTeam(homeLeader, match, awayTeam);
+
+    server.clock.setTime(match.startAt);
+
+    expect((await getActivityPage(awayLeader, 'past')).items).toMatchObject([
+      { teamExitReason: 'invitation_expired' },
+    ]);
+  });
+
+  it.each([
+    { role: 'awayLeader', status: 'withdrawn', teamExitReason: 'withdrawn' },
+    { role: 'homeLeader', status: 'rejected', teamExitReason: 'removed' },
+  ] as const)(
+    "puts a $teamExitReason team's match in its members' Past",
+    async ({ role, status, teamExitReason }) => {
+      const fixture = await createTeamMatchWithOpponent(server);
+      const member = await createPlayer(server);
+      await addTeamMember(server, fixture.awayTeam, member);
+      const application = await getOwnApplication(fixture.awayLeader, fixture.match);
+
+      await setApplicationStatus(fixture[role], application!, status);
+
+      expect((await getActivityPage(member, 'past')).items).toMatchObject([{ teamExitReason }]);
+    },
+  );
+
+  it('drops the exit reason of a team that declined and then played', async () => {
+    const { match, homeLeader, awayLeader, awayTeam } = await createTeamMatchWithRival(server);
+    await setInvitationStatus(awayLeader, await inviteTeam(homeLeader, match, awayTeam), 'declined');
+    await setInvitationStatus(awayLeader, await inviteTeam(homeLeader, match, awayTeam), 'accepted');
+
+    server.clock.setTime(match.endAt);
+
+    expect((await getActivityPage(awayLeader, 'past')).items).toMatchObject([{ teamExitReason: null }]);
   });
 
   it.each([
