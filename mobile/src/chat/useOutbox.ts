@@ -8,7 +8,7 @@ import { type StoredValue, useSession } from '@/session';
 
 import { sendMessage } from './api';
 import type { OutgoingMessage } from './chatRows';
-import { cacheMessage } from './useChatHistory';
+import { cacheMessage } from './historyCache';
 
 export type Outbox = {
   /** Oldest first. */

@@ -7,7 +7,7 @@ import { getRetryDelayMs, useConnectionId, useRealtime } from '@/realtime';
 import { useCurrentUser, useSession } from '@/session';
 
 import { joinRoom } from './api';
-import { cacheMessage, restartHistorySync } from './useChatHistory';
+import { cacheMessage, restartHistorySync } from './historyCache';
 
 export type RoomStatus = 'joining' | 'joined' | 'disconnected';
 
@@ -28,7 +28,7 @@ export function useRoomSubscription(matchId: string): RoomStatus {
     let isActive = true;
     let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-    async function joinAndSync(failureCount = 0): Promise<void> {
+    async function joinRoomAndSyncHistory(failureCount = 0): Promise<void> {
       const hasJoined = await joinRoom(socket, matchId).then(
         () => true,
         () => false,
@@ -37,7 +37,10 @@ export function useRoomSubscription(matchId: string): RoomStatus {
       setStatus(hasJoined ? 'joined' : 'disconnected');
       clearTimeout(retryTimeout);
       if (!hasJoined)
-        retryTimeout = setTimeout(() => joinAndSync(failureCount + 1), getRetryDelayMs(failureCount));
+        retryTimeout = setTimeout(
+          () => joinRoomAndSyncHistory(failureCount + 1),
+          getRetryDelayMs(failureCount),
+        );
       // After a refused join, the sync stores the refusal, which closes the room.
       await restartHistorySync(queryClient, matchId);
     }
@@ -50,12 +53,12 @@ export function useRoomSubscription(matchId: string): RoomStatus {
     }
 
     function handleRoomChange(room: ChatRoomRequest): void {
-      if (room.matchId === matchId) void joinAndSync();
+      if (room.matchId === matchId) void joinRoomAndSyncHistory();
     }
 
     socket.on('message:new', handleMessage);
     socket.on('message:removed', handleRoomChange).on('match:evicted', handleRoomChange);
-    void joinAndSync();
+    void joinRoomAndSyncHistory();
 
     return () => {
       isActive = false;
