@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorStatus } from '@/api/errors';
 import { assertIsOnline } from '@/api/httpClient';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { requestSocialGrant } from '@/auth';
 import { useCurrentUser, useSession } from '@/session';
 
@@ -16,7 +17,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, DeletionInput
   const { api, manager } = useSession();
   const { id: userId } = useCurrentUser();
 
-  return useMutation({
+  return useSingleFlightMutation({
     meta: { hasInlineError: true },
     async mutationFn({ password, shouldKeepRecords }) {
       assertIsOnline();

@@ -6,9 +6,10 @@ import type {
   PasswordReset,
   ResetCodeRequest,
 } from '@nearpost/domain';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { HttpClient } from '@/api/httpClient';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi, useSession } from '@/session';
 
 import {
@@ -33,7 +34,7 @@ function useSignInMutation<Input>(
   authenticateUser: (api: HttpClient, input: Input) => Promise<AuthResult>,
 ): UseMutationResult<void, Error, Input> {
   const { api, manager } = useSession();
-  return useMutation({
+  return useSingleFlightMutation({
     meta: { hasInlineError: true },
     mutationFn: async (input) => manager.signIn(await authenticateUser(api, input)),
   });
@@ -57,7 +58,7 @@ export function useResetPassword(): UseMutationResult<void, Error, PasswordReset
 
 export function useRequestResetCode(): UseMutationResult<void, Error, ResetCodeRequest> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     meta: { hasInlineError: true },
     mutationFn: (request) => requestResetCode(api, request),
   });
@@ -65,5 +66,8 @@ export function useRequestResetCode(): UseMutationResult<void, Error, ResetCodeR
 
 export function useChangePassword(): UseMutationResult<void, Error, PasswordChange> {
   const api = useApi();
-  return useMutation({ meta: { hasInlineError: true }, mutationFn: (change) => changePassword(api, change) });
+  return useSingleFlightMutation({
+    meta: { hasInlineError: true },
+    mutationFn: (change) => changePassword(api, change),
+  });
 }

@@ -6,8 +6,9 @@ import {
   listPlacements,
   restrictLineup,
 } from '@nearpost/domain';
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
 import { type StoredValue, useApi } from '@/session';
@@ -42,7 +43,7 @@ export function useLineupDraft(formation: Formation, storedLineup: StoredValue<L
     return restrictLineup(storedLineup.getLatestValue() ?? savedLineup, players);
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useSingleFlightMutation({
     mutationFn: (sentLineup: Lineup) =>
       saveFormation(api, matchId, { preset: sentLineup.preset, placements: listPlacements(sentLineup) }),
     onSuccess(savedFormation, sentLineup) {

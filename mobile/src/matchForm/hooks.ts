@@ -1,6 +1,7 @@
 import type { MatchDetail, MatchUpdate, NewMatch, Sport, Team } from '@nearpost/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { type StoredValue, useApi, useCurrentUser, useStoredValue } from '@/session';
 import { useMyTeams } from '@/teams';
 
@@ -27,7 +28,7 @@ export function useLedTeam(sport: Sport): Team | undefined {
 /** Deletes `draft` on success, even if the user has left the screen by then. */
 export function useCreateMatch(draft: MatchDraft): UseMutationResult<MatchDetail, Error, NewMatch> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (match) => createMatch(api, match),
     onSuccess: () => draft.saveValue(null),
   });
@@ -39,7 +40,7 @@ export function useEditMatch(
   draft: MatchDraft,
 ): UseMutationResult<MatchDetail, Error, MatchUpdate> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (update) => editMatch(api, matchId, update),
     onSuccess: () => draft.saveValue(null),
   });

@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useId } from 'react';
+import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 
 import { matchKeys } from './queryKeys';
 
@@ -11,9 +12,7 @@ export function useMatchMutation<Variables>(
   onSuccess?: (variables: Variables) => void,
 ): MatchMutation<Variables> {
   const queryClient = useQueryClient();
-  const mutationKey = [useId()];
-  const mutation = useMutation({
-    mutationKey,
+  return useSingleFlightMutation({
     mutationFn,
     onSuccess(_result, variables) {
       onSuccess?.(variables);
@@ -23,12 +22,4 @@ export function useMatchMutation<Variables>(
       );
     },
   });
-
-  return {
-    ...mutation,
-    mutate(...args) {
-      // The second press of a double tap can arrive before the render that disables the button.
-      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...args);
-    },
-  };
 }

@@ -1,7 +1,8 @@
 import type { AbuseReport, BlockedPlayer, UserSummary } from '@nearpost/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { showSuccessToast } from '@/lib/toasts';
 import { useApi } from '@/session';
 
@@ -20,7 +21,7 @@ export function useBlockedPlayers(): PagedQuery<BlockedPlayer> {
 
 export function useBlockPlayer(player: NamedPlayer): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: () => blockPlayer(api, player.id),
     onSuccess: () => showSuccessToast(`${player.nickname} is blocked`),
   });
@@ -28,7 +29,7 @@ export function useBlockPlayer(player: NamedPlayer): UseMutationResult<void, Err
 
 export function useUnblockPlayer(player: NamedPlayer): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: () => unblockPlayer(api, player.id),
     onSuccess: () => showSuccessToast(`${player.nickname} is unblocked`),
   });
@@ -36,7 +37,7 @@ export function useUnblockPlayer(player: NamedPlayer): UseMutationResult<void, E
 
 export function useSendAbuseReport(): UseMutationResult<void, Error, AbuseReport> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     meta: { hasInlineError: true },
     mutationFn: (report) => sendAbuseReport(api, report),
     onSuccess: () => showSuccessToast('Report sent. Thanks for telling us.'),

@@ -3,6 +3,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi, useSession } from '@/session';
 
 import { fetchNotifications, fetchUnreadCount, markAllNotificationsRead, markNotificationRead } from './api';
@@ -29,13 +30,14 @@ export function useUnreadCount(): number {
 
 export function useMarkAllRead(): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useMutation({ mutationFn: () => markAllNotificationsRead(api) });
+  return useSingleFlightMutation({ mutationFn: () => markAllNotificationsRead(api) });
 }
 
 /** Returns a function that follows a notification's deep link and marks it read. */
 export function useOpenNotification(): (notification: Notification) => void {
   const api = useApi();
   const linkTo = useLinkTo();
+  // Not single-flight: the next notification can be opened while this request is pending.
   const { mutate: markRead } = useMutation({
     mutationFn: (notificationId: string) => markNotificationRead(api, notificationId),
     // The target opens offline too. After a failure the row simply stays unread.

@@ -1,6 +1,7 @@
 import type { PlayerProfile, User } from '@nearpost/domain';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import type { PickedImage } from '@/services';
 import { useApi, useSession } from '@/session';
 
@@ -14,7 +15,7 @@ export function usePlayerProfile(userId: string): UseQueryResult<PlayerProfile> 
 
 export function useReplaceAvatar(): UseMutationResult<User, Error, PickedImage | null> {
   const { api, manager } = useSession();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (image) => replaceAvatar(api, image),
     onSuccess: (user) => manager.setUser(user),
   });

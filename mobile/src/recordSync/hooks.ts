@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { use } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useRecordServices } from '@/records';
 import { useCurrentUser, useSession } from '@/session';
 
@@ -29,7 +30,7 @@ export function useHealthConsent(): HealthConsent {
 
 export function useGrantConsent(): UseMutationResult<void, Error, { shouldUploadEarlier: boolean }> {
   const engine = useSyncEngine();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn({ shouldUploadEarlier }) {
       await engine.grantConsent();
       if (shouldUploadEarlier) await engine.uploadEarlierSamples();
@@ -39,22 +40,22 @@ export function useGrantConsent(): UseMutationResult<void, Error, { shouldUpload
 
 export function useRevokeConsent(): UseMutationResult<void, Error, void> {
   const engine = useSyncEngine();
-  return useMutation({ mutationFn: () => engine.revokeConsent() });
+  return useSingleFlightMutation({ mutationFn: () => engine.revokeConsent() });
 }
 
 export function useUploadEarlierSamples(): UseMutationResult<void, Error, void> {
   const engine = useSyncEngine();
-  return useMutation({ mutationFn: () => engine.uploadEarlierSamples() });
+  return useSingleFlightMutation({ mutationFn: () => engine.uploadEarlierSamples() });
 }
 
 export function useDeleteServerCopies(): UseMutationResult<void, Error, void> {
   const engine = useSyncEngine();
-  return useMutation({ mutationFn: () => engine.deleteServerCopies() });
+  return useSingleFlightMutation({ mutationFn: () => engine.deleteServerCopies() });
 }
 
 export function useRetryFailedTasks(): UseMutationResult<void, Error, void> {
   const engine = useSyncEngine();
-  return useMutation({ mutationFn: () => engine.retryFailedTasks() });
+  return useSingleFlightMutation({ mutationFn: () => engine.retryFailedTasks() });
 }
 
 /** Returns the pull-to-refresh handler, which imports the watch inbox and, unless for a guest, syncs. */

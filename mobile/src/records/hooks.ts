@@ -1,8 +1,9 @@
 import type { SampleSeries } from '@nearpost/domain';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useServices } from '@/services';
 import { useApi, useSession } from '@/session';
 
@@ -69,7 +70,7 @@ export function useRecordSamples({ id, hasSamples }: StoredRecord): UseQueryResu
 
 export function useSavePhoneRecord(): UseMutationResult<void, Error, NewRecord> {
   const { store } = useRecordServices();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (newRecord) =>
       store.write((database) => saveNewRecord(database, newRecord, null, new Date())),
   });
@@ -81,7 +82,7 @@ type RecordLink = { record: StoredRecord; matchId: string | null };
 export function useLinkRecord(): UseMutationResult<void, Error, RecordLink> {
   const { store } = useRecordServices();
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn({ record, matchId }) {
       if (record.syncState !== 'synced') await uploadRecord(api, record);
       const serverRecord = await linkServerRecord(api, record.id, matchId);
@@ -107,7 +108,7 @@ export function useDeleteRecord(): UseMutationResult<void, Error, StoredRecord> 
     }
   }
 
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn(record) {
       if (record.ownerId) await deleteFromServer(record);
       await deleteLocalRecord({ store, fileSharer }, record.id);
@@ -118,7 +119,7 @@ export function useDeleteRecord(): UseMutationResult<void, Error, StoredRecord> 
 export function useAddRecordToAccount(): UseMutationResult<void, Error, StoredRecord> {
   const { store } = useRecordServices();
   const userId = useUserId();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn(record) {
       if (!userId) throw new Error('useAddRecordToAccount was used without a signed-in user');
       await store.write((database) => assignRecordOwner(database, record, userId, new Date()));

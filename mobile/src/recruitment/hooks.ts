@@ -12,9 +12,10 @@ import type {
   TeamApplicationUpdate,
   TeamRequest,
 } from '@nearpost/domain';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi } from '@/session';
 
 import {
@@ -76,7 +77,7 @@ export function useRecruitPosts(teamId: string): UseQueryResult<RecruitPost[]> {
 
 export function useApplyToTeam(): UseMutationResult<TeamApplication, Error, NewTeamApplication> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (application) => applyToTeam(api, application),
     onSuccess: announceRequestStatus,
   });
@@ -86,7 +87,7 @@ export function useUpdateTeamApplication(
   applicationId: string,
 ): UseMutationResult<TeamApplication, Error, TeamApplicationUpdate['status']> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (status) => updateTeamApplication(api, applicationId, { status }),
     onSuccess: announceRequestStatus,
   });
@@ -95,7 +96,7 @@ export function useUpdateTeamApplication(
 /** `onSuccess` also runs when the user has closed the sheet while the request was in progress. */
 export function useSendOffer(onSuccess: () => void): UseMutationResult<Offer, Error, NewOffer> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (offer) => sendOffer(api, offer),
     onSuccess(offer) {
       announceRequestStatus(offer);
@@ -106,7 +107,7 @@ export function useSendOffer(onSuccess: () => void): UseMutationResult<Offer, Er
 
 export function useUpdateOffer(offerId: string): UseMutationResult<Offer, Error, OfferUpdate['status']> {
   const api = useApi();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (status) => updateOffer(api, offerId, { status }),
     onSuccess: announceRequestStatus,
   });
@@ -117,10 +118,10 @@ export function useSaveRecruitPost(
   onSuccess: () => void,
 ): UseMutationResult<RecruitPost, Error, RecruitPostKey & RecruitPostFields> {
   const api = useApi();
-  return useMutation({ mutationFn: (post) => saveRecruitPost(api, post), onSuccess });
+  return useSingleFlightMutation({ mutationFn: (post) => saveRecruitPost(api, post), onSuccess });
 }
 
 export function useCloseRecruitPost(): UseMutationResult<void, Error, RecruitPostKey> {
   const api = useApi();
-  return useMutation({ mutationFn: (post) => closeRecruitPost(api, post) });
+  return useSingleFlightMutation({ mutationFn: (post) => closeRecruitPost(api, post) });
 }

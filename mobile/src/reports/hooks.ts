@@ -1,6 +1,7 @@
 import { buildGpx, type SampleSeries } from '@nearpost/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import type { StoredRecord } from '@/records';
 import { useServices } from '@/services';
 
@@ -8,7 +9,7 @@ import { getRecordLocalDate, getRecordTitle } from './labels';
 
 export function useExportGpx(record: StoredRecord): UseMutationResult<void, Error, SampleSeries> {
   const { fileSharer } = useServices();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (samples) =>
       fileSharer.shareFile({
         name: `nearpost-${getRecordLocalDate(record)}.gpx`,

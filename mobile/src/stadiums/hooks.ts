@@ -9,13 +9,13 @@ import {
 } from '@nearpost/domain';
 import {
   keepPreviousData,
-  useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useDeviceLocation } from '@/location';
 import { useRegion } from '@/regions';
 import { useApi, useSession } from '@/session';
@@ -55,5 +55,8 @@ export function useNearbyStadiums(pin: Coordinates): UseQueryResult<NearbyStadiu
 
 export function useAddStadium(): UseMutationResult<Stadium, Error, NewStadium> {
   const api = useApi();
-  return useMutation({ mutationFn: (stadium) => addStadium(api, stadium), meta: { hasInlineError: true } });
+  return useSingleFlightMutation({
+    mutationFn: (stadium) => addStadium(api, stadium),
+    meta: { hasInlineError: true },
+  });
 }

@@ -1,6 +1,7 @@
 import type { Team, TeamDetail, TeamFields } from '@nearpost/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useClientId } from '@/lib/useClientId';
 import { useApi, useSession } from '@/session';
 
@@ -23,7 +24,7 @@ export function useSaveTeam(
 ): UseMutationResult<void, Error, TeamSubmission> {
   const api = useApi();
   const { id: newTeamId } = useClientId();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn({ fields, logoChange }) {
       const { id } = team
         ? await updateTeam(api, team.id, fields)
@@ -37,18 +38,18 @@ export function useSaveTeam(
 /** The variable is the member's user id. */
 export function useRemoveTeamMember(teamId: string): UseMutationResult<void, Error, string> {
   const api = useApi();
-  return useMutation({ mutationFn: (userId) => removeTeamMember(api, teamId, userId) });
+  return useSingleFlightMutation({ mutationFn: (userId) => removeTeamMember(api, teamId, userId) });
 }
 
 /** The variable is the new leader's user id. */
 export function useTransferLeadership(teamId: string): UseMutationResult<TeamDetail, Error, string> {
   const api = useApi();
-  return useMutation({ mutationFn: (userId) => transferLeadership(api, teamId, userId) });
+  return useSingleFlightMutation({ mutationFn: (userId) => transferLeadership(api, teamId, userId) });
 }
 
 export function useDisbandTeam(teamId: string): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useMutation({ mutationFn: () => disbandTeam(api, teamId) });
+  return useSingleFlightMutation({ mutationFn: () => disbandTeam(api, teamId) });
 }
 
 /** Each section of a team's page has its own query, so pull to refresh reloads all that are in use. */

@@ -21,20 +21,19 @@ type Props = {
 };
 
 export function ProfileForm({ initialValues, draft, submitLabel, header, footer, onSave }: Props): ReactNode {
-  const userUpdate = useUpdateUser({ hasInlineError: true });
+  const userUpdate = useUpdateUser({
+    meta: { hasInlineError: true },
+    onSuccess() {
+      draft.saveValue(null);
+      onSave?.();
+    },
+  });
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: draft.value ?? initialValues });
   useDraftAutosave(form, draft);
 
-  // Completing setup unmounts this form, and the callbacks of mutate() do not run after that.
-  async function saveProfile(profile: Profile): Promise<void> {
-    try {
-      await userUpdate.mutateAsync(profile);
-    } catch (error) {
-      return showFormError(form, error);
-    }
-    draft.saveValue(null);
-    onSave?.();
-  }
+  const submitForm = form.handleSubmit((profile) =>
+    userUpdate.mutate(profile, { onError: (error) => showFormError(form, error) }),
+  );
 
   return (
     <>
@@ -44,11 +43,7 @@ export function ProfileForm({ initialValues, draft, submitLabel, header, footer,
         {footer}
       </ScrollBody>
       <BottomBar>
-        <Button
-          label={submitLabel}
-          isLoading={userUpdate.isPending}
-          onPress={form.handleSubmit(saveProfile)}
-        />
+        <Button label={submitLabel} isLoading={userUpdate.isPending} onPress={submitForm} />
       </BottomBar>
     </>
   );

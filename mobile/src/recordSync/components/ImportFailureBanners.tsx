@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
+import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatCount } from '@/lib/numberFormats';
@@ -11,7 +11,7 @@ export function ImportFailureBanners(): ReactNode {
   const { importer } = useRecordServices();
   const failures = useImportFailures();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const discard = useMutation({
+  const discard = useSingleFlightMutation({
     mutationFn: () => importer.discardMalformedEntries(),
     onSuccess: () => setIsSheetOpen(false),
   });
