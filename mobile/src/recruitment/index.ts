@@ -1,3 +1,4 @@
+export { FreeAgentSwitch } from './components/FreeAgentSwitch';
 export { JoinTeamBar } from './components/JoinTeamBar';
 export { RecruitPostsSection } from './components/RecruitPostsSection';
 export { TeamRequestRow } from './components/TeamRequestRow';

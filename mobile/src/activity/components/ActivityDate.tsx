@@ -1,8 +1,7 @@
 import { DAY_MS, getLocalDate, type MatchSummary } from '@nearpost/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { DateBlock } from '@/components/ui/DateBlock';
 import { formatLocalDate } from '@/lib/dateFormats';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -19,18 +18,10 @@ export function ActivityDate({ match: { startAt, stadium }, now }: Props): React
   const [year, , day] = date.split('-');
 
   return (
-    <View className="min-w-9 items-center">
-      <Text variant="caption" color="muted">
-        {date === today ? 'Today' : formatLocalDate(date, isWithinNextWeek ? 'weekday' : 'month')}
-      </Text>
-      <Text variant="header" weight="extrabold">
-        {Number(day)}
-      </Text>
-      {Math.abs(offsetMs) > HALF_YEAR_MS && (
-        <Text variant="micro" weight="regular" color="muted">
-          {year}
-        </Text>
-      )}
-    </View>
+    <DateBlock
+      label={date === today ? 'Today' : formatLocalDate(date, isWithinNextWeek ? 'weekday' : 'month')}
+      dayOfMonth={Number(day)}
+      year={Math.abs(offsetMs) > HALF_YEAR_MS ? year : undefined}
+    />
   );
 }

@@ -6,9 +6,7 @@ import { DetailHeader } from '@/components/ui/DetailHeader';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
-import { joinDetails } from '@/lib/textFormats';
-import { useMatch } from '@/matches';
+import { formatStartDateTime, useMatch } from '@/matches';
 
 const AUDIENCE_NOTES: Record<MatchType, string> = {
   general: 'Only the host and approved players can read this',
@@ -21,17 +19,11 @@ export function ChatHeader({ matchId, onViewMatch }: Props): ReactNode {
   const { data: match } = useMatch(matchId);
   if (!match) return <DetailHeader title="Match chat" />;
 
-  const { startAt } = match;
-  const { timeZone } = match.stadium;
   return (
     <>
       <DetailHeader
         title={getMatchTitle(match)}
-        subtitle={joinDetails(
-          formatDate(startAt, 'medium', timeZone),
-          formatTime(startAt, timeZone),
-          getTimeZoneLabel(startAt, timeZone),
-        )}
+        subtitle={formatStartDateTime(match)}
         action={<IconButton icon="football-outline" label="Match details" onPress={onViewMatch} />}
       />
       <View className="flex-row items-center justify-center gap-1.5 border-b border-border bg-inset px-3 py-1.5">

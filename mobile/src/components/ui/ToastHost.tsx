@@ -4,19 +4,37 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastType } from '@/lib/toasts';
+import type { ColorToken } from '@/theme/palettes';
 
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import type { Tone } from './tones';
 
 type ToastParams = ToastConfigParams<unknown>;
 
-function renderToast(
-  { text1, text2, isVisible, onPress }: ToastParams,
+/** Only as wide as its text, so that the header's Back button stays reachable after a save. */
+function renderStatusToast(
+  { text1, isVisible, onPress }: ToastParams,
   icon: IconName,
-  tone: Tone,
+  color: ColorToken,
 ): ReactNode {
+  return (
+    <View aria-hidden={!isVisible} className="mx-16">
+      <Pressable
+        role="alert"
+        onPress={onPress}
+        className="min-h-12 flex-row items-center gap-2 rounded-row border border-outline bg-surface px-3.5 py-2.5 active:opacity-90"
+      >
+        <Icon name={icon} color={color} />
+        <Text weight="semibold" className="shrink">
+          {text1}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+function renderNotificationToast({ text1, text2, isVisible, onPress }: ToastParams): ReactNode {
   return (
     <View aria-hidden={!isVisible} className="w-full px-3">
       <Pressable
@@ -24,14 +42,12 @@ function renderToast(
         onPress={onPress}
         className="flex-row items-center gap-3 rounded-row border border-outline bg-surface p-2.5 active:opacity-90"
       >
-        <IconTile icon={icon} tone={tone} />
+        <IconTile icon="notifications" tone="accent" />
         <View className="flex-1">
           <Text weight="semibold">{text1}</Text>
-          {text2 ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {text2}
-            </Text>
-          ) : null}
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {text2}
+          </Text>
         </View>
       </Pressable>
     </View>
@@ -39,9 +55,9 @@ function renderToast(
 }
 
 const RENDERERS: Record<ToastType, (params: ToastParams) => ReactNode> = {
-  success: (params) => renderToast(params, 'checkmark-circle', 'primary'),
-  error: (params) => renderToast(params, 'alert-circle', 'danger'),
-  notification: (params) => renderToast(params, 'notifications', 'accent'),
+  success: (params) => renderStatusToast(params, 'checkmark-circle', 'primary'),
+  error: (params) => renderStatusToast(params, 'alert-circle', 'danger'),
+  notification: renderNotificationToast,
 };
 
 export function ToastHost(): ReactNode {

@@ -6,16 +6,14 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser, useSession } from '@/session';
 
 import { usePlayerProfile } from '../hooks';
 import { AccountSection } from './AccountSection';
-import { AttendanceTiles } from './AttendanceTiles';
 import { PrivacySection } from './PrivacySection';
-import { RecordTotalTiles } from './RecordTotalTiles';
 import { TeamsSection } from './TeamsSection';
+import { TotalsSection } from './TotalsSection';
 
 /** The settings render without the profile query, so that they stay reachable when it fails. */
 export function OwnProfileBody(): ReactNode {
@@ -33,10 +31,7 @@ export function OwnProfileBody(): ReactNode {
           action={{ label: 'Retry', onPress: refetch }}
         />
       )}
-      <Section title="Your totals">
-        <RecordTotalTiles />
-        <AttendanceTiles counts={profile} />
-      </Section>
+      <TotalsSection attendance={profile} />
       {profile && (
         <TeamsSection
           profile={profile}

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { FreeAgentSwitch } from '@/recruitment';
 import { useCurrentUser, useUpdateUser } from '@/session';
-
-import { FreeAgentSwitch } from './FreeAgentSwitch';
 
 export function PrivacySection(): ReactNode {
   const navigation = useNavigation();
@@ -24,7 +23,7 @@ export function PrivacySection(): ReactNode {
         />
         <Row
           icon="sync-outline"
-          title="Report Sync"
+          title="Report sync"
           subtitle="Choose what leaves your phone"
           onPress={() => navigation.navigate('ReportSync')}
         />

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { PositionsField } from '@/components/ui/PositionsField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
+import { FreeAgentSwitch } from '@/recruitment';
 import { RegionField } from '@/regions';
-
-import { FreeAgentSwitch } from './FreeAgentSwitch';
 
 type Props = { control: Control<Profile> };
 

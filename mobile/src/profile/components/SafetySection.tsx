@@ -15,24 +15,23 @@ export function SafetySection({ profile }: Props): ReactNode {
   return (
     <Section title="Safety">
       <RowGroup>
+        <Row
+          icon="flag-outline"
+          title="Report player"
+          subtitle="Tell our moderators about this player"
+          onPress={() => setOpenSheet('report')}
+        />
         {profile.isBlocked ? (
           <Row icon="ban-outline" tone="danger" title="Blocked" action={<UnblockButton player={profile} />} />
         ) : (
           <Row
             icon="ban-outline"
-            tone="neutral"
-            title="Block"
+            tone="danger"
+            title="Block player"
             subtitle="Stop their messages, offers and applications"
             onPress={() => setOpenSheet('block')}
           />
         )}
-        <Row
-          icon="flag-outline"
-          tone="neutral"
-          title="Report"
-          subtitle="Tell our moderators about this player"
-          onPress={() => setOpenSheet('report')}
-        />
       </RowGroup>
       {openSheet === 'block' && <BlockSheet player={profile} onClose={closeSheet} />}
       {openSheet === 'report' && (

@@ -7,13 +7,10 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { formatDate } from '@/lib/dateFormats';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCurrentUser } from '@/session';
 
-import { AttendanceTiles } from '../components/AttendanceTiles';
+import { AttendanceSection } from '../components/AttendanceSection';
 import { HERO_AVATAR_SIZE, ProfileHero } from '../components/ProfileHero';
 import { SafetySection } from '../components/SafetySection';
 import { TeamsSection } from '../components/TeamsSection';
@@ -37,16 +34,7 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): Re
       <QueryView query={query}>
         {(profile) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Section
-              title="Attendance"
-              action={
-                <Text variant="caption" color="muted">
-                  Since {formatDate(profile.createdAt, 'withYear')}
-                </Text>
-              }
-            >
-              <AttendanceTiles counts={profile} />
-            </Section>
+            <AttendanceSection profile={profile} />
             <TeamsSection
               profile={profile}
               emptyRow={<Row icon="shield-outline" tone="neutral" title="Not in a team" />}

@@ -1,4 +1,4 @@
-import { DAY_MS, isActivityParticipant, type MatchSummary } from '@nearpost/domain';
+import { DAY_MS, getMatchTitle, isActivityParticipant } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,14 +6,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatDate, formatTime } from '@/lib/dateFormats';
-import { joinDetails } from '@/lib/textFormats';
-import { useActivity } from '@/matches';
+import { formatStartDateTime, useActivity } from '@/matches';
 import { useSchedule } from '@/schedule';
-
-function formatMatchStart({ startAt, stadium: { timeZone } }: MatchSummary): string {
-  return joinDetails(formatDate(startAt, 'medium', timeZone), formatTime(startAt, timeZone));
-}
 
 type Props = { recordStartedAt: string; onSelect(matchId: string): void; onClose(): void };
 
@@ -41,8 +35,8 @@ export function LinkMatchSheet({ recordStartedAt, onSelect, onClose }: Props): R
           <RowGroup>
             <Row
               icon="football-outline"
-              title={match.stadium.name}
-              subtitle={formatMatchStart(match)}
+              title={getMatchTitle(match)}
+              subtitle={formatStartDateTime(match)}
               onPress={() => onSelect(match.id)}
             />
           </RowGroup>

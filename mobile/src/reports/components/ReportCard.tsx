@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { DateBlock } from '@/components/ui/DateBlock';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDistance } from '@/lib/numberFormats';
 import { joinDetails } from '@/lib/textFormats';
@@ -23,20 +24,13 @@ export function ReportCard({ record }: Props): ReactNode {
 
   return (
     <Card
-      className="flex-row gap-3.5"
+      variant="row"
+      className="flex-row items-center gap-2.5"
       onPress={() => navigation.navigate('MatchReport', { recordId: record.id })}
     >
-      <View className="min-w-10 items-center justify-center">
-        <Text variant="title" weight="extrabold">
-          {dayOfMonth}
-        </Text>
-        <Text variant="caption" color="muted">
-          {formatRecordDate(record, 'month')}
-        </Text>
-      </View>
-      <View className="w-px bg-border" />
-      <View className="flex-1 justify-center">
-        <Text variant="cardTitle" numberOfLines={2}>
+      <DateBlock label={formatRecordDate(record, 'month')} dayOfMonth={dayOfMonth} />
+      <View className="flex-1">
+        <Text weight="bold" numberOfLines={2}>
           {getRecordTitle(record)}
         </Text>
         <Text variant="caption" color="muted">

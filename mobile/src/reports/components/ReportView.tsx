@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { formatDateTime } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 import { type StoredRecord, useRecordSamples } from '@/records';
 import { RecordSyncBadges } from '@/recordSync';
 
-import { formatRecordDate, formatRecordTime } from '../labels';
+import { formatRecordDate } from '../labels';
 import { HeroFigures } from './HeroFigures';
 import { ReportBody } from './ReportBody';
 import { ReportMenu } from './ReportMenu';
@@ -25,11 +26,11 @@ export function ReportView({ record, isDeleting, onDelete }: Props): ReactNode {
         <DetailHeader
           isHero
           title="Match report"
-          subtitle={joinDetails(
-            matchLabel?.stadiumName,
-            formatRecordDate(record, 'medium'),
-            !matchLabel && formatRecordTime(record),
-          )}
+          subtitle={
+            matchLabel
+              ? joinDetails(matchLabel.stadiumName, formatRecordDate(record, 'medium'))
+              : formatDateTime(record.startedAt)
+          }
           action={
             <ReportMenu
               record={record}

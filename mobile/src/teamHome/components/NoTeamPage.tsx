@@ -7,8 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TeamRequestRow, useTeamRequests } from '@/recruitment';
+import { FreeAgentSwitch, TeamRequestRow, useTeamRequests } from '@/recruitment';
 import { useCurrentUser, useUpdateUser } from '@/session';
 
 import { useRefreshActiveQueries } from '../hooks';
@@ -28,7 +27,7 @@ export function NoTeamPage({ sport }: Props): ReactNode {
   return (
     <ScrollBody onRefresh={refreshQueries}>
       {openRequests.length > 0 && (
-        <Section title="Offers and applications">
+        <Section title="Offers and team requests">
           {openRequests.map((request) => (
             <TeamRequestRow key={request.id} request={request} />
           ))}
@@ -52,10 +51,7 @@ export function NoTeamPage({ sport }: Props): ReactNode {
         />
       </EmptyState>
       <RowGroup>
-        <SwitchRow
-          icon="telescope-outline"
-          title="List me as a free agent"
-          subtitle="Leaders can find you and send an offer."
+        <FreeAgentSwitch
           value={user.isFreeAgent}
           isDisabled={userUpdate.isPending}
           onChange={(isFreeAgent) => userUpdate.mutate({ isFreeAgent })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SignInPrompt } from '@/components/SignInPrompt';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { NotificationBell } from '@/notifications';
 import { useSession } from '@/session';
 
 import { MyTeams } from '../components/MyTeams';
@@ -12,7 +13,7 @@ export function TeamTabScreen(): ReactNode {
   if (user) return <MyTeams />;
 
   return (
-    <Screen header={<TabHeader title="Team" />}>
+    <Screen header={<TabHeader title="Team" action={<NotificationBell />} />}>
       <SignInPrompt
         returnTab="Team"
         icon="shield-outline"

@@ -7,7 +7,7 @@ type Props = { value: boolean; isDisabled?: boolean; onChange(isFreeAgent: boole
 export function FreeAgentSwitch(props: Props): ReactNode {
   return (
     <SwitchRow
-      icon="megaphone-outline"
+      icon="telescope-outline"
       title="Free agent"
       subtitle="Team leaders can find you and send offers"
       {...props}
