@@ -38,6 +38,7 @@ export default defineConfig(
       ],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -59,7 +60,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
-    files: ['{domain,server,mobile}/src/**/*.{ts,tsx}', 'mobile/index.ts'],
+    files: ['{domain,server,mobile}/src/**/*.{ts,tsx}', 'mobile/index.ts', 'mobile/modules/*/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
@@ -96,6 +97,8 @@ export default defineConfig(
               from: 'mobile/src/adapters',
               message: 'Only an entry point imports an adapter; call useServices().',
             },
+            // no-restricted-imports does not check import().
+            { target: ['domain', 'server', 'mobile'], from: 'dev', message: 'Not part of the product.' },
           ],
         },
       ],

@@ -13,8 +13,9 @@ import { DEMO_REGION_ID } from './server/demo/testLogins';
 /** A guest normally starts in the device's time zone, where the demo has no matches. */
 async function selectDemoRegion(): Promise<void> {
   const storageKey = buildStorageKey(null, 'selectedRegionId');
-  if (!(await AsyncStorage.getItem(storageKey)))
+  if (!(await AsyncStorage.getItem(storageKey))) {
     await AsyncStorage.setItem(storageKey, JSON.stringify(DEMO_REGION_ID));
+  }
 }
 
 export function DevApp(): ReactNode {

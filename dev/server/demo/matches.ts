@@ -86,8 +86,9 @@ async function seedGeneralMatches(seeder: MatchSeeder): Promise<Named<GeneralMat
     feeNote: '£7 each',
   });
   await seeder.addParticipant(approved, 'Alex');
-  for (const nickname of ['Priya', 'Sam', 'Amara', 'Diego'] as const)
+  for (const nickname of ['Priya', 'Sam', 'Amara', 'Diego'] as const) {
     await seeder.applyToMatch(approved, nickname);
+  }
 
   const withApplicants = await seeder.postGeneralMatch({
     ...FUTSAL,

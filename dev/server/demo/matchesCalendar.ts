@@ -54,6 +54,7 @@ export async function seedCalendar(seeder: MatchSeeder): Promise<void> {
       await seeder.postGeneralMatch({ ...options, approved, startAt: seeder.getInstant(dayOffset, time) });
     }
   }
-  for (const { dayOffset, time, ...options } of TEAM_MATCHES)
+  for (const { dayOffset, time, ...options } of TEAM_MATCHES) {
     await seeder.postTeamMatch({ ...options, startAt: seeder.getInstant(dayOffset, time) });
+  }
 }

@@ -27,8 +27,9 @@ async function seedResult(
   { dayOffset, goals, mercenaries = [], ...options }: Result,
 ): Promise<Match> {
   const match = await seeder.postTeamMatch({ ...options, startAt: seeder.getInstant(dayOffset, '11:00') });
-  for (const [slotIndex, nickname] of mercenaries.entries())
+  for (const [slotIndex, nickname] of mercenaries.entries()) {
     await seeder.addParticipant(match, nickname, slotIndex);
+  }
   seeder.setTimeAfter(match);
   return seeder.updateMatch(match, { score: { home: goals[0], away: goals[1] } });
 }

@@ -35,8 +35,9 @@ export async function seedRecruitment(
     message: 'Quick, tidy futsal on Tuesday nights in Paddington.',
   });
 
-  for (const applicant of [players.Hana, players.Owen])
+  for (const applicant of [players.Hana, players.Owen]) {
     await applyToTeam(context, applicant.id, { teamId: marshRovers.id });
+  }
   await applyToTeam(context, players.Callum.id, { teamId: teams.Dockside.id });
 
   const declinedOffer = await addOffer(marshRovers, players.Ingrid, { position: 'GK', message: '' });

@@ -19,8 +19,9 @@ export function RecordingFace({ watch, events, nowMs }: Props): ReactNode {
   const view = getRecorderView(events, nowMs);
   useEffect(() => watch.endRecordingIfExpired(nowMs), [watch, nowMs]);
 
-  if (view.status === 'on_break')
+  if (view.status === 'on_break') {
     return <BreakFace breakTimeMs={view.breakTimeMs} onAction={watch.applyAction} />;
+  }
 
   const heartRate =
     LIVE_HEART_RATES[Math.floor(view.playTimeMs / SECOND_MS) % LIVE_HEART_RATES.length] ?? null;

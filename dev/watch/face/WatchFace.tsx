@@ -27,8 +27,9 @@ export function WatchFace({ watch }: Props): ReactNode {
 
   function renderContent(): ReactNode {
     if (recording) return <RecordingFace watch={watch} events={recording.events} nowMs={now.getTime()} />;
-    if (isStartOpen)
+    if (isStartOpen) {
       return <StartFace watch={watch} match={tile.recordableMatch} onClose={() => setIsStartOpen(false)} />;
+    }
     return <TileFace tile={tile} isSignedIn={isSignedIn} now={now} onOpen={() => setIsStartOpen(true)} />;
   }
 

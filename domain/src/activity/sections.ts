@@ -12,8 +12,9 @@ export function getActivitySection(item: ActivityItem, now: Date): ActivitySecti
 
   if (matchStatus === 'finished' || matchStatus === 'cancelled') return 'past';
   if (item.isHost) return 'hosting';
-  if (item.teamSide || applicationStatus === 'approved')
+  if (item.teamSide || applicationStatus === 'approved') {
     return matchStatus === 'confirmed' || matchStatus === 'in_progress' ? 'participating' : 'approved';
+  }
   if (item.invitationId && matchStatus !== 'in_progress') return 'invited';
   return applicationStatus === 'pending' ? 'applied' : 'past';
 }

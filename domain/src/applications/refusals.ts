@@ -61,6 +61,7 @@ export function resolvePermission(checks: RefusalCheck[]): ActionPermission {
 
 export function assertPermitted(permission: ActionPermission): void {
   if (permission.availability === 'hidden') throw new ForbiddenError(permission.code, permission.message);
-  if (permission.availability === 'disabled')
+  if (permission.availability === 'disabled') {
     throw new RuleViolationError(permission.code, permission.message);
+  }
 }

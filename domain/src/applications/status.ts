@@ -42,10 +42,12 @@ export function applyApplicationDeadlines<Item extends Application>(
   now: Date,
 ): Item {
   if (match.status === 'cancelled') return application;
-  if (application.status === 'pending' && hasMatchStarted(match, now))
+  if (application.status === 'pending' && hasMatchStarted(match, now)) {
     return { ...application, status: 'rejected', rejectionReason: 'match_started' };
-  if (application.status === 'approved' && now >= getAttendanceDeadline(match))
+  }
+  if (application.status === 'approved' && now >= getAttendanceDeadline(match)) {
     return { ...application, status: 'participated' };
+  }
   return application;
 }
 

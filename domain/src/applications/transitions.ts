@@ -58,8 +58,9 @@ export function assertCanApply(
     Boolean(input.slotId) && !slot && refuseByState('slot_removed'),
     Boolean(slot?.filledBy) && refuseByState('slot_filled'),
   ]);
-  if (permission.availability !== 'enabled')
+  if (permission.availability !== 'enabled') {
     throw new RuleViolationError(permission.code, permission.message);
+  }
 }
 
 function refuseForLackOfSpace(match: Match, { kind }: Application): ActionRefusal {

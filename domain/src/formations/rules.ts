@@ -21,8 +21,9 @@ export function findFormationEditError(
   side: FormationSide,
   userId: string,
 ): DomainError | null {
-  if (userId !== side.leaderId)
+  if (userId !== side.leaderId) {
     return new ForbiddenError('not_team_leader', 'Only the team’s leader can set the formation.');
+  }
   if (match.status === 'finished' || match.status === 'cancelled') {
     return new RuleViolationError(
       'match_over',

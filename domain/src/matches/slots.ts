@@ -63,10 +63,13 @@ export function assertCanChangeSlots(
   { addedSlots, removedSlots }: SlotChanges,
 ): void {
   const managedSides = listManagedSides(match, userId);
-  if ([...addedSlots, ...removedSlots].some((slot) => !managedSides.includes(slot.side)))
+  if ([...addedSlots, ...removedSlots].some((slot) => !managedSides.includes(slot.side))) {
     throw new ForbiddenError('not_manager', 'Each leader manages their own side’s slots.');
-  if (removedSlots.some((slot) => slot.filledBy))
+  }
+  if (removedSlots.some((slot) => slot.filledBy)) {
     throw new RuleViolationError('slot_filled', 'A filled spot can’t be removed. Remove its player first.');
-  if (match.capacity + addedSlots.length - removedSlots.length > MAX_SLOT_COUNT)
+  }
+  if (match.capacity + addedSlots.length - removedSlots.length > MAX_SLOT_COUNT) {
     throw new RuleViolationError('too_many_slots', SLOT_COUNT_MESSAGE);
+  }
 }

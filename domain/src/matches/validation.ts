@@ -6,8 +6,9 @@ export type MatchFieldError = { field: keyof NewMatch; message: string };
 export function findStartAtError(startAt: string, now: Date): MatchFieldError | null {
   const leadTimeMs = Date.parse(startAt) - now.getTime();
   if (leadTimeMs <= 0) return { field: 'startAt', message: 'Choose a time in the future.' };
-  if (leadTimeMs > MAX_MATCH_LEAD_TIME_MS)
+  if (leadTimeMs > MAX_MATCH_LEAD_TIME_MS) {
     return { field: 'startAt', message: 'Choose a date within a year.' };
+  }
   return null;
 }
 
@@ -21,11 +22,13 @@ export function findSlotsError({
       ? { field: 'slots', message: 'Choose home or away for each mercenary slot.' }
       : null;
   }
-  if (slots.some((slot) => slot.side !== 'none'))
+  if (slots.some((slot) => slot.side !== 'none')) {
     return { field: 'slots', message: 'Only a team match has home and away slots.' };
+  }
   if (capacity < 1) return { field: 'capacity', message: 'Make room for at least one player.' };
-  if (capacity < slots.length)
+  if (capacity < slots.length) {
     return { field: 'capacity', message: 'There are more reserved spots than players.' };
+  }
   return null;
 }
 

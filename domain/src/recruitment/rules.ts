@@ -47,8 +47,9 @@ type TeamApplicant = {
 /** Returns the reason why the player cannot apply to `team`, or null. A block reads as a closed team. */
 export function findTeamApplicationRefusal(team: Team, applicant: TeamApplicant): RuleViolationError | null {
   if (applicant.hasTeamInSport) return createOneTeamPerSportError(team.sport);
-  if (!team.isOpen || applicant.isBlocked)
+  if (!team.isOpen || applicant.isBlocked) {
     return new RuleViolationError('team_closed', 'This team isn’t taking applications.');
+  }
   return findFullTeamRefusal(team);
 }
 
@@ -65,14 +66,16 @@ export function assertCanUpdateTeamApplication({
   status,
 }: TeamApplicationChange): void {
   if (status !== 'withdrawn') assertIsTeamLeader(team, userId);
-  else if (userId !== application.userId)
+  else if (userId !== application.userId) {
     throw new ForbiddenError('not_applicant', 'Only the applicant can withdraw an application.');
+  }
 
-  if (application.status !== 'pending')
+  if (application.status !== 'pending') {
     throw new RuleViolationError(
       'application_not_pending',
       `This application was already ${application.status}.`,
     );
+  }
 }
 
 export type OfferRecipient = {
@@ -83,12 +86,15 @@ export type OfferRecipient = {
 };
 
 export function assertCanReceiveOffer(team: Team, recipient: OfferRecipient): void {
-  if (!recipient.isAvailable)
+  if (!recipient.isAvailable) {
     throw new RuleViolationError('not_free_agent', 'This player isn’t looking for a team.');
-  if (recipient.hasTeamInSport)
+  }
+  if (recipient.hasTeamInSport) {
     throw new RuleViolationError('already_in_team', `This player is already in a ${team.sport} team.`);
-  if (recipient.hasActiveOffer)
+  }
+  if (recipient.hasActiveOffer) {
     throw new RuleViolationError('offer_exists', 'This player already has an offer from your team.');
+  }
   assertTeamHasSpace(team);
 }
 
@@ -96,18 +102,21 @@ type OfferChange = OfferUpdate & { offer: Offer; team: Team; userId: string };
 
 export function assertCanUpdateOffer({ offer, team, userId, status }: OfferChange): void {
   if (status === 'expired') assertIsTeamLeader(team, userId);
-  else if (userId !== offer.userId)
+  else if (userId !== offer.userId) {
     throw new ForbiddenError('not_offer_recipient', 'Only the player who received this offer can answer it.');
+  }
 
   if (offer.status === 'expired') throw new RuleViolationError('offer_expired', 'This offer has expired.');
-  if (offer.status !== 'sent')
+  if (offer.status !== 'sent') {
     throw new RuleViolationError('offer_answered', `This offer was already ${offer.status}.`);
+  }
 }
 
 export function assertCanAddRecruitPost(postCount: number): void {
-  if (postCount >= MAX_RECRUIT_POST_COUNT)
+  if (postCount >= MAX_RECRUIT_POST_COUNT) {
     throw new RuleViolationError(
       'too_many_posts',
       `A team can have ${MAX_RECRUIT_POST_COUNT} posts. Close one first.`,
     );
+  }
 }

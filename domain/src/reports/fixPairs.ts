@@ -24,8 +24,9 @@ export function findValidPairs(samples: SampleSeries, ranges: SampleRange[]): Fi
       if (from && to.offsetMs > from.offsetMs) {
         const distanceMeters = computeDistanceMeters(from, to);
         const metersPerSecond = (distanceMeters * SECOND_MS) / (to.offsetMs - from.offsetMs);
-        if (metersPerSecond <= MAX_SPEED_METERS_PER_SECOND)
+        if (metersPerSecond <= MAX_SPEED_METERS_PER_SECOND) {
           pairs.push({ from, to, distanceMeters, metersPerSecond });
+        }
       }
       from = to;
     }

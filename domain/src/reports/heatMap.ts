@@ -35,7 +35,7 @@ export function buildHeatMap(pairs: FixPair[], pairsBySegment: FixPair[][]): Hea
   const { cellSizeMeters, getCellIndex } = fitHeatMapFrame(selectFrameFixes(pairs));
   const matchGrid = createGrid();
 
-  const segmentGrids = pairsBySegment.map((segmentPairs) => {
+  const segmentGrids = pairsBySegment.map((segmentPairs): number[] | null => {
     let segmentGrid: number[] | null = null;
     let unassignedMs = 0;
     segmentPairs.forEach(({ from, to }, index) => {

@@ -10,8 +10,9 @@ import type { Team, TeamMember } from './schemas';
 export const MAX_TEAM_MEMBER_COUNT = 50;
 
 export function assertIsTeamLeader(team: Team, userId: string): void {
-  if (team.leaderId !== userId)
+  if (team.leaderId !== userId) {
     throw new ForbiddenError('not_team_leader', 'Only the team leader can do this.');
+  }
 }
 
 export function createOneTeamPerSportError(sport: Sport): RuleViolationError {
@@ -40,11 +41,12 @@ export function assertCanRemoveTeamMember({ team, actorId, memberId }: MemberRem
 
 export function assertCanDisbandTeam(team: Team, userId: string): void {
   assertIsTeamLeader(team, userId);
-  if (team.memberCount > 1)
+  if (team.memberCount > 1) {
     throw new RuleViolationError(
       'team_has_members',
       'You can disband a team only when you’re its last member.',
     );
+  }
 }
 
 /** `position` is `ANY` for the members who have chosen none. */

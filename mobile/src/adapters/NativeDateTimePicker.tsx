@@ -31,9 +31,9 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
   };
 
   function openPicker(): void {
-    if (Platform.OS === 'android')
+    if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({ ...pickerProps, is24Hour: getCalendars()[0].uses24hourClock !== false });
-    else setIsSheetOpen(true);
+    } else setIsSheetOpen(true);
   }
 
   function confirmSelection(): void {

@@ -18,14 +18,16 @@ export class ApiError extends Error {
 }
 
 export function convertToApiError(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorBody>>(error) || error.code === AxiosError.ERR_CANCELED) return error;
-  if (error.code === AxiosError.ETIMEDOUT)
+  if (!isAxiosError<Partial<ErrorBody> | null>(error) || error.code === AxiosError.ERR_CANCELED) return error;
+  if (error.code === AxiosError.ETIMEDOUT) {
     return new ApiError('timeout', 'This is taking too long. Try again.');
+  }
   if (!error.response) return new ApiError('offline', OFFLINE_MESSAGE);
 
   const { status, data } = error.response;
-  if (!data?.error)
+  if (!data?.error) {
     return new ApiError('unavailable', 'Nearpost isn’t available right now. Try again.', status);
+  }
   return new ApiError(data.error.code, data.error.message, status, data.error.fields);
 }
 

@@ -36,11 +36,12 @@ export function useRoomSubscription(matchId: string): RoomStatus {
       if (!isActive) return;
       setStatus(hasJoined ? 'joined' : 'disconnected');
       clearTimeout(retryTimeout);
-      if (!hasJoined)
+      if (!hasJoined) {
         retryTimeout = setTimeout(
           () => joinRoomAndSyncHistory(failureCount + 1),
           getRetryDelayMs(failureCount),
         );
+      }
       // After a refused join, the sync stores the refusal, which closes the room.
       await restartHistorySync(queryClient, matchId);
     }
@@ -48,8 +49,9 @@ export function useRoomSubscription(matchId: string): RoomStatus {
     function handleMessage(message: ChatMessage): void {
       if (message.matchId !== matchId) return;
       cacheMessage(queryClient, message);
-      if (message.senderId !== userId)
+      if (message.senderId !== userId) {
         AccessibilityInfo.announceForAccessibility(`${message.sender.nickname}: ${message.body}`);
+      }
     }
 
     function handleRoomChange(room: ChatRoomRequest): void {

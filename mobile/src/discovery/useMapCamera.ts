@@ -61,8 +61,9 @@ export function useMapCamera({ lat, lng }: Coordinates): MapCamera {
       latSpan: latSpan * UNCOVERED_FRACTIONS.height,
       lngSpan: lngSpan * UNCOVERED_FRACTIONS.width,
     };
-    if (!isInArea(pin, uncoveredArea))
+    if (!isInArea(pin, uncoveredArea)) {
       mapRef.current?.showArea({ lat: pin.lat - latOffset, lng: pin.lng, latSpan, lngSpan });
+    }
   }
 
   return { mapRef, initialArea, visibleArea, setVisibleArea, recenterMap, revealPin };

@@ -49,9 +49,11 @@ export function getAvailability(match: MatchSummary, now: Date): { label: string
   const vacancies = formatVacancies(match);
 
   if (match.score) return { label: `Finished ${match.score.home}–${match.score.away}`, isOpen: false };
-  if (!vacancies || (status !== 'open' && status !== 'confirmed'))
+  if (!vacancies || (status !== 'open' && status !== 'confirmed')) {
     return { label: MATCH_STATUS_LABELS[status], isOpen: false };
-  if (!match.isAcceptingApplications || now >= getApplicationDeadline(match))
+  }
+  if (!match.isAcceptingApplications || now >= getApplicationDeadline(match)) {
     return { label: 'Applications closed', isOpen: false };
+  }
   return { label: vacancies, isOpen: true };
 }

@@ -29,8 +29,9 @@ export const matchFormSchema = matchFieldsSchema
     slots: z.custom<SlotInput[]>(),
   })
   .superRefine((values, context) => {
-    if (!values.stadium)
+    if (!values.stadium) {
       return context.addIssue({ code: 'custom', path: ['stadium'], message: 'Choose a stadium.' });
+    }
 
     const error = findStartAtError(convertToInstant(values, values.stadium.timeZone), new Date());
     if (error) context.addIssue({ code: 'custom', path: ['time'], message: error.message });

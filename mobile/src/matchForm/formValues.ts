@@ -71,7 +71,8 @@ export function buildHostAgainValues(match: Match, now: Date): MatchFormValues {
   const localNow = getLocalDateTime(now, match.stadium.timeZone);
 
   let date = addLocalDays(values.date, DAYS_PER_WEEK);
-  while (`${date}T${values.time}` <= `${localNow.date}T${localNow.time}`)
+  while (`${date}T${values.time}` <= `${localNow.date}T${localNow.time}`) {
     date = addLocalDays(date, DAYS_PER_WEEK);
+  }
   return { ...values, id: randomUUID(), stepIndex: STEP_INDEXES.review, date };
 }

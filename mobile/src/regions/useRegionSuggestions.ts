@@ -29,12 +29,13 @@ export function useRegionSuggestions(selectedRegionId: string | null | undefined
     const regions = nearDeviceQuery.data && sortByDistance(nearDeviceQuery.data, position);
     return { title: 'Nearest to you', query: nearDeviceQuery, regions };
   }
-  if (selectedRegion)
+  if (selectedRegion) {
     return {
       title: `Near ${selectedRegion.name}`,
       query: nearSelectionQuery,
       regions: nearSelectionQuery.data,
     };
+  }
   if (isTimeZoneEmpty) return { title: 'Largest cities', query: largestQuery, regions: largestQuery.data };
   return { title: 'In your time zone', query: timeZoneQuery, regions: timeZoneQuery.data };
 }

@@ -18,8 +18,9 @@ async function connectPlayer() {
 it('refuses a malformed token as unauthenticated', async () => {
   const refusalCodes = new Set<string>();
 
-  for (const { value: token } of listMalformedFields({ token: 'header.payload.signature' }))
+  for (const { value: token } of listMalformedFields({ token: 'header.payload.signature' })) {
     refusalCodes.add(await connectChatClient(server, token).catch((error) => error.data.code));
+  }
 
   expect(refusalCodes).toEqual(new Set(['unauthenticated']));
 });

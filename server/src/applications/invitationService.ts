@@ -33,8 +33,9 @@ export async function inviteTeam(
 ): Promise<MatchInvitation> {
   const { match } = state;
   assertCanInvite(state, { team, userId }, now);
-  if (await hasBlock(client, { blockerId: team.leaderId, blockedId: userId }))
+  if (await hasBlock(client, { blockerId: team.leaderId, blockedId: userId })) {
     throw new RuleViolationError('not_accepted', 'You can’t invite this team.');
+  }
 
   await notifyAboutMatch(client, match, now, {
     recipientIds: [team.leaderId],

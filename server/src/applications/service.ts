@@ -45,8 +45,9 @@ export function createApplication(
     const team = kind === 'team' ? viewer.ledTeam : null;
     const slot = state.match.slots.find((candidate) => candidate.id === input.slotId);
     const approverId = getApproverId(state.match, { kind, side: slot?.side ?? 'none' });
-    if (await hasBlock(client, { blockerId: approverId, blockedId: userId }))
+    if (await hasBlock(client, { blockerId: approverId, blockedId: userId })) {
       throw new RuleViolationError('not_accepted', 'You can’t apply to this match.');
+    }
 
     const application = await insertApplication(
       client,

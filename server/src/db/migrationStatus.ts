@@ -27,6 +27,7 @@ export async function assertDatabaseMigrated(databaseUrl: string): Promise<void>
   const pendingFileName = (await readdir(MIGRATIONS_DIRECTORY)).find(
     (fileName) => fileName.endsWith('.sql') && !appliedNames.includes(basename(fileName, '.sql')),
   );
-  if (pendingFileName)
+  if (pendingFileName) {
     throw new Error(`The database lacks migration ${pendingFileName}. Run "npm run db:migrate".`);
+  }
 }

@@ -28,8 +28,9 @@ async function lockHomeTeam(
   if (!homeTeamId) return;
   const team = await lockTeamForShare(client, homeTeamId);
   assertIsTeamLeader(team, userId);
-  if (team.sport !== sport)
+  if (team.sport !== sport) {
     throw new RuleViolationError('different_sport', `${team.name} is a ${team.sport} team.`);
+  }
 }
 
 export function createMatch(context: ServiceContext, userId: string, input: NewMatch): Promise<MatchDetail> {
@@ -50,8 +51,9 @@ export function createMatch(context: ServiceContext, userId: string, input: NewM
     const match = { ...input, id, stadium, feeNote, notes, homeTeamId, hostUserId: userId };
     if (!(await insertMatch(client, match, now))) throw new IdInUseError();
     await insertSlots(client, id, padSlots(input));
-    if (invitedTeam)
+    if (invitedTeam) {
       await inviteTeam(client, await getMatchState(client, id, now), { team: invitedTeam, userId }, now);
+    }
     return getMatchDetail(client, userId, id, now);
   });
 }

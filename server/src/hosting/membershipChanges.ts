@@ -53,8 +53,9 @@ export async function closeMercenaryApplications(
   userId: string,
   now: Date,
 ): Promise<void> {
-  for (const matchId of await selectUserMatchIds(client, userId, now))
+  for (const matchId of await selectUserMatchIds(client, userId, now)) {
     await closeTeamMemberApplications(client, await lockMatchState(client, matchId, now), now);
+  }
 }
 
 /**

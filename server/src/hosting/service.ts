@@ -36,10 +36,12 @@ export function updateMatch(
     }
 
     if (Object.keys(fields).length > 0) await editMatch(client, await authorizeAction('edit'), fields, now);
-    if (isAcceptingApplications === true)
+    if (isAcceptingApplications === true) {
       await reopenApplications(client, await authorizeAction('edit'), now);
-    if (isAcceptingApplications === false)
+    }
+    if (isAcceptingApplications === false) {
       await closeApplications(client, await authorizeAction('edit'), now);
+    }
     if (status === 'confirmed') await confirmMatch(client, await authorizeAction('confirm'), now);
     if (status === 'cancelled') await cancelMatch(client, await authorizeAction('cancel'), now);
     if (score) await enterScore(client, await authorizeAction('enterScore'), score, now);

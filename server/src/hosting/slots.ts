@@ -66,8 +66,9 @@ export function addMercenarySlot(
     assertPermitted(getManagerActions(state.match, userId, now).manageSlots);
 
     const isRetry = state.match.slots.some(({ id }) => id === slot.id);
-    if (!isRetry)
+    if (!isRetry) {
       await applySlotChanges(client, state, { userId, addedSlots: [slot], removedSlots: [] }, now);
+    }
     return getMatchDetail(client, userId, matchId, now);
   });
 }

@@ -23,16 +23,18 @@ function convertToClientError(error: unknown): HttpError | null {
   // Express and body-parser set `status` on the errors that a malformed request causes.
   const status = error instanceof Error && 'status' in error ? error.status : null;
   if (status === 413) return new HttpError(413, 'too_large', 'That is too large to send.');
-  if (status === 400 || status === 415)
+  if (status === 400 || status === 415) {
     return new HttpError(400, 'malformed_request', 'The request could not be read.');
+  }
   return null;
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, message, fields } = convertToClientError(error) ?? convertToServerError(error);
-    if (status >= 500)
+    if (status >= 500) {
       logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
+    }
     response.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
   };
 }

@@ -18,8 +18,9 @@ async function declineInvitations(client: PoolClient, { blockerId, blockedId }: 
     const { leaderId } = await lockTeamForUpdate(client, teamId);
     if (leaderId !== blockerId) continue;
 
-    for (const matchId of await selectInvitingMatchIds(client, { teamId, hostUserId: blockedId }))
+    for (const matchId of await selectInvitingMatchIds(client, { teamId, hostUserId: blockedId })) {
       await closeInvitations(client, { matchId, teamId }, 'declined');
+    }
   }
 }
 

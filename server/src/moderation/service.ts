@@ -32,8 +32,9 @@ export async function createAbuseReport(
   report: AbuseReport,
 ): Promise<void> {
   const target = await getReportedTarget(context, reporterId, report);
-  if (target.reportedUserId === reporterId)
+  if (target.reportedUserId === reporterId) {
     throw new RuleViolationError('self_report', 'You can’t report yourself.');
+  }
 
   await runInTransaction(context.pool, async (client) => {
     // The report holds text of both users, which must not outlive a concurrent account deletion.
@@ -44,8 +45,9 @@ export async function createAbuseReport(
 }
 
 export async function blockPlayer({ pool, clock }: ServiceContext, block: Block): Promise<void> {
-  if (block.blockerId === block.blockedId)
+  if (block.blockerId === block.blockedId) {
     throw new RuleViolationError('self_block', 'You can’t block yourself.');
+  }
 
   await runInTransaction(pool, async (client) => {
     if (!(await lockBlockUsers(client, block))) throw new NotFoundError('player');

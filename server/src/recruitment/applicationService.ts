@@ -59,8 +59,9 @@ export function applyToTeam(
       isBlocked: await hasBlock(client, { blockerId: team.leaderId, blockedId: userId }),
     });
     if (refusal) throw refusal;
-    if (!(await insertTeamApplication(client, { id, teamId, userId }, now)))
+    if (!(await insertTeamApplication(client, { id, teamId, userId }, now))) {
       throw new RuleViolationError('already_applied', 'You’ve already applied to this team.');
+    }
 
     const application = await getTeamApplication(client, id);
     await insertNotifications(client, buildApplicationNotification(application, team), now);

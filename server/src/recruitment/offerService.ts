@@ -75,8 +75,9 @@ export function sendOffer(context: ServiceContext, leaderId: string, input: NewO
     if (earlierAttempt?.teamId === team.id && earlierAttempt.userId === input.userId) return earlierAttempt;
 
     assertCanReceiveOffer(team, await getOfferRecipient(client, team, input.userId, now));
-    if (!(await insertOffer(client, { ...input, id, authorId: leaderId }, now)))
+    if (!(await insertOffer(client, { ...input, id, authorId: leaderId }, now))) {
       throw new RuleViolationError('offer_exists', 'This offer has already been sent.');
+    }
 
     const offer = await getOffer(client, id, now);
     await insertNotifications(client, buildOfferNotification(offer, team), now);

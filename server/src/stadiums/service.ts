@@ -53,8 +53,9 @@ export async function getDefaultRegionId(
   pin: Coordinates,
 ): Promise<string> {
   const { homeRegion } = await getUser(pool, userId);
-  if (homeRegion && computeDistanceMeters(pin, getRegion(homeRegion)) <= REGION_RADIUS_METERS)
+  if (homeRegion && computeDistanceMeters(pin, getRegion(homeRegion)) <= REGION_RADIUS_METERS) {
     return homeRegion;
+  }
 
   const [nearestRegion] = searchRegions({ lat: pin.lat, lng: pin.lng });
   if (!nearestRegion) throw new Error('regions.json contains no region');

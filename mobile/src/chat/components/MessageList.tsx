@@ -45,8 +45,9 @@ export function MessageList({ ref, rows, outbox, olderMessages, onScrollToNewest
   function renderRow({ item: row }: { item: ChatRow }): ReactElement {
     if (row.type === 'spacer') return <View style={{ height: SPACER_HEIGHT }} />;
     if (row.type === 'day') return <DaySeparator localDate={row.localDate} />;
-    if (row.type === 'message')
+    if (row.type === 'message') {
       return <MessageRow message={row.message} isGroupStart={row.isGroupStart} onOpenMenu={openMenu} />;
+    }
     return (
       <OutgoingRow
         message={row.message}

@@ -16,8 +16,9 @@ export function MessageMenu({ state: { message, sheet }, onChange }: Props): Rea
     onChange(null);
   }
 
-  if (sheet === 'report')
+  if (sheet === 'report') {
     return <ReportSheet targetType="message" targetId={message.id} onClose={closeMenu} />;
+  }
   if (sheet === 'block') return <BlockSheet player={message.sender} onClose={closeMenu} />;
 
   return (

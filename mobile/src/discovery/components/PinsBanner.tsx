@@ -26,7 +26,7 @@ export function PinsBanner({ pinsQuery, date, area }: Props): ReactNode {
       />
     );
   }
-  if (pins.length >= MAX_MAP_STADIUM_COUNT)
+  if (pins.length >= MAX_MAP_STADIUM_COUNT) {
     return (
       <Banner
         icon="search"
@@ -35,6 +35,7 @@ export function PinsBanner({ pinsQuery, date, area }: Props): ReactNode {
         className={OUTLINE_CLASS_NAME}
       />
     );
+  }
   if (pins.some((pin) => isInArea(pin, area))) return null;
 
   if (isPending || isPlaceholderData) {

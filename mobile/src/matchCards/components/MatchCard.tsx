@@ -26,11 +26,12 @@ type Props = {
 
 function getHeadings(match: MatchSummary, hidesStadium: boolean): { title: string; subtitle: string } {
   const isGeneral = match.type === 'general';
-  if (hidesStadium)
+  if (hidesStadium) {
     return {
       title: isGeneral ? `${match.capacity}-player match` : getMatchTitle(match),
       subtitle: match.feeNote,
     };
+  }
   return { title: getMatchTitle(match), subtitle: isGeneral ? match.stadium.address : match.stadium.name };
 }
 

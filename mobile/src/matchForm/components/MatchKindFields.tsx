@@ -21,8 +21,9 @@ export function MatchKindFields({ form }: Props): ReactNode {
   function selectSport(nextSport: Sport): void {
     if (nextSport === sport) return;
     for (const name of ['capacity', 'durationMin'] as const) {
-      if (form.getValues(name) === SPORT_DEFAULTS[sport][name])
+      if (form.getValues(name) === SPORT_DEFAULTS[sport][name]) {
         form.setValue(name, SPORT_DEFAULTS[nextSport][name]);
+      }
     }
     form.setValue('capacity', Math.max(form.getValues('capacity'), form.getValues('slots').length));
     form.setValue('invitedTeam', null);

@@ -26,11 +26,12 @@ import { MATCH_TYPE_CONTENT } from './MatchTypeOption';
 
 function describeSlots(values: MatchFormValues): { title: string; subtitle: string } {
   const { type, sport, capacity, slots } = values;
-  if (type === 'general')
+  if (type === 'general') {
     return {
       title: formatCount(capacity, 'spot'),
       subtitle: formatSlotCounts(padSlots(values), 'none', sport),
     };
+  }
 
   return {
     title: slots.length > 0 ? formatCount(slots.length, 'mercenary', 'mercenaries') : 'No mercenaries',

@@ -94,8 +94,9 @@ export class SyncEngine {
     } while (delayMs === 0 || this.isRunRequested);
 
     this.currentRun = null;
-    if (this.isStarted && delayMs !== null)
+    if (this.isStarted && delayMs !== null) {
       this.retryTimeout = setTimeout(() => void this.runQueue(), delayMs);
+    }
   }
 
   /** Returns the delay before the next step in milliseconds, or null when there is nothing left to do. */

@@ -42,8 +42,9 @@ describe('content', () => {
   it('shows goals, assists and time played', async () => {
     await openReport();
 
-    for (const label of ['2 goals', '1 assist', '82 minutes played'])
+    for (const label of ['2 goals', '1 assist', '82 minutes played']) {
       expect(screen.getByLabelText(label)).toBeVisible();
+    }
   });
 
   it('lists the events with their minutes', async () => {

@@ -185,10 +185,12 @@ function expectConsistentState({ match, applications, invitations }: MatchState)
     active.filter(({ kind, userId }) => kind === 'mercenary' && isMatchTeamMember(match, userId)),
     'no team member is a mercenary',
   ).toEqual([]);
-  if (invitations.some(({ status }) => status === 'sent'))
+  if (invitations.some(({ status }) => status === 'sent')) {
     expect(needsOpponent && isMatchUpcoming(match), 'a sent invitation can be accepted').toBe(true);
-  if (match.status === 'open' || match.status === 'full')
+  }
+  if (match.status === 'open' || match.status === 'full') {
     expect(match.status).toBe(needsOpponent || filledSlots.length < match.slots.length ? 'open' : 'full');
+  }
 }
 
 it.each(['general', 'team'] as const)(

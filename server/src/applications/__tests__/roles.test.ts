@@ -201,8 +201,9 @@ describe.each(MATCH_CASES)('$name', ({ createFixture, statuses, roles }) => {
       const { actions } = await getMatchDetail(player, fixture.match);
       for (const [action, sendRequest] of Object.entries(REQUEST_SENDERS)) {
         const { availability, ...refusal } = actions[action as MatchAction];
-        if (availability !== 'enabled')
+        if (availability !== 'enabled') {
           expect((await sendRequest(player, fixture)).body.error, `${role}: ${action}`).toEqual(refusal);
+        }
       }
     }
   });

@@ -23,8 +23,9 @@ describe('GET /notifications', () => {
 
   it('continues from the cursor after a newer notification arrives', async () => {
     const player = await createPlayer(server);
-    for (let index = 0; index <= PAGE_SIZE; index += 1)
+    for (let index = 0; index <= PAGE_SIZE; index += 1) {
       await createNotification(server, player, { title: `${index}` });
+    }
     const { nextCursor } = (await player.api.get('/notifications')).body;
     await createNotification(server, player);
 

@@ -156,8 +156,9 @@ describe('PATCH /team-applications/:id', () => {
 
   it('leaves the application pending when the team is full', async () => {
     const { leader, team, applicant, application } = await createPendingApplication();
-    for (const id of await insertFreeAgents(server, MAX_TEAM_MEMBER_COUNT - 1))
+    for (const id of await insertFreeAgents(server, MAX_TEAM_MEMBER_COUNT - 1)) {
       await addTeamMember(server, team, { id });
+    }
 
     const response = await patchTeamApplication(leader, application, 'approved');
 

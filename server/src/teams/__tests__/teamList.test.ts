@@ -88,8 +88,9 @@ describe('GET /teams', () => {
 
   it('pages through teams with equal timestamps', async () => {
     const fields = { name: 'Team', sport: 'soccer', region: LONDON.id, isOpen: true } as const;
-    for (const leaderId of await insertFreeAgents(server, PAGE_SIZE + 1))
+    for (const leaderId of await insertFreeAgents(server, PAGE_SIZE + 1)) {
       await createTeam(server.context, leaderId, fields);
+    }
     const viewer = await createPlayer(server);
 
     const firstPage = await getTeamPage(viewer);

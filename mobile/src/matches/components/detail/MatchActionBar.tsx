@@ -27,8 +27,9 @@ export function MatchActionBar({ match, selectedSlot }: Props): ReactNode {
       </BottomBar>
     );
   }
-  if (myApplication && actions.withdraw.availability === 'enabled')
+  if (myApplication && actions.withdraw.availability === 'enabled') {
     return <WithdrawBar match={match} application={myApplication} />;
+  }
   if (isMatchParticipant(match, viewer.userId)) return null;
   // The key gives each new application a new id.
   return <ApplyBar key={myApplication?.id} match={match} selectedSlot={selectedSlot} />;

@@ -10,8 +10,9 @@ export function StatusBanner({ match }: Props): ReactNode {
   const { myApplication, viewer } = match;
   const isParticipant = isMatchParticipant(match, viewer.userId);
 
-  if (isParticipant && match.status === 'cancelled')
+  if (isParticipant && match.status === 'cancelled') {
     return <Banner icon="close-circle-outline" tone="danger" message="This match was cancelled." />;
+  }
   if (myApplication?.status === 'no_show') {
     const message = `The host marked ${myApplication.kind === 'team' ? 'your team' : 'you'} as a no-show.`;
     return <Banner icon="alert-circle-outline" tone="danger" message={message} />;

@@ -16,10 +16,12 @@ import { ScoreSection } from './ScoreSection';
 type Props = { match: MatchDetail; onRefresh(): Promise<unknown> };
 
 function getEmptyStateText({ status }: MatchDetail): { title: string; message: string } {
-  if (status === 'cancelled')
+  if (status === 'cancelled') {
     return { title: 'This match was cancelled', message: 'Its chat stays open for 7 days.' };
-  if (status === 'in_progress')
+  }
+  if (status === 'in_progress') {
     return { title: 'This match is in progress', message: 'Come back afterwards to mark who played.' };
+  }
   return { title: 'This match has finished', message: 'There is nothing left for you to do.' };
 }
 
