@@ -2,6 +2,7 @@ import { type Coordinates, MINUTE_MS } from '@nearpost/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { showErrorToast } from '@/lib/toasts';
 import { type LocationPermission, useServices } from '@/services';
 
 import { locationKeys } from './queryKeys';
@@ -12,7 +13,7 @@ export type DeviceLocation = {
   /** Null without permission, and until a fix arrives, which may be never. */
   position: Coordinates | null;
   /** Prompts for the permission, or opens Settings when the system no longer prompts. */
-  enableLocation(): Promise<void>;
+  enableLocation(): void;
 };
 
 export function useDeviceLocation(): DeviceLocation {
@@ -35,12 +36,16 @@ export function useDeviceLocation(): DeviceLocation {
     enabled: isGranted,
   });
 
+  async function requestAccess(): Promise<void> {
+    if (permission === 'blocked') return locationProvider.openSettings();
+    queryClient.setQueryData(locationKeys.permission, await locationProvider.requestPermission());
+  }
+
   return {
     permission,
     position: isGranted ? (position ?? null) : null,
-    async enableLocation() {
-      if (permission === 'blocked') return locationProvider.openSettings();
-      queryClient.setQueryData(locationKeys.permission, await locationProvider.requestPermission());
+    enableLocation() {
+      requestAccess().catch(() => showErrorToast('Couldn’t turn on location. Try again.'));
     },
   };
 }

@@ -12,7 +12,7 @@ export function LocationBanner({ regionName, onEnable }: Props): ReactNode {
 
   function handleEnable(): void {
     onEnable();
-    void enableLocation();
+    enableLocation();
   }
 
   return (

@@ -51,6 +51,17 @@ describe('the region picker', () => {
     expect(await findFirstRegionNames('Nearest to you')).toEqual(['London', 'Slough']);
   });
 
+  it('shows an error when requestPermission rejects', async () => {
+    const device = createDevice('undetermined');
+    device.services.locationProvider.requestPermission = () => Promise.reject(new Error('No activity'));
+    await launchApp(server, { player: await createPlayer(server), device });
+    await pressButton('Region: London');
+
+    await pressButton('Find my nearest region');
+
+    expect(await screen.findByText('Couldn’t turn on location. Try again.')).toBeOnTheScreen();
+  });
+
   it('suggests the regions near the device after a blocked permission is granted in Settings', async () => {
     await openPickerWithSeoulSelected('blocked');
 
