@@ -7,6 +7,7 @@ import {
   type Sport,
 } from '@nearpost/domain';
 
+import { hasErrorStatus } from '@/api/errors';
 import { createHttpClient } from '@/api/httpClient';
 
 import { getTestCredentials } from '../server/demo/testLogins';
@@ -50,9 +51,17 @@ const DEMO_RECORDS: DemoRecord[] = [
 ];
 
 /** Signs in separately, so that it does not depend on the app's access token being current. */
-async function fetchFinishedMatches(apiUrl: string): Promise<MatchSummary[]> {
-  const guestApi = createHttpClient(apiUrl, null);
-  const { accessToken } = await guestApi.post<AuthResult>('/auth/login', getTestCredentials(DEMO_NICKNAME));
+async function signInAsDemoPlayer(apiUrl: string): Promise<AuthResult | null> {
+  try {
+    return await createHttpClient(apiUrl, null).post('/auth/login', getTestCredentials(DEMO_NICKNAME));
+  } catch (error) {
+    // An unseeded database has no demo player.
+    if (hasErrorStatus(error, 401)) return null;
+    throw error;
+  }
+}
+
+async function fetchFinishedMatches(apiUrl: string, accessToken: string): Promise<MatchSummary[]> {
   const api = createHttpClient(apiUrl, {
     getAccessToken: () => accessToken,
     renewAccessToken: async () => accessToken,
@@ -65,8 +74,11 @@ async function fetchFinishedMatches(apiUrl: string): Promise<MatchSummary[]> {
 }
 
 async function addDemoRecords(watch: SimulatedWatch, apiUrl: string, ownerId: string): Promise<void> {
-  const matches = await fetchFinishedMatches(apiUrl);
+  const session = await signInAsDemoPlayer(apiUrl);
+  // Nicknames are not unique.
+  if (session?.user.id !== ownerId) return;
 
+  const matches = await fetchFinishedMatches(apiUrl, session.accessToken);
   for (const { idPrefix, sport, matchIndex, sensors, script } of DEMO_RECORDS) {
     const match = matches.filter((candidate) => candidate.sport === sport)[matchIndex];
     if (!match) continue;

@@ -1,26 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton, selectNewStadium, signUp } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function signUp(page: Page, nickname: string) {
-  await pressButton(page, 'Create an account');
-  await page.getByLabel('Email').fill(`${nickname}@example.com`);
-  await page.getByLabel('Password', { exact: true }).fill('correct horse battery');
-  await pressButton(page, 'Create account');
-
-  await page.getByLabel('Nickname').fill(nickname);
-  await pressButton(page, /^Home region/);
-  await page
-    .getByRole('dialog')
-    .getByPlaceholder(/search/i)
-    .fill('London');
-  await pressButton(page, /London.*United Kingdom/);
-  await pressButton(page, 'Continue');
-}
 
 function selectTomorrow(page: Page) {
   return page.getByRole('radiogroup', { name: 'Match date' }).getByRole('radio').nth(1).click();
@@ -30,13 +11,7 @@ async function postMatchAtNewStadium(page: Page, stadiumName: string) {
   await pressButton(page, 'Create a match');
   await pressButton(page, 'Continue');
 
-  await pressButton(page, /^Stadium:/);
-  await pressButton(page, 'Pick or add on the map');
-  await pressButton(page, 'Add a stadium here');
-  await page.getByLabel('Stadium name').fill(stadiumName);
-  await page.getByLabel('Address').fill('7 Curtain Yard, Shoreditch');
-  await pressButton(page, 'Add stadium');
-  await expect(page.getByRole('button', { name: `Stadium: ${stadiumName}` })).toBeVisible();
+  await selectNewStadium(page, stadiumName);
   await pressButton(page, 'Continue');
 
   await page.getByLabel('Fee (optional)').fill('£6 each');

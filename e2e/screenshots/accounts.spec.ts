@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { createPlayer } from '../../server/testing/factories/players';
 import { uploadAvatar } from '../../server/testing/factories/profiles';
 import { createRecordWithSamples } from '../../server/testing/factories/records';
 import { addTeamMember, createTeam } from '../../server/testing/factories/teams';
+import { pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
@@ -11,9 +10,6 @@ import { setOnline } from '../support/phone';
 test.use({ serverOptions: { hasIdentityProvider: true } });
 
 const LONG_NICKNAME = 'Maximilian Featherstonehaugh V';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 test('sign-in and profile setup', async ({ openApp, server }) => {
   server.context.identityProvider!.name = 'Google';

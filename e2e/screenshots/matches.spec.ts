@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { addParticipant, applyToMatch } from '../../server/testing/factories/applications';
 import {
   createMatch,
@@ -10,63 +8,55 @@ import { createPlayer } from '../../server/testing/factories/players';
 import { SEOUL } from '../../server/testing/factories/regions';
 import { createStadium } from '../../server/testing/factories/stadiums';
 import { createTeam } from '../../server/testing/factories/teams';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/actions';
+import { captureAfterText } from '../support/captureScreen';
+import { test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
-
-async function captureWithText(page: Page, text: string, name: string, height?: number) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, { height });
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('Match Detail for applicants', async ({ openApp, demo: { matches } }) => {
   const mercenary = await openApp({ player: 'Ingrid', path: `/matches/${matches.roversVersusDockside.id}` });
-  await captureWithText(mercenary, 'Apply as away goalkeeper', 'match-mercenary');
+  await captureAfterText(mercenary, 'Apply as away goalkeeper', 'match-mercenary');
   await setOnline(mercenary, false);
-  await captureWithText(mercenary, 'Showing what’s saved', 'match-offline');
+  await captureAfterText(mercenary, 'Showing what’s saved', 'match-offline');
 
   const player = await openApp({ player: 'Alex', path: `/matches/${matches.withApplicants.id}` });
-  await captureWithText(player, 'Apply to play', 'match-general', 1100);
+  await captureAfterText(player, 'Apply to play', 'match-general', 1100);
   await pressButton(player, 'Apply to play');
   await pressButton(player, 'Withdraw application');
-  await captureWithText(player, 'Withdraw your application?', 'match-withdraw');
+  await captureAfterText(player, 'Withdraw your application?', 'match-withdraw');
 
   const rejected = await openApp({ player: 'Theo', path: `/matches/${matches.full.id}` });
-  await captureWithText(rejected, 'This match is full.', 'match-full');
+  await captureAfterText(rejected, 'This match is full.', 'match-full');
 });
 
 test('Match Detail for leaders and members', async ({ openApp, demo: { matches } }) => {
   const rival = await openApp({ player: 'Diego', path: `/matches/${matches.withTeamApplicants.id}` });
-  await captureWithText(rival, 'Apply with Dockside', 'match-team-application');
+  await captureAfterText(rival, 'Apply with Dockside', 'match-team-application');
 
   const invited = await openApp({ player: 'Diego', path: `/matches/${matches.withInvitation.id}` });
-  await captureWithText(invited, 'Accept', 'match-invitation');
+  await captureAfterText(invited, 'Accept', 'match-invitation');
 
   const member = await openApp({ player: 'Amara', path: `/matches/${matches.roversVersusDockside.id}` });
-  await captureWithText(member, 'Formation', 'match-participant', 1350);
+  await captureAfterText(member, 'Formation', 'match-participant', 1350);
 });
 
 test('Manage Match', async ({ openApp, demo: { matches } }) => {
   const host = await openApp({ player: 'Priya', path: `/matches/${matches.withApplicants.id}` });
   await pressButton(host, 'Manage match');
-  await captureWithText(host, 'Confirm match', 'manage-general', 1500);
+  await captureAfterText(host, 'Confirm match', 'manage-general', 1500);
   await pressButton(host, 'Confirm match');
-  await captureWithText(host, 'Is the match on?', 'manage-confirm');
+  await captureAfterText(host, 'Is the match on?', 'manage-confirm');
 
   const leader = await openApp({ player: 'Sam', path: `/matches/${matches.withTeamApplicants.id}` });
   await pressButton(leader, 'Manage match');
-  await captureWithText(leader, 'Invite an opponent', 'manage-team', 1150);
-  await pressButton(leader, 'Add a slot');
-  await captureWithText(leader, 'Add a mercenary slot', 'manage-add-slot');
+  await captureAfterText(leader, 'Invite an opponent', 'manage-team', 1150);
+  await pressButton(leader, /^Add a slot/);
+  await captureAfterText(leader, 'Add a mercenary slot', 'manage-add-slot');
 
   const scorer = await openApp({ player: 'Sam', path: `/matches/${matches.awaitingResult.id}` });
   await pressButton(scorer, 'Manage match');
   await scorer.getByRole('radio', { name: 'No-show' }).last().click();
-  await captureWithText(scorer, 'Save score', 'manage-result');
+  await captureAfterText(scorer, 'Save score', 'manage-result');
 });
 
 test('Match Detail with long names, another time zone and an overlap', async ({ openApp, server }) => {
@@ -93,10 +83,10 @@ test('Match Detail with long names, another time zone and an overlap', async ({ 
   await createMatch(server, mercenary);
 
   const mercenaryPage = await openApp({ player: mercenary, path: `/matches/${match.id}` });
-  await captureWithText(mercenaryPage, 'Overlaps your', 'match-long-names', 900);
+  await captureAfterText(mercenaryPage, 'Overlaps your', 'match-long-names', 900);
 
   await applyToMatch(mercenary, match, { slotId: match.slots[1]!.id });
-  await captureWithText(
+  await captureAfterText(
     await openApp({ player: host, path: '/activity' }),
     '1 waiting',
     'activity-long-names',
@@ -105,29 +95,29 @@ test('Match Detail with long names, another time zone and an overlap', async ({ 
 
 test('Match Detail for a cancelled match', async ({ openApp, demo: { matches } }) => {
   const page = await openApp({ player: 'Alex', path: `/matches/${matches.cancelled.id}` });
-  await captureWithText(page, 'This match was cancelled.', 'match-cancelled');
+  await captureAfterText(page, 'This match was cancelled.', 'match-cancelled');
 });
 
 test('the page behind a shared link', async ({ page, server }) => {
   const { match } = await createTeamMatchWithOpponent(server);
   await page.goto(`${server.url}/share/matches/${match.id}`);
-  await captureWithText(page, 'Open in Nearpost', 'match-share-page');
+  await captureAfterText(page, 'Open in Nearpost', 'match-share-page');
 });
 
 test('Match Detail for an unknown match', async ({ openApp, server }) => {
   const page = await openApp({ player: await createPlayer(server), path: `/matches/${crypto.randomUUID()}` });
-  await captureWithText(page, 'No longer available', 'match-not-found');
+  await captureAfterText(page, 'No longer available', 'match-not-found');
 });
 
 test('My Activity', async ({ openApp, demo: _demo }) => {
-  await captureWithText(await openApp({ player: 'Priya', path: '/activity' }), '2 waiting', 'activity-host');
-  await captureWithText(
+  await captureAfterText(await openApp({ player: 'Priya', path: '/activity' }), '2 waiting', 'activity-host');
+  await captureAfterText(
     await openApp({ player: 'Alex', path: '/activity' }),
     'Pending',
     'activity-player',
     1200,
   );
-  await captureWithText(
+  await captureAfterText(
     await openApp({ player: 'Diego', path: '/activity' }),
     'Invited',
     'activity-leader',
@@ -139,12 +129,12 @@ test('My Activity without content', async ({ openApp, server }) => {
   const guest = await openApp();
   await pressButton(guest, 'Browse matches as a guest');
   await guest.getByRole('tab', { name: 'My Activity' }).click();
-  await captureWithText(guest, 'Keep track', 'activity-guest');
+  await captureAfterText(guest, 'Keep track', 'activity-guest');
   const player = await createPlayer(server);
-  await captureWithText(await openApp({ player, path: '/activity' }), 'No matches yet', 'activity-empty');
+  await captureAfterText(await openApp({ player, path: '/activity' }), 'No matches yet', 'activity-empty');
 
   server.setInterceptor((request, response, next) =>
     request.url?.startsWith('/users/me/activity') ? response.destroy() : next(),
   );
-  await captureWithText(await openApp({ player, path: '/activity' }), 'Retry', 'activity-error');
+  await captureAfterText(await openApp({ player, path: '/activity' }), 'Retry', 'activity-error');
 });

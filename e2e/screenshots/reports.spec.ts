@@ -6,6 +6,7 @@ import { createPlayer } from '../../server/testing/factories/players';
 import { createRecord } from '../../server/testing/factories/records';
 import { createStadium } from '../../server/testing/factories/stadiums';
 import { failRequests } from '../../server/testing/interceptors';
+import { pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
@@ -14,17 +15,13 @@ import { closeWatchSimulator, openWatchSimulator } from '../support/watch';
 const REPORTS_PATH = '/activity?section=reports';
 const LONG_STADIUM_NAME = 'Queen Elizabeth Olympic Park North Pitches';
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Plays a full match on the watch with the named switches off, and opens its report. */
 async function openFullMatchReport(page: Page, disabledSwitchNames: string[] = []) {
   await openWatchSimulator(page);
   for (const name of disabledSwitchNames) await page.getByRole('switch', { name }).uncheck();
-  await clickButton(page, 'Play a full match');
+  await pressButton(page, 'Play a full match');
   await closeWatchSimulator(page);
-  await clickButton(page, /2 goals/);
+  await pressButton(page, /2 goals/);
   await expect(page.getByRole('heading', { name: 'Segment 2' })).toBeVisible();
 }
 
@@ -34,16 +31,16 @@ test('report list and full report', async ({ demo: _demo, openApp }) => {
   await expect(page.getByText('Pending')).toHaveCount(0);
   await captureScreen(page, 'reports-list');
 
-  await clickButton(page, /2 goals/);
+  await pressButton(page, /2 goals/);
   await expect(page.getByRole('heading', { name: 'Heat map' })).toBeVisible();
   await captureScreen(page, 'report-full', { height: 1240 });
 
-  await clickButton(page, 'Report options');
+  await pressButton(page, 'Report options');
   await captureScreen(page, 'report-menu');
-  await clickButton(page, 'Unlink from match');
+  await pressButton(page, 'Unlink from match');
   await page.getByText('Report unlinked').click();
-  await clickButton(page, 'Report options');
-  await clickButton(page, 'Link to a match');
+  await pressButton(page, 'Report options');
+  await pressButton(page, 'Link to a match');
   await expect(page.getByRole('dialog').getByText('Lea Meadow')).toBeVisible();
   await captureScreen(page, 'report-link-match');
 });
@@ -62,7 +59,7 @@ for (const [name, disabledSwitchNames] of Object.entries({
 
 test('empty list and a report without an owner', async ({ openApp }) => {
   const page = await openApp();
-  await clickButton(page, 'Browse matches as a guest');
+  await pressButton(page, 'Browse matches as a guest');
   for (const name of ['My Activity', 'Reports']) await page.getByRole('tab', { name }).click();
   await expect(page.getByText('No reports yet')).toBeVisible();
   await captureScreen(page, 'reports-empty');
@@ -70,8 +67,8 @@ test('empty list and a report without an owner', async ({ openApp }) => {
   await setOnline(page, false);
   await openFullMatchReport(page);
   await captureScreen(page, 'report-guest-offline');
-  await clickButton(page, 'Report options');
-  await clickButton(page, 'Delete report');
+  await pressButton(page, 'Report options');
+  await pressButton(page, 'Delete report');
   await captureScreen(page, 'report-delete');
 });
 
@@ -81,11 +78,11 @@ test('unreadable watch record', async ({ server, openApp }) => {
   const page = await openApp({ player, path: REPORTS_PATH });
   await expect(page.getByText('Watch recording')).toBeVisible();
   await openWatchSimulator(page);
-  await clickButton(page, 'Send a malformed record');
+  await pressButton(page, 'Send a malformed record');
   await closeWatchSimulator(page);
   await expect(page.getByText(/couldn’t be read/)).toBeVisible();
   await captureScreen(page, 'reports-import-failure');
-  await clickButton(page, 'Discard');
+  await pressButton(page, 'Discard');
   await captureScreen(page, 'reports-discard');
 });
 
@@ -119,18 +116,18 @@ test('database that does not open', async ({ server, openApp }) => {
 
 test('phone recorder', async ({ server, openApp }) => {
   const page = await openApp({ player: await createPlayer(server), path: REPORTS_PATH });
-  await clickButton(page, 'Record a match');
+  await pressButton(page, 'Record a match');
   await captureScreen(page, 'recorder-ready');
 
-  for (const name of ['Kick off', 'Goal, 0 so far', 'Assist, 0 so far']) await clickButton(page, name);
+  for (const name of ['Kick off', 'Goal, 0 so far', 'Assist, 0 so far']) await pressButton(page, name);
   await captureScreen(page, 'recorder-playing');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await captureScreen(page, 'recorder-bar');
 
-  await clickButton(page, 'Return to your recording');
-  await clickButton(page, 'Break');
+  await pressButton(page, 'Return to your recording');
+  await pressButton(page, 'Break');
   await captureScreen(page, 'recorder-break');
-  await clickButton(page, 'End');
+  await pressButton(page, 'End');
   await captureScreen(page, 'recorder-end');
 });
 
@@ -141,14 +138,14 @@ test('watch simulator', async ({ server, openApp }) => {
   const page = await openApp({ player, path: REPORTS_PATH });
   const face = await openWatchSimulator(page);
   await expect(face.getByText('Ready')).toBeVisible();
-  await clickButton(page, 'Play a full match');
+  await pressButton(page, 'Play a full match');
   await captureScreen(page, 'watch-tile');
 
-  await clickButton(page, 'Record');
+  await pressButton(page, 'Record');
   await captureScreen(page, 'watch-start', { height: 480 });
-  await clickButton(page, 'Start');
+  await pressButton(page, 'Start');
   await captureScreen(page, 'watch-playing', { height: 480 });
-  await clickButton(page, 'Break');
+  await pressButton(page, 'Break');
   await captureScreen(page, 'watch-break', { height: 480 });
 
   await closeWatchSimulator(page);

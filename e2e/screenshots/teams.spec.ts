@@ -1,21 +1,12 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { createPlayer } from '../../server/testing/factories/players';
 import { applyToTeam } from '../../server/testing/factories/recruitment';
 import { addTeamMember, createTeam, createTeamWithLeader } from '../../server/testing/factories/teams';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/actions';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
 import { setOnline } from '../support/phone';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function captureAfterText(page: Page, text: string, name: string, height?: number) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, { height });
-}
 
 test('leader screens', async ({ demo, openApp }) => {
   const page = await openApp({ player: demo.players.Sam.nickname, path: '/team' });

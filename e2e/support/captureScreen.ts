@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { waitForText } from './actions';
 import { PHONE_VIEWPORT } from './phone';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
@@ -35,4 +36,9 @@ export async function captureScreen(page: Page, name: string, { height }: { heig
   await sharp(images, {
     join: { across: images.length, shim: 12, background: '#CFD6D2', halign: 'centre' },
   }).toFile(join(OUTPUT_DIRECTORY, `${name}.png`));
+}
+
+export async function captureAfterText(page: Page, text: string, name: string, height?: number) {
+  await waitForText(page, text);
+  await captureScreen(page, name, { height });
 }

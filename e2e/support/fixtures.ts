@@ -19,7 +19,7 @@ type Fixtures = {
   server: TestServer;
   /** Seeds the demo city into `server`. */
   demo: DemoData;
-  /** Opens the dev entry on a new phone. An uncaught error on that phone fails the test. */
+  /** Opens the dev entry on a new phone. An uncaught error or a console warning on that phone fails the test. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
 };
 

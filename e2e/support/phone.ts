@@ -3,6 +3,9 @@ import type { Browser, Page } from '@playwright/test';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** Chromium logs each failed request, and Reanimated logs the `reducedMotion` option that is set below. */
+const EXPECTED_MESSAGE_PATTERN = /^(Failed to load resource|\[Reanimated\] Reduced motion)/;
+
 export type PhoneOptions = {
   previewUrl: string;
   apiUrl: string;
@@ -10,6 +13,7 @@ export type PhoneOptions = {
   path?: string;
   session?: AuthResult;
   locationPermission?: 'undetermined' | 'granted' | 'denied' | 'blocked';
+  /** Receives each uncaught error, and each unexpected console warning or error. */
   onError(error: Error): void;
 };
 
@@ -32,6 +36,10 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
 
   const page = await context.newPage();
   page.on('pageerror', onError);
+  page.on('console', (message) => {
+    const isProblem = ['warning', 'error'].includes(message.type());
+    if (isProblem && !EXPECTED_MESSAGE_PATTERN.test(message.text())) onError(new Error(message.text()));
+  });
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
   await page.goto(previewUrl + path);

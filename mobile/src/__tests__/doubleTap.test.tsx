@@ -42,12 +42,12 @@ it('sends one request for a double tap on Apply to join', async () => {
 });
 
 it("sends one request for a double tap on a form's submit button", async () => {
-  await launchApp(server, { player: await createPlayer(server), path: '/profile' });
-  await pressButton('Edit profile');
-  await enterText('Nickname', 'Robin');
+  await launchApp(server, { player: await createPlayer(server), path: '/team' });
+  await pressButton('Create a team');
+  await enterText('Team name', 'Lantern FC');
 
-  await doubleTapButton('Save changes');
+  await doubleTapButton('Create team');
 
-  await screen.findByText('Profile saved');
-  expect(filterRequests(server, /^PATCH \/users\/me/)).toHaveLength(1);
+  await screen.findByText('Leader tools');
+  expect(filterRequests(server, /^POST \/teams/)).toHaveLength(1);
 });
