@@ -1,5 +1,5 @@
 import { ForbiddenError } from '../common';
-import { getMatchChatAccess, type Match, type MatchChatAccess } from '../matches';
+import { getMatchChatAccess, type MatchChatAccess, type MatchParticipation } from '../matches';
 
 /** The error code of a request that the room refuses. */
 export type ChatRefusal = Exclude<MatchChatAccess, 'granted'>;
@@ -9,7 +9,7 @@ export const CHAT_REFUSAL_MESSAGES: Record<ChatRefusal, string> = {
   expired: 'This chat has closed',
 };
 
-export function assertHasChatAccess(match: Match, userId: string, now: Date): void {
+export function assertHasChatAccess(match: MatchParticipation, userId: string, now: Date): void {
   const access = getMatchChatAccess(match, userId, now);
   if (access !== 'granted') throw new ForbiddenError(access, CHAT_REFUSAL_MESSAGES[access]);
 }

@@ -6,7 +6,13 @@ export const CHAT_ACCESS_WINDOW_MS = 7 * DAY_MS;
 
 export type MatchChatAccess = 'granted' | 'not_participant' | 'expired';
 
-function listPlayerIds(slots: Slot[]): string[] {
+/** The fields of a match that determine who takes part in it, and until when. */
+export type MatchParticipation = Pick<
+  Match,
+  'hostUserId' | 'homeMemberIds' | 'awayMemberIds' | 'endAt' | 'cancelledAt'
+> & { slots: Pick<Slot, 'filledBy'>[] };
+
+function listPlayerIds(slots: MatchParticipation['slots']): string[] {
   return slots.flatMap((slot) => slot.filledBy ?? []);
 }
 
@@ -15,12 +21,12 @@ export function isMatchTeamMember(match: Match, userId: string): boolean {
 }
 
 /** The host, both teams and the approved players. A player keeps the slot once attendance is marked. */
-export function listParticipantIds(match: Match): string[] {
+export function listParticipantIds(match: MatchParticipation): string[] {
   const { hostUserId, homeMemberIds, awayMemberIds, slots } = match;
   return [...new Set([hostUserId, ...homeMemberIds, ...awayMemberIds, ...listPlayerIds(slots)])];
 }
 
-export function isMatchParticipant(match: Match, userId: string): boolean {
+export function isMatchParticipant(match: MatchParticipation, userId: string): boolean {
   return listParticipantIds(match).includes(userId);
 }
 
@@ -45,7 +51,7 @@ export function listManagedSides(match: Match, userId: string): SlotSide[] {
   return sides.filter((side) => getSideManagerId(match, side) === userId);
 }
 
-export function getMatchChatAccess(match: Match, userId: string, now: Date): MatchChatAccess {
+export function getMatchChatAccess(match: MatchParticipation, userId: string, now: Date): MatchChatAccess {
   if (!isMatchParticipant(match, userId)) return 'not_participant';
   const expiryMs = Date.parse(match.cancelledAt ?? match.endAt) + CHAT_ACCESS_WINDOW_MS;
   return now.getTime() < expiryMs ? 'granted' : 'expired';

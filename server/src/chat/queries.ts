@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatMessageQuery, NewChatMessage } from '@nearpost/domain';
+import type { ChatMessage, ChatMessageQuery, MatchParticipation, NewChatMessage } from '@nearpost/domain';
 
 import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../db/query';
 import { PAGE_ROW_LIMIT } from '../http/pagination';
@@ -13,6 +13,22 @@ const MESSAGE_COLUMNS = `
 
 const SELECT_MESSAGES = `
   SELECT ${MESSAGE_COLUMNS} FROM chat_messages message JOIN users sender ON sender.id = message.sender_id`;
+
+export type ChatMatch = MatchParticipation & { id: string; stadiumName: string };
+
+/** Every message needs this read, so it omits the rest of what `selectMatch` returns. */
+export function selectChatMatch(database: Database, matchId: string): Promise<ChatMatch | null> {
+  return queryOptionalRow(
+    database,
+    `SELECT id, host_user_id AS "hostUserId", end_at AS "endAt", cancelled_at AS "cancelledAt",
+       (SELECT name FROM stadiums WHERE id = stadium_id) AS "stadiumName",
+       to_json(ARRAY(SELECT user_id FROM team_members WHERE team_id = home_team_id)) AS "homeMemberIds",
+       to_json(ARRAY(SELECT user_id FROM team_members WHERE team_id = away_team_id)) AS "awayMemberIds",
+       to_json(ARRAY(SELECT json_build_object('filledBy', filled_by) FROM slots WHERE match_id = $1)) AS slots
+     FROM matches WHERE id = $1`,
+    [matchId],
+  );
+}
 
 type MessageInsert = NewChatMessage & {
   senderId: string;

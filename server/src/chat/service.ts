@@ -7,23 +7,29 @@ import {
   IdInUseError,
   instantSchema,
   listParticipantIds,
-  type Match,
   type NewChatMessage,
   NotFoundError,
 } from '@nearpost/domain';
 
 import type { ServiceContext } from '../context';
 import { buildPage, decodeCursor } from '../http/pagination';
-import { getMatch, selectMatch } from '../matches';
-import { insertMessage, selectHistoryRevision, selectMessage, selectMessages } from './queries';
+import {
+  type ChatMatch,
+  insertMessage,
+  selectChatMatch,
+  selectHistoryRevision,
+  selectMessage,
+  selectMessages,
+} from './queries';
 
 /** Returns the match, or throws unless `userId` may read and write its chat now. */
 export async function authorizeChatAccess(
   { pool, clock }: ServiceContext,
   userId: string,
   matchId: string,
-): Promise<Match> {
-  const match = await getMatch(pool, matchId, clock.now());
+): Promise<ChatMatch> {
+  const match = await selectChatMatch(pool, matchId);
+  if (!match) throw new NotFoundError('match');
   assertHasChatAccess(match, userId, clock.now());
   return match;
 }
@@ -31,7 +37,7 @@ export async function authorizeChatAccess(
 /** Returns the users who may read and write the match's chat now. */
 export async function listChatUserIds({ pool, clock }: ServiceContext, matchId: string): Promise<string[]> {
   const now = clock.now();
-  const match = await selectMatch(pool, matchId, now);
+  const match = await selectChatMatch(pool, matchId);
   if (!match) return [];
   return listParticipantIds(match).filter((userId) => getMatchChatAccess(match, userId, now) === 'granted');
 }
@@ -44,13 +50,14 @@ export async function sendMessage(
 ): Promise<ChatMessage> {
   const { pool, clock } = context;
   const match = await authorizeChatAccess(context, senderId, newMessage.matchId);
-  const room = { participantIds: listParticipantIds(match), roomName: `${match.stadium.name} chat` };
+  const room = { participantIds: listParticipantIds(match), roomName: `${match.stadiumName} chat` };
 
   const message =
     (await insertMessage(pool, { ...newMessage, ...room, senderId }, clock.now())) ??
     (await selectMessage(pool, newMessage.id));
-  if (message?.senderId !== senderId || message.matchId !== match.id)
+  if (message?.senderId !== senderId || message.matchId !== match.id) {
     throw new IdInUseError('This message couldn’t be sent. Write it again.');
+  }
   return message;
 }
 
@@ -76,7 +83,8 @@ export async function getReadableMessage(
   messageId: string,
 ): Promise<ChatMessage> {
   const message = await selectMessage(context.pool, messageId);
-  if (!message || !(await listChatUserIds(context, message.matchId)).includes(userId))
+  if (!message || !(await listChatUserIds(context, message.matchId)).includes(userId)) {
     throw new NotFoundError('message');
+  }
   return message;
 }
