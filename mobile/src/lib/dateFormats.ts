@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getDeviceCalendar, getDeviceLocale } from './deviceSettings';
 
 const DATE_STYLES = {
   /** Sat */
@@ -21,7 +21,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  const { languageTag } = getLocales()[0];
+  const { languageTag } = getDeviceLocale();
   const key = languageTag + JSON.stringify(options);
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(languageTag, options);
   formatters.set(key, formatter);
@@ -29,7 +29,7 @@ function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 }
 
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  return getDeviceCalendar().timeZone ?? 'UTC';
 }
 
 export function formatDate(instant: Date | string, style: DateStyle, timeZone = getDeviceTimeZone()): string {
@@ -44,7 +44,7 @@ export function formatLocalDate(localDate: string, style: DateStyle): string {
 /** Follows the device's 12-hour or 24-hour setting. */
 export function formatTime(instant: Date | string, timeZone = getDeviceTimeZone()): string {
   const hourOptions: Intl.DateTimeFormatOptions =
-    getCalendars()[0].uses24hourClock === false
+    getDeviceCalendar().uses24hourClock === false
       ? { hour: 'numeric', hourCycle: 'h12' }
       : { hour: '2-digit', hourCycle: 'h23' };
   return getFormatter({ ...hourOptions, minute: '2-digit', timeZone }).format(new Date(instant));

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getDeviceLocale } from './deviceSettings';
 
 const KILOMETER = { meters: 1000, distanceUnit: 'km', speedUnit: 'km/h' };
 const MILE = { meters: 1609.344, distanceUnit: 'mi', speedUnit: 'mph' };
@@ -6,7 +6,7 @@ const METER = { meters: 1, symbol: 'm' };
 const YARD = { meters: 0.9144, symbol: 'yd' };
 const SECONDS_PER_HOUR = 3600;
 
-const decimalFormatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
+const decimalFormatter = new Intl.NumberFormat(getDeviceLocale().languageTag, {
   minimumFractionDigits: 1,
   maximumFractionDigits: 1,
 });
@@ -14,7 +14,7 @@ const decimalFormatter = new Intl.NumberFormat(getLocales()[0].languageTag, {
 export type Measurement = { value: string; unit: string };
 
 function isImperialLocale(): boolean {
-  const { measurementSystem } = getLocales()[0];
+  const { measurementSystem } = getDeviceLocale();
   return measurementSystem === 'us' || measurementSystem === 'uk';
 }
 
