@@ -95,6 +95,17 @@ describe('a notification that was not pushed', () => {
 
     expect(await screen.findByText(title)).toBeVisible();
   });
+
+  it('refreshes the open screen when the socket reconnects', async () => {
+    const { host, player, match } = await createChatRoom(server);
+    await launchWithFakeGateway(player, `/matches/${match.id}`);
+    await screen.findByRole('heading', { name: 'General match' });
+    await updateMatch(host, match, { feeNote: '£9 each' });
+
+    await server.restart();
+
+    expect(await screen.findByText('£9 each')).toBeVisible();
+  });
 });
 
 describe('Notifications screen', () => {
