@@ -62,23 +62,28 @@ function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
   // A player can go on to apply as a mercenary once their team is out.
   if (teamExitReason && application?.kind !== 'mercenary') return describeTeamExit(teamExitReason);
   if (item.invitationId && !application) return describeTeamExit('invitation_expired');
-  if (application?.status === 'withdrawn')
+  if (application?.status === 'withdrawn') {
     return { chip: { label: APPLICATION_STATUS_LABELS.withdrawn, tone: 'neutral' }, detail: role };
+  }
   if (match.status === 'cancelled') return { chip: getMatchStatusChip('cancelled'), detail: role };
   if (application?.rejectionReason) {
     const detail = REJECTION_REASON_LABELS[application.rejectionReason];
     return { chip: { label: APPLICATION_STATUS_LABELS.rejected, tone: 'neutral' }, detail };
   }
-  if (isHost && match.awayTeam && !match.score)
+  if (isHost && match.awayTeam && !match.score) {
     return { chip: { label: 'Add score', tone: 'accent' }, detail: role };
-  if (isHost && !match.score && match.openSlotCount < match.capacity && now < getAttendanceDeadline(match))
+  }
+  if (isHost && !match.score && match.openSlotCount < match.capacity && now < getAttendanceDeadline(match)) {
     return { chip: getMatchStatusChip('finished'), detail: 'Check attendance' };
+  }
 
   const detail = match.score ? `Final score ${match.score.home}–${match.score.away}` : role;
-  if (application?.status === 'no_show')
+  if (application?.status === 'no_show') {
     return { chip: { label: APPLICATION_STATUS_LABELS.no_show, tone: 'danger' }, detail };
-  if (application?.status === 'participated')
+  }
+  if (application?.status === 'participated') {
     return { chip: { label: APPLICATION_STATUS_LABELS.participated, tone: 'primary' }, detail };
+  }
   return { chip: getMatchStatusChip('finished'), detail };
 }
 

@@ -55,7 +55,7 @@ export async function rejectApplicationsWithoutSpace(
   await rejectApplications(client, { match, applications: teamApplications }, 'opponent_chosen', now);
 }
 
-/** Tells the users whose latest application was rejected for `rejectionReason` that it no longer applies. */
+/** Notifies the users whose latest application was rejected for `rejectionReason` that it no longer applies. */
 export async function notifyRejectedApplicants(
   client: PoolClient,
   { match, applications }: MatchState,

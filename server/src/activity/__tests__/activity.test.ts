@@ -215,8 +215,9 @@ describe('GET /users/me/activity', () => {
 
   it.each(['upcoming', 'past'] as const)('pages through %s matches with equal startAt', async (period) => {
     const { host, match } = await createGeneralMatchWithPlayer(server);
-    for (let index = 0; index < PAGE_SIZE; index += 1)
+    for (let index = 0; index < PAGE_SIZE; index += 1) {
       await createMatch(server, host, { stadiumId: match.stadiumId });
+    }
     if (period === 'past') server.clock.setTime(match.endAt);
 
     const firstPage = await getActivityPage(host, period);
