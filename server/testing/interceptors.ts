@@ -1,7 +1,7 @@
 import type { Interceptor, TestServer } from './testServer';
 
 /** Applies `interceptor` to the requests whose "METHOD /path" matches `pattern`. */
-export function interceptRequests(server: TestServer, pattern: RegExp, interceptor: Interceptor) {
+function interceptRequests(server: TestServer, pattern: RegExp, interceptor: Interceptor) {
   server.setInterceptor((request, response, next) =>
     pattern.test(`${request.method} ${request.url}`) ? interceptor(request, response, next) : next(),
   );
