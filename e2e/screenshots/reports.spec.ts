@@ -41,7 +41,7 @@ test('report list and full report', async ({ demo: _demo, openApp }) => {
   await page.getByText('Report unlinked').click();
   await pressButton(page, 'Report options');
   await pressButton(page, 'Link to a match');
-  await expect(page.getByRole('dialog').getByText('Lea Meadow')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('Marsh Rovers v Dockside')).toBeVisible();
   await captureScreen(page, 'report-link-match');
 });
 

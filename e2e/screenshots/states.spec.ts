@@ -57,7 +57,7 @@ for (const { name, getPath } of DATA_SCREENS) {
 
     await setOnline(page, false);
     await pressButton(page, 'Retry');
-    await captureAfterText(page, 'Not saved on this phone yet', `state-${name}-offline`);
+    await captureAfterText(page, 'Nothing saved yet', `state-${name}-offline`);
 
     const resumeRequests = suspendRequests(server, SCREEN_DATA_PATTERN);
     await setOnline(page, true);

@@ -36,7 +36,7 @@ export function QueryFallback({ query: { error, isPaused, isFetching, refetch } 
       <EmptyState
         icon="cloud-offline-outline"
         tone="neutral"
-        title="Not saved on this phone yet"
+        title="Nothing saved yet"
         message="It will load when you’re back online."
       />
     );

@@ -35,6 +35,8 @@ export function RegionMatches({ region }: Props): ReactNode {
 
   const matches = matchesQuery.data && sortMatches(matchesQuery.data, origin);
   const matchCount = matches && !matchesQuery.hasNextPage ? matches.length : getMatchCount(days, date);
+  // On a small phone, the floating button would cover the empty, error and offline messages.
+  const showsCards = matches ? matches.length > 0 : matchesQuery.isFetching;
   const openCreateMatch = (): void => navigation.navigate('CreateMatch', { date });
 
   return (
@@ -67,7 +69,7 @@ export function RegionMatches({ region }: Props): ReactNode {
           />
         }
       />
-      {matches?.length !== 0 && (
+      {showsCards && (
         <FloatingAction>
           <View className="rounded-row" style={FLOATING_SHADOW}>
             <IconButton variant="floating" icon="add" label="Create a match" onPress={openCreateMatch} />

@@ -18,7 +18,7 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
   return (
     <Screen
       header={
-        <DetailHeader title="Offer to join" isHero>
+        <DetailHeader title="Offer to join" isHero={team !== undefined}>
           {team && (
             <View className="items-center gap-2.5 pb-1">
               <Crest team={team} size={72} />
