@@ -22,10 +22,6 @@ export async function signUp(page: Page, nickname: string) {
 
   await page.getByLabel('Nickname').fill(nickname);
   await pressButton(page, /^Home region/);
-  await page
-    .getByRole('dialog')
-    .getByPlaceholder(/search/i)
-    .fill('London');
   await pressButton(page, /London.*United Kingdom/);
   await pressButton(page, 'Continue');
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getLatestResetCode } from '../../../../server/testing/factories/passwords';
 import { createPlayer } from '../../../../server/testing/factories/players';
-import { LONDON } from '../../../../server/testing/factories/regions';
+import { SEOUL } from '../../../../server/testing/factories/regions';
 import {
   enterCredentials,
   enterText,
@@ -80,8 +80,9 @@ describe('sign-up', () => {
     await pressControl('checkbox', 'Goalkeeper');
     await pressControl('switch', 'Free agent');
     await pressButton(/Home region/);
-    await enterText('Search cities', 'London United Kingdom');
-    await pressButton(/^London/);
+    // Not a suggested city, whose row the search results could replace during the press.
+    await enterText('Search cities', 'Seoul');
+    await pressButton(/^Seoul/);
 
     await pressButton('Continue');
 
@@ -90,7 +91,7 @@ describe('sign-up', () => {
       'SELECT nickname, positions, home_region, is_free_agent FROM users',
     );
     expect(rows).toEqual([
-      { nickname: 'Mina', positions: ['GK'], home_region: LONDON.id, is_free_agent: true },
+      { nickname: 'Mina', positions: ['GK'], home_region: SEOUL.id, is_free_agent: true },
     ]);
   });
 
