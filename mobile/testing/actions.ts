@@ -4,7 +4,14 @@ import { AppState, type Role } from 'react-native';
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(role: Role, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  let control = null;
+  // A response can replace the element that findByRole returns before its promise resolves.
+  while (!control) {
+    await screen.findByRole(role, options);
+    control = screen.queryByRole(role, options);
+  }
+  await fireEventAsync.press(control);
 }
 
 export function pressButton(name: string | RegExp) {
