@@ -24,7 +24,7 @@ async function showWatchWithMatch(offsetMs: number) {
   return { watch, match };
 }
 
-describe('acceptance check 11: tile readiness', () => {
+describe('tile readiness', () => {
   it('shows Ready with the time of a match that starts in 3 hours', async () => {
     const { match } = await showWatchWithMatch(3 * HOUR_MS);
 

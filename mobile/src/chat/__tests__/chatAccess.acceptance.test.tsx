@@ -19,7 +19,7 @@ async function openChatAsApplicant() {
   return { host, match, applicant, application };
 }
 
-describe('acceptance check 8: chat access', () => {
+describe('chat access', () => {
   it('shows "Available after approval" to a pending applicant', async () => {
     await openChatAsApplicant();
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
 import { convertDistance } from '@/lib/numberFormats';
 import { useRecords } from '@/records';
 import { useCurrentUser } from '@/session';
@@ -35,6 +36,9 @@ export function TotalsSection({ attendance }: Props): ReactNode {
         <StatTile label="Played" value={attendance?.playedCount ?? '–'} />
         <StatTile label="No-shows" value={attendance?.noShowCount ?? '–'} />
       </View>
+      <Text variant="caption" color="muted">
+        Played and no-shows count general matches and your games as a mercenary.
+      </Text>
     </Section>
   );
 }

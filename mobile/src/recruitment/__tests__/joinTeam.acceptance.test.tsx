@@ -8,7 +8,7 @@ import { setUpServer } from '../../../testing/setUpServer';
 
 const server = setUpServer();
 
-it('acceptance check 5: an approved applicant appears in the roster', async () => {
+it('an approved applicant appears in the roster', async () => {
   const { leader } = await createTeamWithLeader(server);
   const applicant = await createPlayer(server, { nickname: 'Hana' });
   const app = await launchApp(server, { player: applicant, path: '/team' });
@@ -26,7 +26,7 @@ it('acceptance check 5: an approved applicant appears in the roster', async () =
   expect(screen.getByText('Hana')).toBeVisible();
 });
 
-it('acceptance check 6: accepting an offer creates the membership and clears the free-agent flag', async () => {
+it('accepting an offer creates the membership and clears the free-agent flag', async () => {
   const { leader, team } = await createTeamWithLeader(server);
   const freeAgent = await createPlayer(server, { nickname: 'Theo', isFreeAgent: true });
   const app = await launchApp(server, { player: leader, path: '/team' });

@@ -13,6 +13,7 @@ import {
 } from '../../../testing/factories/socialAuth';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { startTestServer, type TestServerOptions } from '../../../testing/testServer';
+import { createLogger } from '../../logger';
 import { createOidcProvider, purgeExpiredSocialSignIns } from '../index';
 
 const server = await setUpTestServer({ hasIdentityProvider: true });
@@ -53,7 +54,7 @@ describe('POST /auth/social/start', () => {
       isAllowedRedirectUri: () => true,
       discoverConfiguration: () => Promise.reject(new Error('connection refused')),
     });
-    const secondServer = await startSecondServer({ identityProvider });
+    const secondServer = await startSecondServer({ identityProvider, logger: createLogger('silent') });
 
     const response = await secondServer.guest.post('/auth/social/start').send(START_BODY);
 
