@@ -19,7 +19,7 @@ CREATE TABLE teams (
 );
 CREATE INDEX ON teams (leader_id);
 CREATE INDEX ON teams (region, listed_at, id) WHERE disbanded_at IS NULL;
-CREATE INDEX ON teams (listed_at, id) WHERE disbanded_at IS NULL;
+CREATE INDEX ON teams (listed_at, id, sport) WHERE disbanded_at IS NULL;
 CREATE INDEX ON teams USING gin (search_text gin_trgm_ops) WHERE disbanded_at IS NULL;
 
 -- The leader has a row too. A member's role is derived from teams.leader_id.
