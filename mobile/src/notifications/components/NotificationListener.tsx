@@ -1,6 +1,6 @@
 import type { Notification } from '@nearpost/domain';
 import { type NavigationState, useNavigation } from '@react-navigation/native';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/lib/toasts';
@@ -28,23 +28,8 @@ async function refreshScreens(queryClient: QueryClient): Promise<void> {
 }
 
 /** Refetching a failed query that has no data would replace its error state with a skeleton. */
-function hasData(query: Query): boolean {
-  return query.state.data !== undefined;
-}
-
-/** Notifications that were created while the socket was disconnected are not pushed later. */
-async function fetchMissedChanges(queryClient: QueryClient): Promise<void> {
-  void queryClient.refetchQueries(
-    { type: 'active', stale: true, predicate: hasData },
-    { cancelRefetch: false },
-  );
-
-  const knownNotifications = queryClient.getQueryData(notificationKeys.list);
-  await queryClient.invalidateQueries({ queryKey: notificationKeys.all });
-  // An unchanged response keeps the same object.
-  if (queryClient.getQueryData(notificationKeys.list) !== knownNotifications) {
-    await queryClient.invalidateQueries({ predicate: hasData });
-  }
+function shouldRefreshOnConnect(query: Query): boolean {
+  return query.state.data !== undefined || matchQuery({ queryKey: notificationKeys.all }, query);
 }
 
 /** Refreshes the screens and shows a banner when a notification arrives. */
@@ -66,10 +51,11 @@ export function NotificationListener(): null {
   });
   useEffect(() => pushGateway.onNotification(handleNotification), [pushGateway]);
 
+  // Notifications that were created while the socket was disconnected are not pushed later.
   useEffect(() => {
-    if (connectionId) void fetchMissedChanges(queryClient);
+    if (connectionId) void queryClient.invalidateQueries({ predicate: shouldRefreshOnConnect });
   }, [connectionId, queryClient]);
-  useForegroundEffect(() => void fetchMissedChanges(queryClient));
+  useForegroundEffect(() => void queryClient.invalidateQueries({ queryKey: notificationKeys.all }));
 
   return null;
 }
