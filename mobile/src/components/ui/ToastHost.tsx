@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Easing, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastType } from '@/lib/toasts';
+import { MOTION_DURATION_MS } from '@/theme/measures';
 import type { ColorToken } from '@/theme/palettes';
 
 import { Icon, type IconName } from './Icon';
@@ -60,7 +61,14 @@ const RENDERERS: Record<ToastType, (params: ToastParams) => ReactNode> = {
   notification: renderNotificationToast,
 };
 
+/** The default spring diverges when the wall clock moves backward during the animation. */
+const ANIMATION_CONFIG = {
+  type: 'timing',
+  duration: MOTION_DURATION_MS,
+  easing: Easing.out(Easing.quad),
+} as const;
+
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={RENDERERS} topOffset={insets.top + 4} />;
+  return <Toast config={RENDERERS} animationConfig={ANIMATION_CONFIG} topOffset={insets.top + 4} />;
 }
