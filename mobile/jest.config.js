@@ -33,5 +33,4 @@ module.exports = {
   ],
   testTimeout: 120_000,
   maxWorkers: '75%',
-  workerIdleMemoryLimit: '1500MB',
 };
