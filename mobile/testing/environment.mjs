@@ -1,6 +1,10 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import { tsImport } from 'tsx/esm/api';
 
+// Jest gives a worker 500 ms to exit, and freeing a large heap can take longer. A leaked timer or socket
+// prevents 'beforeExit', so Jest still reports it.
+process.once('beforeExit', () => process.exit());
+
 let serverModule;
 
 /** Gives tests `startTestServer`. The server loads outside Jest's sandbox, so no React Native mock affects it. */
