@@ -49,7 +49,7 @@ test('own profile', async ({ openApp, server }) => {
   await addTeamMember(server, await createTeam(player, { name: 'Marsh Rovers' }), await createPlayer(server));
   await createRecordWithSamples(player);
   const page = await openApp({ player, path: '/profile' });
-  await page.getByLabel('Goals: 1').waitFor();
+  await page.getByLabel('Goal: 1').waitFor();
   await captureScreen(page, 'profile', { height: 1400 });
 
   await pressButton(page, 'Edit profile');

@@ -34,3 +34,12 @@ CREATE TABLE team_members (
   CONSTRAINT one_team_per_sport UNIQUE (user_id, sport),
   FOREIGN KEY (team_id, sport) REFERENCES teams (id, sport)
 );
+
+-- One row for each membership that has ended, so that its matches stay in the player's played count.
+CREATE TABLE former_team_members (
+  user_id uuid NOT NULL REFERENCES users,
+  team_id uuid NOT NULL REFERENCES teams,
+  joined_at timestamptz NOT NULL,
+  left_at timestamptz NOT NULL
+);
+CREATE INDEX ON former_team_members (user_id);

@@ -7,6 +7,7 @@ const ERASURE_STATEMENTS = [
   'DELETE FROM social_identities WHERE user_id = $1',
   'DELETE FROM blocks WHERE blocker_id = $1 OR blocked_id = $1',
   'DELETE FROM formation_placements WHERE user_id = $1',
+  'DELETE FROM former_team_members WHERE user_id = $1',
   'DELETE FROM notifications WHERE user_id = $1 OR named_user_id = $1',
   'DELETE FROM abuse_reports WHERE reported_user_id = $1',
   // The operator can still act on the reports that the user sent.

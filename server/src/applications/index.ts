@@ -1,3 +1,4 @@
+export { selectAttendanceCounts } from './attendanceQueries';
 export { settleDueMatches } from './deadlines';
 export { closeTeamMemberApplications, withdrawApplication, withdrawPlayerApplications } from './departures';
 export { closeInvitations, selectInvitedLeaderIds } from './invitationQueries';
@@ -6,7 +7,6 @@ export { getMatchDetail } from './matchDetail';
 export { getMatchState, lockMatchState } from './matchState';
 export {
   selectApplicationDetails,
-  selectAttendanceCounts,
   selectPendingApplications,
   selectUserApplications,
   updateApplicant,

@@ -1,8 +1,6 @@
 import {
   type Application,
   type ApplicationDetail,
-  ATTENDANCE_WINDOW_MS,
-  type AttendanceCounts,
   NotFoundError,
   type RejectionReason,
   type Slot,
@@ -12,6 +10,7 @@ import type { PoolClient } from 'pg';
 import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../db/query';
 import { buildTeamLookupSql } from '../matches';
 import { buildUserSummarySql } from '../users';
+import { buildAttendanceCountsSql } from './attendanceQueries';
 
 const APPLICATION_COLUMNS = `
   applications.id, match_id AS "matchId", user_id AS "userId", kind, team_id AS "teamId", slot_id AS "slotId",
@@ -54,27 +53,6 @@ export function selectUserApplications(
      WHERE user_id = $1 AND match_id = ANY($2) ORDER BY sequence_number DESC`,
     [userId, matchIds],
   );
-}
-
-/** The attendance default of `applyApplicationDeadlines`, at the time in $2. */
-const IS_ATTENDANCE_DEFAULTED = `
-  status = 'approved' AND (
-    SELECT cancelled_at IS NULL AND end_at + interval '${ATTENDANCE_WINDOW_MS} milliseconds' <= $2
-    FROM matches WHERE matches.id = applications.match_id)`;
-
-/** A team application records the team's attendance, not its leader's. */
-function buildAttendanceCountsSql(userIdExpression: string): string {
-  return `SELECT count(*) FILTER (WHERE status = 'participated' OR ${IS_ATTENDANCE_DEFAULTED}) AS "playedCount",
-                 count(*) FILTER (WHERE status = 'no_show') AS "noShowCount"
-          FROM applications WHERE user_id = ${userIdExpression} AND kind <> 'team'`;
-}
-
-export function selectAttendanceCounts(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<AttendanceCounts> {
-  return queryRow(database, buildAttendanceCountsSql('$1'), [userId, now]);
 }
 
 /** Oldest first. */

@@ -5,7 +5,7 @@ import { removeTeamFromMatches, transferTeamMatches } from '../hosting';
 import { insertNotifications, type NewNotification } from '../notifications';
 import { closeTeamRecruitment } from '../recruitment';
 import { deleteTeamLogo, selectTeamMemberIds } from '../teams';
-import { deleteTeamMember, markTeamDisbanded, updateTeamLeader } from './queries';
+import { endMembership, markTeamDisbanded, updateTeamLeader } from './queries';
 
 type TeamNotification = Omit<NewNotification, 'kind' | 'target' | 'refId'>;
 
@@ -52,7 +52,7 @@ export async function changeLeader(
 /** The caller holds the lock of a team whose leader is its only member. */
 export async function disbandLockedTeam(client: PoolClient, team: Team, now: Date): Promise<void> {
   await removeTeamFromMatches(client, team.id, now);
-  await deleteTeamMember(client, team.id, team.leaderId);
+  await endMembership(client, team.id, team.leaderId, now);
   await deleteTeamLogo(client, team.id);
   await markTeamDisbanded(client, team.id, now);
 

@@ -2,11 +2,14 @@ import type { PoolClient } from 'pg';
 
 import { executeStatement } from '../db/query';
 
-export function deleteTeamMember(client: PoolClient, teamId: string, userId: string): Promise<void> {
-  return executeStatement(client, 'DELETE FROM team_members WHERE team_id = $1 AND user_id = $2', [
-    teamId,
-    userId,
-  ]);
+export function endMembership(client: PoolClient, teamId: string, userId: string, now: Date): Promise<void> {
+  return executeStatement(
+    client,
+    `WITH membership AS (DELETE FROM team_members WHERE team_id = $1 AND user_id = $2 RETURNING joined_at)
+     INSERT INTO former_team_members (team_id, user_id, joined_at, left_at)
+     SELECT $1, $2, joined_at, $3 FROM membership`,
+    [teamId, userId, now],
+  );
 }
 
 export function updateTeamLeader(client: PoolClient, teamId: string, leaderId: string): Promise<void> {

@@ -13,7 +13,7 @@ import { runInTransaction } from '../db/transaction';
 import { eraseUserRecruitment } from '../recruitment';
 import { getTeamDetail, lockTeamForUpdate, selectTeamMembers, selectUserTeams } from '../teams';
 import { changeLeader, disbandLockedTeam, notifyAboutTeam } from './changes';
-import { deleteTeamMember } from './queries';
+import { endMembership } from './queries';
 
 type MemberKey = Pick<TeamMember, 'teamId' | 'userId'>;
 
@@ -29,7 +29,8 @@ export function removeTeamMember(context: ServiceContext, actorId: string, key: 
     const team = await lockTeamForUpdate(client, key.teamId);
     assertCanRemoveTeamMember({ team, actorId, memberId: key.userId });
     const { userId, nickname } = await getTeamMember(client, key);
-    await deleteTeamMember(client, team.id, userId);
+    const now = context.clock.now();
+    await endMembership(client, team.id, userId, now);
 
     const notification =
       actorId === userId
@@ -44,7 +45,7 @@ export function removeTeamMember(context: ServiceContext, actorId: string, key: 
             title: 'Removed from the team',
             body: `You’re no longer in ${team.name}.`,
           };
-    await notifyAboutTeam(client, team, notification, context.clock.now());
+    await notifyAboutTeam(client, team, notification, now);
   });
 }
 
@@ -82,7 +83,7 @@ export async function removeUserFromTeams(client: PoolClient, userId: string, no
       if (successor) await changeLeader(client, team, successor, now);
       else await disbandLockedTeam(client, team, now);
     }
-    await deleteTeamMember(client, id, userId);
+    await endMembership(client, id, userId, now);
   }
   await eraseUserRecruitment(client, userId);
 }

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
 import { convertDistance } from '@/lib/numberFormats';
 import { useRecords } from '@/records';
 import { useCurrentUser } from '@/session';
+
+import { AttendanceTiles } from './AttendanceTiles';
 
 /** `attendance` is undefined until it has loaded. */
 type Props = { attendance: AttendanceCounts | undefined };
@@ -23,8 +24,8 @@ export function TotalsSection({ attendance }: Props): ReactNode {
   return (
     <Section title="Your totals">
       <View className="flex-row gap-2.5">
-        <StatTile label="Goals" value={goalCount} color="primary" />
-        <StatTile label="Assists" value={assistCount} />
+        <StatTile label={goalCount === 1 ? 'Goal' : 'Goals'} value={goalCount} color="primary" />
+        <StatTile label={assistCount === 1 ? 'Assist' : 'Assists'} value={assistCount} />
         {distanceMeters === null ? (
           <StatTile label="Minutes" value={getMinutesPlayed(playTimeMs)} />
         ) : (
@@ -32,13 +33,9 @@ export function TotalsSection({ attendance }: Props): ReactNode {
         )}
       </View>
       <View className="flex-row gap-2.5">
-        <StatTile label="Reports" value={matchCount} />
-        <StatTile label="Played" value={attendance?.playedCount ?? '–'} />
-        <StatTile label="No-shows" value={attendance?.noShowCount ?? '–'} />
+        <StatTile label={matchCount === 1 ? 'Report' : 'Reports'} value={matchCount} />
+        <AttendanceTiles attendance={attendance} />
       </View>
-      <Text variant="caption" color="muted">
-        Played and no-shows count general matches and your games as a mercenary.
-      </Text>
     </Section>
   );
 }
