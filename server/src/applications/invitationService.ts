@@ -37,12 +37,14 @@ export async function inviteTeam(
     throw new RuleViolationError('not_accepted', 'You can’t invite this team.');
   }
 
+  const invitation = await insertInvitation(client, { id, matchId: match.id, teamId: team.id }, now);
   await notifyAboutMatch(client, match, now, {
     recipientIds: [team.leaderId],
     kind: 'match_invitation',
+    requestId: invitation.id,
     title: `${match.homeTeam?.name} invited you to a match`,
   });
-  return insertInvitation(client, { id, matchId: match.id, teamId: team.id }, now);
+  return invitation;
 }
 
 export function createInvitation(

@@ -57,6 +57,7 @@ export function createApplication(
     await notifyAboutMatch(client, state.match, now, {
       recipientIds: [approverId],
       kind: 'match_request',
+      requestId: application.id,
       ...(team
         ? { title: `${team.name} want to play you` }
         : {

@@ -9,6 +9,8 @@ export type NewNotification = Pick<Notification, 'kind' | 'target' | 'refId' | '
   recipientIds: string[];
   /** Required when `title` or `body` names or quotes a user, so that account deletion erases it. */
   namedUserId?: string;
+  /** The application, invitation or offer to answer. A trigger marks the notification read when it closes. */
+  requestId?: string;
 };
 
 export type NotificationRow = Notification & { sequenceNumber: number };
@@ -19,13 +21,13 @@ export function insertNotifications(
   notification: NewNotification,
   now: Date,
 ): Promise<void> {
-  const { recipientIds, namedUserId, kind, target, refId, title, body } = notification;
+  const { recipientIds, namedUserId, requestId, kind, target, refId, title, body } = notification;
   return executeStatement(
     client,
-    `INSERT INTO notifications (user_id, named_user_id, kind, target, ref_id, title, body, created_at)
-     SELECT user_id, $2, $3, $4, $5, $6, $7, $8 FROM unnest($1::uuid[]) AS user_id
+    `INSERT INTO notifications (user_id, named_user_id, request_id, kind, target, ref_id, title, body, created_at)
+     SELECT user_id, $2, $3, $4, $5, $6, $7, $8, $9 FROM unnest($1::uuid[]) AS user_id
      ON CONFLICT DO NOTHING`,
-    [[...new Set(recipientIds)], namedUserId, kind, target, refId, title, body, now],
+    [[...new Set(recipientIds)], namedUserId, requestId, kind, target, refId, title, body, now],
   );
 }
 
@@ -64,8 +66,8 @@ export async function updateNotificationRead(
   return (await queryOptionalRow(database, sql, [userId, notificationId])) !== null;
 }
 
-export function markAllNotificationsRead(database: Database, userId: string): Promise<void> {
-  return executeStatement(database, 'UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [
+export function updateAllNotificationsRead(client: PoolClient, userId: string): Promise<void> {
+  return executeStatement(client, 'UPDATE notifications SET read = true WHERE user_id = $1 AND NOT read', [
     userId,
   ]);
 }

@@ -3,8 +3,8 @@ import { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { authenticateRequest } from '../sessions';
-import { countUnreadNotifications, markAllNotificationsRead } from './queries';
-import { listNotifications, markNotificationRead } from './service';
+import { countUnreadNotifications } from './queries';
+import { listNotifications, markAllNotificationsRead, markNotificationRead } from './service';
 
 export function createNotificationsRouter(context: ServiceContext): Router {
   const router = Router();
@@ -21,7 +21,7 @@ export function createNotificationsRouter(context: ServiceContext): Router {
 
   router.post('/notifications/read', async (request, response) => {
     const { userId } = await authenticateRequest(context, request);
-    await markAllNotificationsRead(context.pool, userId);
+    await markAllNotificationsRead(context, userId);
     response.status(204).end();
   });
 

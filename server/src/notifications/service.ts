@@ -2,8 +2,9 @@ import { NotFoundError, type Notification, type Page, type PageQuery } from '@ne
 import { z } from 'zod';
 
 import type { ServiceContext } from '../context';
+import { runInTransaction } from '../db/transaction';
 import { buildPage, decodeCursor } from '../http/pagination';
-import { selectNotifications, updateNotificationRead } from './queries';
+import { selectNotifications, updateAllNotificationsRead, updateNotificationRead } from './queries';
 
 const sortKeySchema = z.int();
 
@@ -23,4 +24,9 @@ export async function markNotificationRead(
   notificationId: string,
 ): Promise<void> {
   if (!(await updateNotificationRead(pool, userId, notificationId))) throw new NotFoundError('notification');
+}
+
+export function markAllNotificationsRead({ pool }: ServiceContext, userId: string): Promise<void> {
+  // The update can deadlock with a transaction that closes several requests, and runInTransaction retries it.
+  return runInTransaction(pool, (client) => updateAllNotificationsRead(client, userId));
 }

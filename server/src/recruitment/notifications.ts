@@ -3,7 +3,10 @@ import { type Offer, OFFER_LIFETIME_DAYS, type Team, type TeamApplication } from
 import type { NewNotification } from '../notifications';
 
 /** Builds the notification that tells the other party of the application's current status. */
-export function buildApplicationNotification({ status, user }: TeamApplication, team: Team): NewNotification {
+export function buildApplicationNotification(
+  { id, status, user }: TeamApplication,
+  team: Team,
+): NewNotification {
   const toApplicant = { recipientIds: [user.id], target: 'team' as const, refId: team.id };
   const toLeader = {
     recipientIds: [team.leaderId],
@@ -17,6 +20,7 @@ export function buildApplicationNotification({ status, user }: TeamApplication, 
       return {
         ...toLeader,
         kind: 'team_application',
+        requestId: id,
         title: 'New applicant',
         body: `${user.nickname} wants to join ${team.name}.`,
       };
@@ -59,6 +63,7 @@ export function buildOfferNotification({ id, status, user }: Offer, team: Team):
       return {
         ...toPlayer,
         kind: 'offer',
+        requestId: id,
         title: `Offer from ${team.name}`,
         body: `They want you in the team. You have ${OFFER_LIFETIME_DAYS} days to answer.`,
       };
