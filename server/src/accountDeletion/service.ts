@@ -1,7 +1,7 @@
 import type { Reauthentication } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
-import { runWithConfirmedPassword } from '../auth';
+import { clearPasswordFailures, runWithConfirmedPassword } from '../auth';
 import { eraseUserMessages } from '../chat';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
@@ -26,6 +26,7 @@ async function eraseAccount(context: ServiceContext, client: PoolClient, userId:
   await eraseUserRecords(client, userId);
   await deleteAvatar(client, userId);
   await revokeResetCode(context, client, email);
+  await clearPasswordFailures(context, client, { userId, email });
   await deleteSocialGrants(client, email);
   await deleteUserSessions(client, userId);
 

@@ -1,3 +1,5 @@
+export { computeDigest } from './digests';
+export { clearPasswordFailures } from './failureLimits';
 export { hashPassword } from './passwordHashes';
 export { findAccountByEmail } from './queries';
 export { createAuthRouter } from './routes';

@@ -18,7 +18,7 @@ export function createAuthRouter(context: ServiceContext): Router {
   });
 
   router.post('/auth/login', rateLimit, async (request, response) => {
-    response.json(await signInUser(context, credentialsSchema.parse(request.body)));
+    response.json(await signInUser(context, credentialsSchema.parse(request.body), String(request.ip)));
   });
 
   return router;

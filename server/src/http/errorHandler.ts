@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
-import { convertToServerError, HttpError } from './errors';
+import { convertToServerError, HttpError, RateLimitError } from './errors';
 
 function convertValidationError({ issues }: ZodError): HttpError {
   const fields: Record<string, string> = {};
@@ -35,6 +35,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (status >= 500) {
       logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
     }
+    if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
     response.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
   };
 }

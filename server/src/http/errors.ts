@@ -24,6 +24,15 @@ export class UnauthenticatedError extends HttpError {
   }
 }
 
+export class RateLimitError extends HttpError {
+  constructor(
+    message: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(429, 'rate_limited', message);
+  }
+}
+
 /** Describes to the client an error that its request did not cause. */
 export function convertToServerError(error: unknown): HttpError {
   return isDatabaseUnavailable(error)

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import {
   type AuthResult,
@@ -13,7 +13,14 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { PoolClient } from 'pg';
 
-import { findAccountByEmail, hashPassword, runWithConfirmedPassword, startAccountSession } from '../auth';
+import {
+  clearPasswordFailures,
+  computeDigest,
+  findAccountByEmail,
+  hashPassword,
+  runWithConfirmedPassword,
+  startAccountSession,
+} from '../auth';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { HttpError, InvalidFieldError } from '../http/errors';
@@ -40,11 +47,6 @@ class InvalidResetCodeError extends InvalidFieldError {
   constructor() {
     super('code', 'That code is wrong or has expired.');
   }
-}
-
-/** Keyed, because a plain hash of a short code or of an address can be reversed by enumeration. */
-function computeDigest({ config }: ServiceContext, value: string): string {
-  return createHmac('sha256', config.JWT_SECRET).update(`password-reset:${value}`).digest('base64url');
 }
 
 function generateResetCode(): string {
@@ -97,6 +99,7 @@ export async function resetPassword(
 
     await updatePasswordHash(client, account.userId, passwordHash);
     await deleteUserSessions(client, account.userId);
+    await clearPasswordFailures(context, client, { userId: account.userId, email });
     return startAccountSession(context, client, account.userId);
   });
 }
