@@ -4,6 +4,7 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { showErrorToast } from '@/lib/toasts';
 
 import { ApiError, getErrorMessage } from './errors';
+import { refreshQueries } from './refreshQueries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -34,11 +35,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
-      onSuccess: () => void queryClient.invalidateQueries(),
+      onSuccess: () => refreshQueries(queryClient),
       onError(error, _variables, _result, mutation) {
         if (!mutation.meta?.hasInlineError) showErrorToast(getErrorMessage(error));
         // A response, or a timeout after the server committed, means that the screen may be out of date.
-        if (error instanceof ApiError && error.code !== 'offline') void queryClient.invalidateQueries();
+        if (error instanceof ApiError && error.code !== 'offline') refreshQueries(queryClient);
       },
     }),
   });

@@ -6,6 +6,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+import { useEnabledOption } from './useEnabledOption';
+
 /** For an infinite query whose pages are `{ items, nextCursor }`. */
 export const CURSOR_OPTIONS = {
   initialPageParam: undefined as string | undefined,
@@ -25,10 +27,12 @@ function selectItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
+/** The counterpart of `useAppQuery` for a list that is paged by cursor. */
 export function usePagedQuery<Item>({ fetchPage, ...options }: Options<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     ...CURSOR_OPTIONS,
+    enabled: useEnabledOption(options.enabled),
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     select: selectItems<Item>,
   });

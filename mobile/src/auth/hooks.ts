@@ -6,9 +6,10 @@ import type {
   PasswordReset,
   ResetCodeRequest,
 } from '@nearpost/domain';
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { HttpClient } from '@/api/httpClient';
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi, useSession } from '@/session';
 
@@ -26,7 +27,7 @@ import { requestSocialGrant } from './socialGrant';
 
 export function useAuthOptions(): UseQueryResult<AuthOptions> {
   const api = useApi();
-  return useQuery({ queryKey: authKeys.options, queryFn: () => fetchAuthOptions(api) });
+  return useAppQuery({ queryKey: authKeys.options, queryFn: () => fetchAuthOptions(api) });
 }
 
 /** A mutation that opens the session which `authenticateUser` returns. */

@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
+import { useAppQuery } from '@/api/useAppQuery';
 import { getRetryDelayMs } from '@/realtime';
 import { useSession } from '@/session';
 
@@ -18,7 +19,7 @@ export function useHistorySource(matchId: string): HistorySource {
 
 export function useChatHistory(matchId: string): UseQueryResult<ChatHistory> {
   const source = useHistorySource(matchId);
-  return useQuery({
+  return useAppQuery({
     queryKey: chatKeys.history(matchId),
     queryFn: () => syncHistory(source),
     staleTime: 0,

@@ -8,9 +8,10 @@ import {
   type MatchSummary,
   type StadiumPin,
 } from '@nearpost/domain';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { CURSOR_OPTIONS, type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useApi } from '@/session';
 
@@ -45,14 +46,14 @@ export function useAdjacentDayPrefetch({ date, region, type, sport }: MatchListQ
 
 export function useMatchDays(query: MatchDayQuery): UseQueryResult<MatchDay[]> {
   const api = useApi();
-  return useQuery({ queryKey: discoveryKeys.days(query), queryFn: () => fetchMatchDays(api, query) });
+  return useAppQuery({ queryKey: discoveryKeys.days(query), queryFn: () => fetchMatchDays(api, query) });
 }
 
 /** Returns the pins in and around `area`. While the map pans, the previous pins of the same date stay. */
 export function useStadiumPins(date: string, area: GeoArea): UseQueryResult<StadiumPin[]> {
   const api = useApi();
   const bbox = formatCoarseBbox(area);
-  return useQuery({
+  return useAppQuery({
     queryKey: discoveryKeys.pins(date, bbox),
     queryFn: () => fetchStadiumPins(api, date, bbox),
     placeholderData: (pins, previousQuery) => (previousQuery?.queryKey.includes(date) ? pins : undefined),

@@ -6,8 +6,9 @@ import {
   listPlacements,
   restrictLineup,
 } from '@nearpost/domain';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
@@ -18,7 +19,10 @@ import { formationKeys } from './queryKeys';
 
 export function useFormation(matchId: string): UseQueryResult<Formation> {
   const api = useApi();
-  return useQuery({ queryKey: formationKeys.detail(matchId), queryFn: () => fetchFormation(api, matchId) });
+  return useAppQuery({
+    queryKey: formationKeys.detail(matchId),
+    queryFn: () => fetchFormation(api, matchId),
+  });
 }
 
 export type LineupDraft = {

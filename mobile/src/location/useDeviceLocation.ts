@@ -1,7 +1,8 @@
 import { type Coordinates, MINUTE_MS } from '@nearpost/domain';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useAppQuery } from '@/api/useAppQuery';
 import { showErrorToast } from '@/lib/toasts';
 import { type LocationPermission, useServices } from '@/services';
 
@@ -20,7 +21,7 @@ export function useDeviceLocation(): DeviceLocation {
   const { locationProvider } = useServices();
   const queryClient = useQueryClient();
 
-  const { data: permission } = useQuery({
+  const { data: permission } = useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: locationKeys.permission,
     queryFn: () => locationProvider.getPermission(),
@@ -28,7 +29,7 @@ export function useDeviceLocation(): DeviceLocation {
   });
   const isGranted = permission === 'granted';
 
-  const { data: position } = useQuery({
+  const { data: position } = useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: locationKeys.position,
     queryFn: () => locationProvider.getCurrentPosition(),

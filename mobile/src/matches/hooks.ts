@@ -10,8 +10,9 @@ import {
   type NewInvitation,
   type NewSlot,
 } from '@nearpost/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toasts';
@@ -33,7 +34,7 @@ import { type MatchMutation, useMatchMutation } from './useMatchMutation';
 
 export function useMatch(matchId: string | null | undefined): UseQueryResult<MatchDetail> {
   const api = useApi();
-  return useQuery({
+  return useAppQuery({
     queryKey: matchKeys.detail(matchId),
     queryFn: matchId ? () => fetchMatch(api, matchId) : skipToken,
     // The permitted actions change with the server's clock.

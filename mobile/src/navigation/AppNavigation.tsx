@@ -12,7 +12,7 @@ import { LINKING } from './linking';
 import { RootStack } from './RootStack';
 
 export function AppNavigation(): ReactNode {
-  const { user, queryClient } = useSession();
+  const { user } = useSession();
   const { background } = usePalette();
 
   return (
@@ -20,10 +20,6 @@ export function AppNavigation(): ReactNode {
       linking={LINKING}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       onReady={SplashScreen.hide}
-      // Screens stay mounted while hidden, so returning to one does not refetch by itself.
-      onStateChange={() =>
-        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
-      }
     >
       <SelectedDateProvider>
         <RootStack />

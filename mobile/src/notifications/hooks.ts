@@ -1,7 +1,8 @@
 import { getNotificationPath, type Notification } from '@nearpost/domain';
 import { useLinkTo } from '@react-navigation/native';
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi, useSession } from '@/session';
@@ -20,7 +21,7 @@ export function useNotifications(): PagedQuery<Notification> {
 /** Zero for a guest. */
 export function useUnreadCount(): number {
   const { api, user } = useSession();
-  const { data } = useQuery({
+  const { data } = useAppQuery({
     queryKey: notificationKeys.unreadCount,
     queryFn: () => fetchUnreadCount(api),
     enabled: user !== null,

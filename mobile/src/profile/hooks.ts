@@ -1,6 +1,7 @@
 import type { PlayerProfile, User } from '@nearpost/domain';
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import type { PickedImage } from '@/services';
 import { useApi, useSession } from '@/session';
@@ -10,7 +11,10 @@ import { profileKeys } from './queryKeys';
 
 export function usePlayerProfile(userId: string): UseQueryResult<PlayerProfile> {
   const api = useApi();
-  return useQuery({ queryKey: profileKeys.detail(userId), queryFn: () => fetchPlayerProfile(api, userId) });
+  return useAppQuery({
+    queryKey: profileKeys.detail(userId),
+    queryFn: () => fetchPlayerProfile(api, userId),
+  });
 }
 
 export function useReplaceAvatar(): UseMutationResult<User, Error, PickedImage | null> {

@@ -1,8 +1,9 @@
-import { type UseMutationResult, useQuery } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { use } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useRecordServices } from '@/records';
 import { useCurrentUser, useSession } from '@/session';
@@ -20,7 +21,7 @@ type HealthConsent = {
 export function useHealthConsent(): HealthConsent {
   const { store } = useRecordServices();
   const { id: userId, healthSyncConsent } = useCurrentUser();
-  const { data: isOptOutPending = false } = useQuery({
+  const { data: isOptOutPending = false } = useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordSyncKeys.pendingOptOut,
     queryFn: () => store.read((database) => hasPendingOptOut(database, userId)),

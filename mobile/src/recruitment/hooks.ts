@@ -12,8 +12,9 @@ import type {
   TeamApplicationUpdate,
   TeamRequest,
 } from '@nearpost/domain';
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useApi } from '@/session';
@@ -38,7 +39,7 @@ import { recruitmentKeys } from './queryKeys';
 /** The signed-in user's offers and team applications, newest first. */
 export function useTeamRequests(): UseQueryResult<TeamRequest[]> {
   const api = useApi();
-  return useQuery({ queryKey: recruitmentKeys.requests, queryFn: () => fetchTeamRequests(api) });
+  return useAppQuery({ queryKey: recruitmentKeys.requests, queryFn: () => fetchTeamRequests(api) });
 }
 
 export function useTeamApplicants(teamId: string): PagedQuery<TeamApplication> {
@@ -67,12 +68,15 @@ export function useSentOffers(teamId: string): PagedQuery<Offer> {
 
 export function useOffer(offerId: string): UseQueryResult<Offer> {
   const api = useApi();
-  return useQuery({ queryKey: recruitmentKeys.offer(offerId), queryFn: () => fetchOffer(api, offerId) });
+  return useAppQuery({ queryKey: recruitmentKeys.offer(offerId), queryFn: () => fetchOffer(api, offerId) });
 }
 
 export function useRecruitPosts(teamId: string): UseQueryResult<RecruitPost[]> {
   const api = useApi();
-  return useQuery({ queryKey: recruitmentKeys.posts(teamId), queryFn: () => fetchRecruitPosts(api, teamId) });
+  return useAppQuery({
+    queryKey: recruitmentKeys.posts(teamId),
+    queryFn: () => fetchRecruitPosts(api, teamId),
+  });
 }
 
 export function useApplyToTeam(): UseMutationResult<TeamApplication, Error, NewTeamApplication> {

@@ -1,6 +1,7 @@
 import { DAY_MS, type Region, type RegionQuery } from '@nearpost/domain';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { useApi } from '@/session';
 
 import { fetchRegion, fetchRegions } from './api';
@@ -8,7 +9,7 @@ import { regionKeys } from './queryKeys';
 
 export function useRegion(regionId: string | null | undefined): UseQueryResult<Region> {
   const api = useApi();
-  return useQuery({
+  return useAppQuery({
     queryKey: regionKeys.detail(regionId),
     queryFn: regionId ? () => fetchRegion(api, regionId) : skipToken,
     staleTime: DAY_MS,
@@ -18,7 +19,7 @@ export function useRegion(regionId: string | null | undefined): UseQueryResult<R
 /** Does not fetch while `query` is null. */
 export function useRegions(query: RegionQuery | null): UseQueryResult<Region[]> {
   const api = useApi();
-  return useQuery({
+  return useAppQuery({
     queryKey: regionKeys.list(query),
     queryFn: query ? () => fetchRegions(api, query) : skipToken,
     staleTime: DAY_MS,

@@ -1,6 +1,7 @@
 import type { MatchSummary } from '@nearpost/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSession } from '@/session';
 
 import { fetchSchedule } from './api';
@@ -9,5 +10,8 @@ import { scheduleKeys } from './queryKeys';
 /** The user's hosted, approved and team matches that have not finished. It is disabled for a guest. */
 export function useSchedule(): UseQueryResult<MatchSummary[]> {
   const { api, user } = useSession();
-  return useQuery({ queryKey: scheduleKeys.matches, queryFn: user ? () => fetchSchedule(api) : skipToken });
+  return useAppQuery({
+    queryKey: scheduleKeys.matches,
+    queryFn: user ? () => fetchSchedule(api) : skipToken,
+  });
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQuery } from '@tanstack/react-query';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useAppQuery } from '@/api/useAppQuery';
 import { buildStorageKey } from '@/lib/storageKeys';
 import { showErrorToast } from '@/lib/toasts';
 
@@ -25,7 +25,7 @@ export function useStoredValue<Value>(name: string): StoredValue<Value> {
   const storageKey = buildStorageKey(user?.id ?? null, name);
   const queryKey = sessionKeys.storedValue(name);
 
-  const { data, isPending } = useQuery({
+  const { data, isPending } = useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey,
     staleTime: 'static',

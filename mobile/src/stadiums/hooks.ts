@@ -7,13 +7,9 @@ import {
   type Stadium,
   type StadiumQuery,
 } from '@nearpost/domain';
-import {
-  keepPreviousData,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useDeviceLocation } from '@/location';
@@ -41,7 +37,7 @@ export function useStadiumSearch(query: StadiumQuery): PagedQuery<Stadium> {
 export function useStadiumsInArea(area: GeoArea): UseQueryResult<Stadium[]> {
   const api = useApi();
   const bbox = formatCoarseBbox(area);
-  return useQuery({
+  return useAppQuery({
     queryKey: stadiumKeys.area(bbox),
     queryFn: () => fetchStadiumsInArea(api, bbox),
     placeholderData: keepPreviousData,
@@ -50,7 +46,7 @@ export function useStadiumsInArea(area: GeoArea): UseQueryResult<Stadium[]> {
 
 export function useNearbyStadiums(pin: Coordinates): UseQueryResult<NearbyStadiums> {
   const api = useApi();
-  return useQuery({ queryKey: stadiumKeys.nearby(pin), queryFn: () => fetchNearbyStadiums(api, pin) });
+  return useAppQuery({ queryKey: stadiumKeys.nearby(pin), queryFn: () => fetchNearbyStadiums(api, pin) });
 }
 
 export function useAddStadium(): UseMutationResult<Stadium, Error, NewStadium> {

@@ -6,8 +6,9 @@ import type {
   TeamMatchRecord,
   TeamQuery,
 } from '@nearpost/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { useApi } from '@/session';
 
@@ -17,12 +18,12 @@ import { teamKeys } from './queryKeys';
 /** The signed-in user's teams: at most one per sport, soccer first. */
 export function useMyTeams(): UseQueryResult<Team[]> {
   const api = useApi();
-  return useQuery({ queryKey: teamKeys.mine, queryFn: () => fetchMyTeams(api) });
+  return useAppQuery({ queryKey: teamKeys.mine, queryFn: () => fetchMyTeams(api) });
 }
 
 export function useTeam(teamId: string | null | undefined): UseQueryResult<TeamDetail> {
   const api = useApi();
-  return useQuery({
+  return useAppQuery({
     queryKey: teamKeys.detail(teamId),
     queryFn: teamId ? () => fetchTeam(api, teamId) : skipToken,
   });
@@ -38,7 +39,7 @@ export function useTeamListings(query: TeamQuery): PagedQuery<TeamListing> {
 
 export function useTeamRecord(teamId: string): UseQueryResult<TeamMatchRecord> {
   const api = useApi();
-  return useQuery({ queryKey: teamKeys.record(teamId), queryFn: () => fetchTeamRecord(api, teamId) });
+  return useAppQuery({ queryKey: teamKeys.record(teamId), queryFn: () => fetchTeamRecord(api, teamId) });
 }
 
 export function useUpcomingTeamMatches(teamId: string): PagedQuery<MatchSummary> {

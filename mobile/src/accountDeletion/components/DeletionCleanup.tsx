@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 
+import { useAppQuery } from '@/api/useAppQuery';
 import { showSuccessToast } from '@/lib/toasts';
 import { useReleaseRecords } from '@/records';
 import { useApi } from '@/session';
@@ -32,7 +32,7 @@ export function DeletionCleanup(): null {
   }
 
   // As a query, it runs again on reconnection.
-  useQuery({
+  useAppQuery({
     queryKey: accountDeletionKeys.cleanup,
     meta: { isPersisted: false },
     async queryFn() {

@@ -1,15 +1,16 @@
 import type { Notification } from '@nearpost/domain';
 import { type NavigationState, useNavigation } from '@react-navigation/native';
-import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { refreshQueries } from '@/api/refreshQueries';
 import { showToast } from '@/lib/toasts';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import type { StackParamList } from '@/navigation/routes';
 import { useConnectionId, useRealtime } from '@/realtime';
 import { useSession } from '@/session';
 
-import { useNotifications, useOpenNotification } from '../hooks';
+import { useNotifications, useOpenNotification, useUnreadCount } from '../hooks';
 import { notificationKeys } from '../queryKeys';
 
 function isForOpenChat({ kind, refId }: Notification, state: NavigationState | undefined): boolean {
@@ -18,18 +19,10 @@ function isForOpenChat({ kind, refId }: Notification, state: NavigationState | u
   return (route.params as StackParamList['ChatRoom']).matchId === refId;
 }
 
-async function refreshScreens(queryClient: QueryClient): Promise<void> {
-  // Invalidation does not restart a query's first request, whose response may predate the change.
-  await queryClient.cancelQueries({
-    type: 'active',
-    predicate: (query) => query.state.data === undefined && !query.isStatic(),
-  });
-  await queryClient.invalidateQueries();
-}
-
-/** Refetching a failed query that has no data would replace its error state with a skeleton. */
 function shouldRefreshOnConnect(query: Query): boolean {
-  return query.state.data !== undefined || matchQuery({ queryKey: notificationKeys.all }, query);
+  if (query.state.data !== undefined || matchQuery({ queryKey: notificationKeys.all }, query)) return true;
+  // A failed query would show a skeleton in place of its error, and nothing would restart a prefetch.
+  return query.state.status === 'pending' && query.isActive();
 }
 
 /** Refreshes the screens and shows a banner when a notification arrives. */
@@ -39,11 +32,12 @@ export function NotificationListener(): null {
   const connectionId = useConnectionId();
   const navigation = useNavigation();
   const openNotification = useOpenNotification();
-  // Observing the list makes each refresh fetch it, so that it is current when opened offline.
+  // Observing the list and the bell's count makes each refresh fetch them, so that they are current offline.
   useNotifications();
+  useUnreadCount();
 
   const handleNotification = useEffectEvent((notification: Notification) => {
-    void refreshScreens(queryClient);
+    refreshQueries(queryClient);
     if (isForOpenChat(notification, navigation.getState())) return;
 
     const { title, body } = notification;
@@ -53,7 +47,7 @@ export function NotificationListener(): null {
 
   // Notifications that were created while the socket was disconnected are not pushed later.
   useEffect(() => {
-    if (connectionId) void queryClient.invalidateQueries({ predicate: shouldRefreshOnConnect });
+    if (connectionId) refreshQueries(queryClient, shouldRefreshOnConnect);
   }, [connectionId, queryClient]);
   useForegroundEffect(() => void queryClient.invalidateQueries({ queryKey: notificationKeys.all }));
 

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useAppQuery } from '@/api/useAppQuery';
 import { useServices, type WatchStatus } from '@/services';
 import { useSession } from '@/session';
 
@@ -18,7 +19,7 @@ export function useWatchStatus(): UseQueryResult<WatchStatus> {
     () => watchGateway.onStatusChange((status) => queryClient.setQueryData(recordKeys.watchStatus, status)),
     [watchGateway, queryClient],
   );
-  return useQuery({
+  return useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordKeys.watchStatus,
     queryFn: () => watchGateway.getStatus(),

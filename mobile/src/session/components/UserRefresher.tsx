@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useAppQuery } from '@/api/useAppQuery';
 
 import { fetchCurrentUser } from '../api';
 import { sessionKeys } from '../queryKeys';
@@ -8,7 +8,7 @@ import { useSession } from '../sessionContext';
 export function UserRefresher(): null {
   const { api, manager } = useSession();
 
-  useQuery({
+  useAppQuery({
     queryKey: sessionKeys.currentUser,
     meta: { isPersisted: false },
     async queryFn({ signal }) {

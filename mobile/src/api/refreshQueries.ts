@@ -1,0 +1,18 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+/** Invalidation restarts a request in flight only if its query is enabled and has data. */
+function isRestartedByInvalidation(query: Query): boolean {
+  return query.isActive() && query.state.data !== undefined;
+}
+
+/** Marks the queries that match `predicate` stale, and refetches the enabled ones. */
+export function refreshQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean = () => true,
+): void {
+  // A response in flight can predate the change, and would mark its query fresh again.
+  void queryClient.cancelQueries({
+    predicate: (query) => predicate(query) && !isRestartedByInvalidation(query),
+  });
+  void queryClient.invalidateQueries({ predicate });
+}
