@@ -4,7 +4,8 @@ import { z } from 'zod';
 const UNSUPPORTED_CHARACTER = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 /** Matches text without a visible character, such as zero-width spaces or Hangul fillers alone. */
 const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
-const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+/** Accents, and the vowel marks and hamza of Arabic. */
+const COMBINING_DIACRITICS = /[\u0300-\u036f\u064b-\u065f]/g;
 
 /** Latin letters that Unicode does not decompose into a base letter and a diacritic. */
 const BASE_LETTERS: Record<string, string> = {
@@ -19,6 +20,14 @@ const BASE_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 
+/** Teh marbuta, alef maksura and Farsi yeh and kaf, each with the Arabic letter that is typed in its place. */
+const ARABIC_LETTER_VARIANTS: Record<string, string> = {
+  '\u0629': '\u0647',
+  '\u0649': '\u064a',
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
+};
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -30,6 +39,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(COMBINING_DIACRITICS, '')
     .replace(/[ßæœøłđðþı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(/[\u0629\u0649\u06cc\u06a9]/g, (letter) => ARABIC_LETTER_VARIANTS[letter] ?? letter)
     .replace(/ς/g, 'σ')
     .replace(/['‘’]/g, '')
     .replace(/\s+/g, ' ')

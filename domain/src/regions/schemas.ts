@@ -13,7 +13,7 @@ export type Region = Coordinates & {
 
 export const regionIdSchema = z.string('Choose a region.').regex(/^\d{1,10}$/, 'Choose a region.');
 
-/** Results are ordered by distance when `lat` and `lng` are given, otherwise by population. */
+/** Results are ordered by distance when `lat` and `lng` are given, otherwise by relevance and population. */
 export const regionQuerySchema = z.object({
   query: searchQuerySchema.optional(),
   timeZone: z.string().max(100).optional(),

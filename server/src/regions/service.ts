@@ -1,6 +1,5 @@
 import {
   computeDistanceMeters,
-  normalizeSearchText,
   NotFoundError,
   PAGE_SIZE,
   type Region,
@@ -10,6 +9,7 @@ import {
 import { InvalidFieldError } from '../http/errors';
 // Metro areas from GeoNames (https://www.geonames.org, CC BY 4.0), in descending order of population.
 import regionRows from './regions.json' with { type: 'json' };
+import { buildSearchEntry, filterByText } from './textSearch';
 import { canonicalizeTimeZone } from './timeZones';
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
@@ -19,17 +19,9 @@ const regions: Region[] = regionRows.map(({ population, ...row }) => ({
   countryName: countryNames.of(row.country) ?? row.country,
 }));
 const regionsById = new Map(regions.map((region) => [region.id, region]));
-const searchEntries = regions.map((region) => ({
-  region,
-  text: normalizeRegionText(`${region.name} ${region.countryName}`),
-}));
+const searchEntries = regions.map(buildSearchEntry);
 const timeZones = [...new Set(regions.map((region) => region.timeZone))];
 const canonicalTimeZones = new Map(timeZones.map((timeZone) => [timeZone, canonicalizeTimeZone(timeZone)]));
-
-/** Also ignores the punctuation of names such as "St. Louis" and "Stoke-on-Trent". */
-function normalizeRegionText(text: string): string {
-  return normalizeSearchText(text.replaceAll('.', '').replace(/[,-]/g, ' '));
-}
 
 export function getRegion(regionId: string): Region {
   const region = regionsById.get(regionId);
@@ -41,24 +33,14 @@ export function assertRegionExists(regionId: string, fieldPath: string): void {
   if (!regionsById.has(regionId)) throw new InvalidFieldError(fieldPath, 'Choose a region from the list.');
 }
 
-/** Regions whose name starts with `query` precede those that only contain each of its words. */
-function filterByText(query: string): Region[] {
-  const searchText = normalizeRegionText(query);
-  const words = searchText.split(' ');
-  const entries = searchEntries.filter(({ text }) => words.every((word) => text.includes(word)));
-  const prefixEntries = entries.filter(({ text }) => text.startsWith(searchText));
-  const otherEntries = entries.filter(({ text }) => !text.startsWith(searchText));
-  return [...prefixEntries, ...otherEntries].map(({ region }) => region);
-}
-
 function filterByTimeZone(candidates: Region[], timeZone: string | undefined): Region[] {
   if (timeZone === undefined) return candidates;
   const canonicalTimeZone = canonicalizeTimeZone(timeZone);
   return candidates.filter((region) => canonicalTimeZones.get(region.timeZone) === canonicalTimeZone);
 }
 
-export function searchRegions({ query = '', timeZone, lat, lng }: RegionQuery): Region[] {
-  const matches = filterByTimeZone(filterByText(query), timeZone);
+export function searchRegions({ query, timeZone, lat, lng }: RegionQuery): Region[] {
+  const matches = filterByTimeZone(query ? filterByText(searchEntries, query) : regions, timeZone);
   if (lat === undefined || lng === undefined) return matches.slice(0, PAGE_SIZE);
 
   return matches

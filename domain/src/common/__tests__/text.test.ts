@@ -9,6 +9,8 @@ describe('normalizeSearchText', () => {
     ['İSTANBUL', 'istanbul'],
     ['King’s Cross', 'kings cross'],
     ['ＦＣ Straße', 'fc strasse'],
+    ['الإسكندرية', 'الاسكندريه'],
+    ['کراچی', 'كراچي'],
   ])('folds %j to %j', (text, expected) => {
     expect(normalizeSearchText(text)).toBe(expected);
   });
