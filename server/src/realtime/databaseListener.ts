@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@nearpost/domain';
 import pg from 'pg';
-
-import type { ServiceContext } from '../context';
+import type { Logger } from 'pino';
 
 const RECONNECT_DELAY_MS = 500;
 export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
@@ -21,22 +20,24 @@ export class DatabaseListener {
   private timeout: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly databaseUrl: string,
+    private readonly logger: Logger,
     private readonly handlers: Handlers,
   ) {}
 
   /** Resolves after one attempt. A failed attempt schedules the next. */
   async connect(): Promise<void> {
-    const { config, logger } = this.context;
     const client = new pg.Client({
-      connectionString: config.DATABASE_URL,
+      connectionString: this.databaseUrl,
       connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
     });
     this.client = client;
     client.on('error', (error) => this.handleFailure(client, error));
     client.on('notification', ({ payload = '' }) => {
-      this.handlers.onEvent(payload).catch((err: unknown) => logger.error({ err }, 'database event failed'));
+      this.handlers
+        .onEvent(payload)
+        .catch((err: unknown) => this.logger.error({ err }, 'database event failed'));
     });
 
     await client.connect().then(
@@ -68,7 +69,7 @@ export class DatabaseListener {
   private handleFailure(client: pg.Client, err: unknown): void {
     if (client !== this.client) return;
     if (this.isListening) {
-      this.context.logger.warn({ err }, 'database event connection lost');
+      this.logger.warn({ err }, 'database event connection lost');
       this.handlers.onInterruption();
     }
     void this.close();

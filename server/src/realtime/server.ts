@@ -28,7 +28,7 @@ export async function attachRealtime(context: ServiceContext, httpServer: HttpSe
     maxHttpBufferSize: MAX_PACKET_BYTES,
     allowRequest: (_request, respond) => respond(null, listener.isListening),
   });
-  const listener = new DatabaseListener(context, {
+  const listener = new DatabaseListener(context.config.DATABASE_URL, context.logger, {
     onEvent: async (json) => applyDatabaseEvent(context, io, JSON.parse(json)),
     // Closing the transport, unlike disconnect(), makes a client reconnect and catch up by itself.
     onInterruption: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),

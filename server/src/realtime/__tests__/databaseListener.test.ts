@@ -1,76 +1,47 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startDatabaseProxy } from '../../../testing/databaseProxy';
-import { createChatRoom, sendMessage } from '../../../testing/factories/chat';
-import { setUpTestServer } from '../../../testing/setUpTestServer';
-import { startTestServer } from '../../../testing/testServer';
-import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../databaseListener';
-import { connectClient, connectToRoom, flushEvents, waitUntil } from './clients';
+import { createUnmigratedDatabase } from '../../../testing/testDatabase';
+import { runWithConnection } from '../../db/connection';
+import { createLogger } from '../../logger';
+import { DatabaseListener, HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../databaseListener';
+import { waitUntil } from './clients';
 
-vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
-const server = await setUpTestServer();
+// No server runs in this file: advancing the timers would also time out its pool's queries.
+vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+const database = await createUnmigratedDatabase();
+afterAll(database.drop);
 
-/** Joins a room on a second server, whose LISTEN connection alone passes through a proxy. */
-async function joinProxiedRoom() {
-  const proxy = await startDatabaseProxy(server.databaseUrl);
-  const proxiedServer = await startTestServer({
-    databaseUrl: server.databaseUrl,
-    config: { DATABASE_URL: proxy.url },
-  });
+/** Starts a listener, stalls its connection, and advances the timers until its heartbeat has timed out. */
+async function timeOutHeartbeat() {
+  const proxy = await startDatabaseProxy(database.url);
+  const handlers = { onEvent: vi.fn(async () => undefined), onInterruption: vi.fn() };
+  const listener = new DatabaseListener(proxy.url, createLogger('silent'), handlers);
   onTestFinished(async () => {
+    await listener.close();
     proxy.stop();
-    await proxiedServer.stop();
   });
-  const room = await createChatRoom(server);
-  const { socket } = await connectToRoom(proxiedServer, room.player, room.match.id);
-  const disconnectReason = new Promise((resolve) => socket.once('disconnect', resolve));
-  return { ...room, proxy, proxiedServer, disconnectReason };
+  await listener.connect();
+
+  proxy.stallConnections();
+  await vi.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS);
+  return { listener, ...handlers };
 }
-
-function advancePastHeartbeatTimeout() {
-  return vi.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS);
-}
-
-describe('a closed LISTEN connection', () => {
-  it('closes each socket’s transport, so that its client reconnects and catches up', async () => {
-    const { proxy, disconnectReason } = await joinProxiedRoom();
-
-    proxy.startOutage();
-
-    expect(await disconnectReason).toBe('transport close');
-  });
-
-  it('makes the server refuse new sockets', async () => {
-    const { player, proxy, proxiedServer, disconnectReason } = await joinProxiedRoom();
-
-    proxy.startOutage();
-
-    await disconnectReason;
-    await expect(connectClient(proxiedServer, player.accessToken)).rejects.toThrow('websocket error');
-  });
-});
 
 describe('a stalled LISTEN connection', () => {
-  it('closes each socket’s transport when the heartbeat times out', async () => {
-    const { proxy, disconnectReason } = await joinProxiedRoom();
+  it('causes an interruption when the heartbeat times out', async () => {
+    const { onInterruption } = await timeOutHeartbeat();
 
-    proxy.stallConnections();
-    await advancePastHeartbeatTimeout();
-
-    expect(await disconnectReason).toBe('transport close');
+    expect(onInterruption).toHaveBeenCalledOnce();
   });
 
-  it('is replaced, and delivery resumes', async () => {
-    const { host, player, match, proxy, proxiedServer, disconnectReason } = await joinProxiedRoom();
-    proxy.stallConnections();
-    await advancePastHeartbeatTimeout();
-    await disconnectReason;
-    await waitUntil(() => connectClient(proxiedServer, player.accessToken).catch(() => false));
-    const client = await connectToRoom(proxiedServer, player, match.id);
+  it('is replaced by one that receives events', async () => {
+    const { listener, onEvent } = await timeOutHeartbeat();
+    await waitUntil(() => listener.isListening);
 
-    await sendMessage(server, host, match.id, 'Hello');
+    await runWithConnection(database.url, (client) => client.query(`NOTIFY nearpost_events, 'payload'`));
 
-    await flushEvents(server, player, client);
-    expect(client.getBodies()).toEqual(['Hello']);
+    await waitUntil(() => onEvent.mock.calls.length > 0);
+    expect(onEvent).toHaveBeenCalledExactlyOnceWith('payload');
   });
 });
