@@ -11,25 +11,24 @@ import {
   countServerRows,
   createRecord,
 } from '../../../../server/testing/factories/records';
-import { suspendNextResponse } from '../../../../server/testing/interceptors';
+import { failRequests, suspendNextResponse, suspendRequests } from '../../../../server/testing/interceptors';
 import { returnToForeground, signIn } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
-import { createTestDevice } from '../../../testing/testDevice';
 import { launchWithWatch, openReports, signOut } from './syncActions';
 
 const server = setUpServer();
+const SCHEDULE_REQUEST = /^GET \/users\/me\/schedule/;
 
 describe('pending records and a delayed response', () => {
   async function switchAccountsDuringUpload() {
     const owner = await createPlayer(server, { healthSyncConsent: true });
     const nextPlayer = await createPlayer(server, { healthSyncConsent: true });
-    const device = createTestDevice(server);
-    for (const record of [buildRecord(), buildRecord()]) {
-      device.watch.addRecord({ record, samples: buildSamples(), ownerId: owner.id });
-    }
+    const device = await launchWithWatch(server, owner);
     const firstUpload = suspendNextResponse(server, /^POST \/records/);
-    await launchApp(server, { player: owner, device });
+    for (const record of [buildRecord(), buildRecord()]) {
+      await act(async () => device.watch.addRecord({ record, samples: buildSamples() }));
+    }
     const sendResponse = await firstUpload;
 
     await signOut();
@@ -83,7 +82,8 @@ describe('the watch', () => {
   async function launchWithScheduledMatch() {
     const player = await createPlayer(server, { nickname: 'Alex' });
     const match = await createMatch(server, player);
-    const app = await launchWithWatch(server, player);
+    const app = await launchApp(server, { player });
+    await waitFor(() => expect(app.watch.store.getState().context.schedule).toHaveLength(1));
     return { ...app, player, match };
   }
 
@@ -111,23 +111,37 @@ describe('the watch', () => {
     await setOnline(false);
     await screen.unmountAsync();
     await AsyncStorage.removeItem(buildStorageKey(player.id, 'queryCache'));
+    const sendSpy = jest.spyOn(watch.gateway, 'sendContext');
 
     await launchApp(server, { device: { watch, services } });
+    await waitFor(() => expect(sendSpy).toHaveBeenCalled());
 
     expect(watch.store.getState().context.schedule).toHaveLength(1);
   });
 
-  it('receives no empty schedule between sign-in and the schedule response', async () => {
+  it.each([
+    ['is pending', suspendRequests],
+    ['fails', failRequests],
+  ])('receives the user at sign-in when the schedule request %s', async (_title, interceptRequests) => {
     const player = await createPlayer(server);
-    const match = await createMatch(server, player);
     const { watch } = await launchApp(server);
-    const sendSpy = jest.spyOn(watch.gateway, 'sendContext');
+    interceptRequests(server, SCHEDULE_REQUEST);
 
     await signIn(player);
-    await waitFor(() => expect(watch.store.getState().context.user).not.toBeNull());
 
-    const firstUserContext = sendSpy.mock.calls.map(([context]) => context).find(({ user }) => user);
-    expect(firstUserContext).toMatchObject({ schedule: [{ id: match.id }] });
+    await waitFor(() => expect(watch.store.getState().context.user?.id).toBe(player.id));
+  });
+
+  it('does not keep the schedule of another user', async () => {
+    const { watch, restartApp } = await launchWithScheduledMatch();
+    const nextPlayer = await createPlayer(server);
+    failRequests(server, SCHEDULE_REQUEST);
+
+    await restartApp({ player: nextPlayer });
+
+    await waitFor(() =>
+      expect(watch.store.getState().context).toMatchObject({ user: { id: nextPlayer.id }, schedule: [] }),
+    );
   });
 
   it('loses the user and schedule at sign-out', async () => {

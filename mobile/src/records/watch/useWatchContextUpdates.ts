@@ -1,4 +1,4 @@
-import { buildWatchContext } from '@nearpost/domain';
+import { buildWatchContext, type MatchSummary, type User, type WatchContext } from '@nearpost/domain';
 import { useEffect } from 'react';
 
 import { useSchedule } from '@/schedule';
@@ -7,7 +7,17 @@ import { useSession } from '@/session';
 
 import { useRecordServices } from '../recordsContext';
 import { saveMatchLabel } from '../store/recordWrites';
+import { loadLastSchedule, saveLastContext } from './contextStorage';
 import { useWatchStatus } from './hooks';
+
+/** Until `schedule` loads, repeats the user's last one: an empty one would make the tile report no match. */
+async function resolveWatchContext(
+  user: User | null,
+  schedule: MatchSummary[] | undefined,
+): Promise<WatchContext> {
+  const context = buildWatchContext(user, schedule ?? []);
+  return user && !schedule ? { ...context, schedule: await loadLastSchedule(user.id) } : context;
+}
 
 /** Sends the watch the signed-in user and their schedule whenever either changes. */
 export function useWatchContextUpdates(): void {
@@ -18,10 +28,18 @@ export function useWatchContextUpdates(): void {
   const { data: schedule } = useSchedule();
 
   useEffect(() => {
-    // A schedule that has not loaded is not an empty one, which would make the tile report no match.
-    if (user && !schedule) return;
+    let isSuperseded = false;
+
+    async function sendContext(): Promise<void> {
+      const context = await resolveWatchContext(user, schedule);
+      if (!isSuperseded) await Promise.all([watchGateway.sendContext(context), saveLastContext(context)]);
+    }
+
     // After a failure, the next change of watchStatus or the next launch sends it again.
-    watchGateway.sendContext(buildWatchContext(user, schedule ?? [])).catch(() => undefined);
+    sendContext().catch(() => undefined);
+    return () => {
+      isSuperseded = true;
+    };
   }, [watchGateway, watchStatus, user, schedule]);
 
   useEffect(() => {
