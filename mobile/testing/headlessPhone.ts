@@ -1,4 +1,4 @@
-import type { MatchRecord, SampleSeries } from '@nearpost/domain';
+import type { MatchRecord, SampleSeries, User } from '@nearpost/domain';
 
 import { createHttpClient } from '@/api/httpClient';
 import { selectSamples, selectVisibleRecords } from '@/records';
@@ -31,12 +31,18 @@ export function createHeadlessPhone(
 ) {
   const store = new RecordStore(openDatabase);
   const importer = new InboxImporter(store, watch.gateway);
+
+  async function setUser({ id, healthSyncConsentId }: User) {
+    if (healthSyncConsentId) await importer.saveKnownConsent(id, healthSyncConsentId).catch(() => undefined);
+  }
+
+  const signIn = setUser(player);
   const engine = new SyncEngine({
     store,
     fileSharer: createFakeFileSharer(),
     api,
     userId: player.id,
-    setUser: async () => undefined,
+    setUser,
   });
 
   return {
@@ -44,7 +50,10 @@ export function createHeadlessPhone(
     store,
     importer,
     engine,
+    /** Resolves once the phone has stored the opt-in of `player`, if there is one. */
+    waitForSignIn: () => signIn,
     async receiveRecord(record: MatchRecord = buildRecord(), samples: SampleSeries | null = buildSamples()) {
+      await signIn;
       watch.addRecord({ record, samples, ownerId: player.id });
       await importer.importInbox();
       return record;

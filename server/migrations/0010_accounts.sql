@@ -17,6 +17,7 @@ CREATE TABLE users (
   avatar_image_id uuid UNIQUE REFERENCES images ON DELETE SET NULL,
   avatar_url text GENERATED ALWAYS AS ('/images/' || avatar_image_id::text) STORED,
   health_sync_consent boolean NOT NULL DEFAULT false,
+  health_sync_consent_id uuid,
   health_sync_consent_changed_at timestamptz,
   created_at timestamptz NOT NULL,
   suspended_at timestamptz,

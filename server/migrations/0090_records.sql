@@ -9,6 +9,8 @@ CREATE TABLE records (
   ended_at timestamptz NOT NULL,
   segments jsonb NOT NULL,
   events jsonb NOT NULL,
+  -- The users.health_sync_consent_id that the phone had seen when the record arrived.
+  consent_id uuid,
   sample_deletion_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)

@@ -2,19 +2,23 @@ import { RuleViolationError } from '../common';
 import type { User } from '../users';
 import type { SampleUploadOptions, ServerRecord } from './serverRecord';
 
-type Consent = Pick<User, 'healthSyncConsent' | 'healthSyncConsentChangedAt'>;
+type Consent = Pick<User, 'healthSyncConsent' | 'healthSyncConsentId'>;
 
-/** Opting in covers only what arrives or is requested afterwards. */
-export function isCoveredByConsent(consent: Consent, requestedAt: string): boolean {
-  return consent.healthSyncConsent && requestedAt >= (consent.healthSyncConsentChangedAt ?? requestedAt);
+/**
+ * Opting in covers only what arrives or is requested afterwards. `consentId` is the opt-in that the phone had
+ * seen by then, which proves the order without comparing two clocks.
+ */
+export function isCoveredByConsent(consent: Consent, consentId: string): boolean {
+  return consent.healthSyncConsent && consent.healthSyncConsentId === consentId;
 }
 
 export function assertCanUploadSamples(
-  { healthSyncConsent }: Pick<User, 'healthSyncConsent'>,
+  consent: Consent,
   record: Pick<ServerRecord, 'healthIncluded' | 'sampleDeletionCount'>,
-  { restore = false, deletionCount = record.sampleDeletionCount }: SampleUploadOptions,
+  { consentId, restore = false, deletionCount = record.sampleDeletionCount }: SampleUploadOptions,
 ): void {
-  if (!healthSyncConsent) {
+  const hasConsent = consentId ? isCoveredByConsent(consent, consentId) : consent.healthSyncConsent;
+  if (!hasConsent) {
     throw new RuleViolationError('consent_required', 'Turn on heart rate and GPS upload first.');
   }
 

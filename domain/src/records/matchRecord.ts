@@ -22,7 +22,7 @@ function isChronological(instants: string[]): boolean {
   return instants.every((instant, index) => instant >= (instants[index - 1] ?? instant));
 }
 
-/** A finished recording without its samples. It is the body of `POST /records`, so it holds no health data. */
+/** A finished recording without its samples. It uploads without consent, so it holds no health data. */
 export const matchRecordSchema = z
   .object({
     id: idSchema,

@@ -19,6 +19,8 @@ export type User = UserSummary & {
   isFreeAgent: boolean;
   hasPassword: boolean;
   healthSyncConsent: boolean;
+  /** Identifies the current opt-in: each one gets a new id. Null while consent is off. */
+  healthSyncConsentId: string | null;
   healthSyncConsentChangedAt: string | null;
   createdAt: string;
 };

@@ -1,6 +1,7 @@
 import {
   MINUTE_MS,
   type Page,
+  type RecordChecksum,
   type SampleSeries,
   type SampleUploadOptions,
   type ServerRecord,
@@ -10,6 +11,10 @@ import type { HttpClient } from '@/api/httpClient';
 
 /** Allows the largest series, 4 MB, at 200 kbit/s. */
 const SAMPLE_TRANSFER_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export async function fetchRecordChecksum(api: HttpClient): Promise<string> {
+  return (await api.get<RecordChecksum>('/records/checksum')).checksum;
+}
 
 export async function fetchAllRecords(api: HttpClient): Promise<ServerRecord[]> {
   const records: ServerRecord[] = [];

@@ -1,11 +1,12 @@
-import type { MatchRecord, ServerRecord } from '@nearpost/domain';
+import type { RecordUpload, ServerRecord } from '@nearpost/domain';
 
 import type { HttpClient } from '@/api/httpClient';
 
 /** Names each field, because a `StoredRecord` also holds totals, which are health data. */
-export function uploadRecord(api: HttpClient, record: MatchRecord): Promise<ServerRecord> {
+export function uploadRecord(api: HttpClient, record: RecordUpload): Promise<ServerRecord> {
   const { id, matchId, source, startedAt, endedAt, segments, events } = record;
-  return api.post('/records', { id, matchId, source, startedAt, endedAt, segments, events });
+  const consentId = record.consentId ?? undefined;
+  return api.post('/records', { id, matchId, source, startedAt, endedAt, segments, events, consentId });
 }
 
 export function linkServerRecord(

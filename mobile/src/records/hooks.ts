@@ -1,8 +1,9 @@
 import type { SampleSeries } from '@nearpost/domain';
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { LOCAL_QUERY_OPTIONS } from '@/api/queryOptions';
+import { useAppQuery } from '@/api/useAppQuery';
 import { useSingleFlightMutation } from '@/api/useSingleFlightMutation';
 import { useServices } from '@/services';
 import { useApi, useSession } from '@/session';
@@ -29,7 +30,7 @@ function useUserId(): string | null {
 export function useRecords(): UseQueryResult<StoredRecord[]> {
   const { store } = useRecordServices();
   const userId = useUserId();
-  return useQuery({
+  return useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordKeys.list,
     queryFn: () => store.read((database) => selectVisibleRecords(database, userId)),
@@ -39,7 +40,7 @@ export function useRecords(): UseQueryResult<StoredRecord[]> {
 export function useRecord(recordId: string): UseQueryResult<StoredRecord | null> {
   const { store } = useRecordServices();
   const userId = useUserId();
-  return useQuery({
+  return useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordKeys.detail(recordId),
     queryFn: () => store.read((database) => selectVisibleRecord(database, userId, recordId)),
@@ -49,7 +50,7 @@ export function useRecord(recordId: string): UseQueryResult<StoredRecord | null>
 export function useRecordOfMatch(matchId: string): UseQueryResult<StoredRecord | null> {
   const { store } = useRecordServices();
   const userId = useUserId();
-  return useQuery({
+  return useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordKeys.ofMatch(matchId),
     queryFn: () => store.read((database) => selectVisibleRecordOfMatch(database, userId, matchId)),
@@ -58,7 +59,7 @@ export function useRecordOfMatch(matchId: string): UseQueryResult<StoredRecord |
 
 export function useRecordSamples({ id, hasSamples }: StoredRecord): UseQueryResult<SampleSeries | null> {
   const { store } = useRecordServices();
-  return useQuery({
+  return useAppQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: recordKeys.samples(id, hasSamples),
     queryFn: () => store.read((database) => selectSamples(database, id)),
@@ -122,7 +123,7 @@ export function useAddRecordToAccount(): UseMutationResult<void, Error, StoredRe
   return useSingleFlightMutation({
     async mutationFn(record) {
       if (!userId) throw new Error('useAddRecordToAccount was used without a signed-in user');
-      await store.write((database) => assignRecordOwner(database, record, userId, new Date()));
+      await store.write((database) => assignRecordOwner(database, record, userId));
     },
   });
 }

@@ -14,6 +14,8 @@ export type StoredRecord = MatchRecord & {
   totals: RecordTotals;
   /** When this phone imported or recorded it. Null for a record restored from the server. */
   arrivedAt: string | null;
+  /** The opt-in that is known to precede its arrival. Only that one uploads the samples automatically. */
+  consentId: string | null;
   syncState: RecordSyncState;
   /** True when this phone holds the samples. */
   hasSamples: boolean;

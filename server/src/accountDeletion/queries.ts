@@ -27,7 +27,8 @@ export function anonymizeUser(client: PoolClient, userId: string, now: Date): Pr
     client,
     `UPDATE users SET
        email = NULL, password_hash = NULL, nickname = 'Deleted player', positions = '{}', home_region = NULL,
-       is_free_agent = false, health_sync_consent = false, health_sync_consent_changed_at = NULL, deleted_at = $2
+       is_free_agent = false, health_sync_consent = false, health_sync_consent_id = NULL,
+       health_sync_consent_changed_at = NULL, deleted_at = $2
      WHERE id = $1`,
     [userId, now],
   );

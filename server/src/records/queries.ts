@@ -1,4 +1,4 @@
-import { type MatchRecord, NotFoundError, type ServerRecord } from '@nearpost/domain';
+import { NotFoundError, type RecordState, type RecordUpload, type ServerRecord } from '@nearpost/domain';
 import type { PoolClient } from 'pg';
 
 import { type Database, executeStatement, queryOptionalRow, queryRows } from '../db/query';
@@ -7,7 +7,7 @@ import { type InstantSortKey, PAGE_ROW_LIMIT } from '../http/pagination';
 const SELECT_USER_RECORDS = `
   SELECT id, user_id AS "userId", match_id AS "matchId", source, started_at AS "startedAt", ended_at AS "endedAt",
     segments, events, 'synced' AS "syncState", sample_deletion_count AS "sampleDeletionCount",
-    created_at AS "createdAt",
+    consent_id AS "consentId", created_at AS "createdAt",
     EXISTS (SELECT FROM record_samples WHERE user_id = $1 AND record_id = records.id) AS "healthIncluded",
     (SELECT json_build_object('stadiumName', stadiums.name, 'timeZone', stadiums.time_zone)
      FROM matches JOIN stadiums ON stadiums.id = matches.stadium_id
@@ -38,17 +38,27 @@ export function selectRecords(
   );
 }
 
+export function selectRecordStates(database: Database, userId: string): Promise<RecordState[]> {
+  return queryRows(
+    database,
+    `SELECT id, match_id AS "matchId", sample_deletion_count AS "sampleDeletionCount",
+       id IN (SELECT record_id FROM record_samples WHERE user_id = $1) AS "healthIncluded"
+     FROM records WHERE user_id = $1`,
+    [userId],
+  );
+}
+
 /** Does nothing when the user already has a record with this id. */
 export function insertRecord(
   database: Database,
   userId: string,
-  record: MatchRecord,
+  record: RecordUpload,
   now: Date,
 ): Promise<void> {
   return executeStatement(
     database,
-    `INSERT INTO records (user_id, id, match_id, source, started_at, ended_at, segments, events, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO records (user_id, id, match_id, source, started_at, ended_at, segments, events, consent_id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT DO NOTHING`,
     [
       userId,
@@ -59,6 +69,7 @@ export function insertRecord(
       record.endedAt,
       JSON.stringify(record.segments),
       JSON.stringify(record.events),
+      record.consentId,
       now,
     ],
   );

@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import {
   idParamsSchema,
   linkRecordSchema,
-  matchRecordSchema,
   pageQuerySchema,
+  recordUploadSchema,
   sampleSeriesSchema,
   sampleUploadOptionsSchema,
 } from '@nearpost/domain';
@@ -15,7 +15,7 @@ import { authenticateRequest } from '../sessions';
 import { getRecord } from './queries';
 import { getSamples } from './sampleQueries';
 import { deleteAllSamples, deleteRecordSamples, uploadSamples } from './sampleService';
-import { createRecord, deleteRecord, linkRecord, listRecords } from './service';
+import { computeRecordChecksum, createRecord, deleteRecord, linkRecord, listRecords } from './service';
 
 // Handlers call these after authentication, so that a guest cannot make the server parse 4 MB.
 const readRecordBody = promisify(json({ limit: '100kb' }));
@@ -27,12 +27,17 @@ export function createRecordsRouter(context: ServiceContext): Router {
   router.post('/records', async (request, response) => {
     const { userId } = await authenticateRequest(context, request);
     await readRecordBody(request, response);
-    response.status(201).json(await createRecord(context, userId, matchRecordSchema.parse(request.body)));
+    response.status(201).json(await createRecord(context, userId, recordUploadSchema.parse(request.body)));
   });
 
   router.get('/records', async (request, response) => {
     const { userId } = await authenticateRequest(context, request);
     response.json(await listRecords(context, userId, pageQuerySchema.parse(request.query)));
+  });
+
+  router.get('/records/checksum', async (request, response) => {
+    const { userId } = await authenticateRequest(context, request);
+    response.json(await computeRecordChecksum(context, userId));
   });
 
   router.get('/records/:id', async (request, response) => {

@@ -1,10 +1,14 @@
+import { createHash } from 'node:crypto';
+
 import {
   isMatchParticipant,
-  type MatchRecord,
   NotFoundError,
   type Page,
   type PageQuery,
+  type RecordChecksum,
+  type RecordUpload,
   RuleViolationError,
+  serializeRecordStates,
   type ServerRecord,
 } from '@nearpost/domain';
 
@@ -19,6 +23,7 @@ import {
   insertRecord,
   isRecordDeleted,
   selectRecords,
+  selectRecordStates,
   updateRecordMatch,
 } from './queries';
 
@@ -41,11 +46,19 @@ export async function listRecords(
   return buildPage(records, ({ startedAt, id }) => [startedAt, id]);
 }
 
+export async function computeRecordChecksum(
+  context: ServiceContext,
+  userId: string,
+): Promise<RecordChecksum> {
+  const states = await selectRecordStates(context.pool, userId);
+  return { checksum: createHash('sha256').update(serializeRecordStates(states)).digest('hex') };
+}
+
 /** Stores the record without its `matchId` when that match is unknown, or the user is not part of it. */
 export async function createRecord(
   context: ServiceContext,
   userId: string,
-  record: MatchRecord,
+  record: RecordUpload,
 ): Promise<ServerRecord> {
   const matchId = (await canLinkMatch(context, userId, record.matchId)) ? record.matchId : null;
 

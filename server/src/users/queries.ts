@@ -6,8 +6,8 @@ import { type Database, queryOptionalRow } from '../db/query';
 const USER_COLUMNS = `
   id, email, nickname, positions, avatar_url AS "avatarUrl", home_region AS "homeRegion",
   is_free_agent AS "isFreeAgent", password_hash IS NOT NULL AS "hasPassword",
-  health_sync_consent AS "healthSyncConsent", health_sync_consent_changed_at AS "healthSyncConsentChangedAt",
-  created_at AS "createdAt"`;
+  health_sync_consent AS "healthSyncConsent", health_sync_consent_id AS "healthSyncConsentId",
+  health_sync_consent_changed_at AS "healthSyncConsentChangedAt", created_at AS "createdAt"`;
 
 const SELECT_USER = `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`;
 
@@ -67,6 +67,8 @@ export function updateUserColumns(
        home_region = coalesce($4, home_region),
        is_free_agent = coalesce($5, is_free_agent),
        health_sync_consent = coalesce($6, health_sync_consent),
+       health_sync_consent_id =
+         CASE WHEN coalesce($6, health_sync_consent) THEN coalesce(health_sync_consent_id, gen_random_uuid()) END,
        health_sync_consent_changed_at =
          CASE WHEN $6 <> health_sync_consent THEN $7 ELSE health_sync_consent_changed_at END
      WHERE id = $1 AND deleted_at IS NULL

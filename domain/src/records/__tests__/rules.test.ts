@@ -1,17 +1,25 @@
 import { describe, expect, it } from 'vitest';
 
-import { getUploadRetryDelayMs, isCoveredByConsent } from '..';
+import { getUploadRetryDelayMs, isCoveredByConsent, serializeRecordStates } from '..';
 
 describe('isCoveredByConsent', () => {
-  const healthSyncConsentChangedAt = '2026-05-02T10:00:00.000Z';
-
   it.each([
-    ['after the opt-in', true, '2026-05-02T10:00:00.001Z', true],
-    ['at the opt-in', true, healthSyncConsentChangedAt, true],
-    ['before the opt-in', true, '2026-05-02T09:59:59.999Z', false],
-    ['after an opt-out', false, '2026-05-02T10:00:00.001Z', false],
-  ])('evaluates a request %s', (_title, healthSyncConsent, requestedAt, expected) => {
-    expect(isCoveredByConsent({ healthSyncConsent, healthSyncConsentChangedAt }, requestedAt)).toBe(expected);
+    ['that opt-in is current', { healthSyncConsent: true, healthSyncConsentId: 'first' }, true],
+    ['a later opt-in is current', { healthSyncConsent: true, healthSyncConsentId: 'second' }, false],
+    ['consent is off', { healthSyncConsent: false, healthSyncConsentId: null }, false],
+  ])('evaluates the id of an opt-in when %s', (_title, consent, expected) => {
+    expect(isCoveredByConsent(consent, 'first')).toBe(expected);
+  });
+});
+
+describe('serializeRecordStates', () => {
+  it('writes one line per record, sorted by id', () => {
+    const text = serializeRecordStates([
+      { id: 'b', matchId: 'm', healthIncluded: true, sampleDeletionCount: 2 },
+      { id: 'a', matchId: null, healthIncluded: false, sampleDeletionCount: 0 },
+    ]);
+
+    expect(text).toBe('a,null,false,0\nb,m,true,2');
   });
 });
 

@@ -8,10 +8,9 @@ import {
   buildRecord,
   buildSamples,
   countServerRows,
-  createRecord,
   setConsent,
 } from '../../../../server/testing/factories/records';
-import { filterRequests, suspendNextRequest } from '../../../../server/testing/interceptors';
+import { failRequests, filterRequests, suspendNextRequest } from '../../../../server/testing/interceptors';
 import { createHeadlessPhone, type HeadlessPhone } from '../../../testing/headlessPhone';
 import { setUpServer } from '../../../testing/setUpServer';
 
@@ -48,26 +47,104 @@ describe('an opt-in', () => {
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
   });
 
-  it('from a second phone does not cover a record that is already queued', async () => {
-    const { player, phone } = await createPhoneWithRecord(false);
-    server.clock.advanceTime(HOUR_MS);
+  it.each([
+    ['behind', HOUR_MS],
+    ['ahead of', -HOUR_MS],
+  ])(
+    'from a second phone does not cover a queued record when the phone clock is %s the server clock',
+    async (_title, serverClockOffsetMs) => {
+      server.clock.advanceTime(serverClockOffsetMs);
+      const { player, phone } = await createPhoneWithRecord(false);
+
+      await setConsent(player, true);
+      await phone.synchronize();
+
+      expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
+    },
+  );
+
+  it('from a second phone does not cover a record that arrived after an opt-out unknown to this phone', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const phone = createHeadlessPhone(server, player);
+    await setConsent(player, false);
+    await phone.receiveRecord();
 
     await setConsent(player, true);
+    await phone.synchronize();
+
+    expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
+  });
+
+  it('does not cover a record that arrived while an opt-out was pending', async () => {
+    const phone = createHeadlessPhone(server, await createPlayer(server, { healthSyncConsent: true }));
+    onlineManager.setOnline(false);
+    await expect(phone.engine.revokeConsent()).rejects.toThrow("You're offline");
+    await phone.receiveRecord();
+    onlineManager.setOnline(true);
+
+    await phone.engine.grantConsent();
+    await phone.synchronize();
+
+    expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
+  });
+
+  it('does not cover a record that is still in the inbox', async () => {
+    const player = await createPlayer(server);
+    const phone = createHeadlessPhone(server, player);
+    phone.watch.addRecord({ record: buildRecord(), samples: buildSamples(), ownerId: player.id });
+
+    await phone.engine.grantConsent();
+    await phone.importer.importInbox();
     await phone.synchronize();
 
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
   });
 
-  it('does not cover an earlier record that the watch resends to a new phone', async () => {
-    server.clock.advanceTime(-2 * HOUR_MS);
-    const player = await createPlayer(server);
-    const record = buildRecord();
-    await createRecord(player, record);
-    server.clock.advanceTime(HOUR_MS);
-    await setConsent(player, true);
-    const phone = createHeadlessPhone(server, player);
+  it('does not cover a resent record whose events were uploaded before it', async () => {
+    const { player, phone, record } = await createPhoneWithRecord(false);
+    await phone.synchronize();
+    const newPhone = createHeadlessPhone(server, player);
+    await newPhone.engine.grantConsent();
 
-    await phone.receiveRecord(record);
+    await newPhone.receiveRecord(record);
+    await newPhone.synchronize();
+
+    expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
+  });
+
+  it('does not cover a resent record that first arrived before it, and whose events were uploaded after it', async () => {
+    const { player, phone, record } = await createPhoneWithRecord(false);
+    const newPhone = createHeadlessPhone(server, player);
+    await newPhone.engine.grantConsent();
+    await phone.synchronize();
+
+    await newPhone.receiveRecord(record);
+    await newPhone.synchronize();
+
+    expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
+  });
+
+  it('covers a resent record that first arrived after it', async () => {
+    const { player, phone, record } = await createPhoneWithRecord(true);
+    failRequests(server, SAMPLE_UPLOAD);
+    await phone.synchronize();
+    server.setInterceptor(null);
+    const newPhone = createHeadlessPhone(server, player);
+    await newPhone.synchronize();
+
+    await newPhone.receiveRecord(record);
+    await newPhone.synchronize();
+
+    expect((await countServerRows(server)).sampleSeries).toBe(1);
+  });
+
+  it('does not cover an explicit upload that was requested under the previous opt-in', async () => {
+    const { player, phone } = await createPhoneWithRecord(false);
+    await phone.engine.grantConsent();
+    await phone.engine.uploadEarlierSamples();
+    await setConsent(player, false);
+
+    await setConsent(player, true);
     await phone.synchronize();
 
     expect(filterRequests(server, SAMPLE_UPLOAD)).toEqual([]);
@@ -76,7 +153,6 @@ describe('an opt-in', () => {
   it('covers earlier records on request', async () => {
     const { phone } = await createPhoneWithRecord(false);
     await phone.synchronize();
-    server.clock.advanceTime(HOUR_MS);
     await phone.engine.grantConsent();
 
     await phone.engine.uploadEarlierSamples();
@@ -87,14 +163,15 @@ describe('an opt-in', () => {
 });
 
 describe('adding a record without an owner to an account', () => {
-  async function receiveUnownedRecord({ watch, importer }: HeadlessPhone) {
+  async function receiveUnownedRecord({ watch, importer, waitForSignIn }: HeadlessPhone) {
+    await waitForSignIn();
     watch.addRecord({ record: buildRecord(), samples: buildSamples(), ownerId: null });
     await importer.importInbox();
   }
 
   async function addRecordToAccount(phone: HeadlessPhone, player: TestPlayer) {
     const [record] = await phone.readRecords();
-    await phone.store.write((database) => assignRecordOwner(database, record, player.id, server.clock.now()));
+    await phone.store.write((database) => assignRecordOwner(database, record, player.id));
     await phone.synchronize();
   }
 
@@ -102,7 +179,6 @@ describe('adding a record without an owner to an account', () => {
     const player = await createPlayer(server);
     const phone = createHeadlessPhone(server, player);
     await receiveUnownedRecord(phone);
-    server.clock.advanceTime(HOUR_MS);
     await phone.engine.grantConsent();
 
     await addRecordToAccount(phone, player);

@@ -31,6 +31,7 @@ async function runUntilCrash(player: TestPlayer, operationLimit: number) {
   const { wrapMethods, hasCrashed } = createCrashSimulator(operationLimit);
   const watch = createSimulatedWatch();
   const database = await createRecordDatabaseOpener()();
+  await createHeadlessPhone(server, player, { openDatabase: async () => database }).waitForSignIn();
   const phone = createHeadlessPhone(server, player, {
     watch: { ...watch, gateway: wrapMethods(watch.gateway) },
     openDatabase: async () => wrapMethods(database),

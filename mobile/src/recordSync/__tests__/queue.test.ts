@@ -60,6 +60,18 @@ describe('a failing upload', () => {
     stopEngine();
   });
 
+  it('is retried after the phone clock is set back', async () => {
+    const phone = await createPhoneWithRecord();
+    failRequests(server, RECORD_UPLOAD);
+    await phone.synchronize();
+    server.setInterceptor(null);
+
+    server.clock.advanceTime(-HOUR_MS);
+    await phone.synchronize();
+
+    expect(await phone.readRecords()).toMatchObject([{ syncState: 'synced' }]);
+  });
+
   it('is pending after 4 attempts', async () => {
     const phone = await createPhoneWithRecord();
     failRequests(server, RECORD_UPLOAD);

@@ -6,7 +6,7 @@ import { pressButton, pressControl } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
 import { createTestDevice } from '../../../testing/testDevice';
-import { openReportSync } from './syncActions';
+import { launchWithWatch, openReportSync } from './syncActions';
 
 const server = setUpServer();
 const CONSENT_LABEL = 'Upload heart rate and GPS';
@@ -14,10 +14,9 @@ const SERVER_COPY_TEXT = 'The server has heart rate and GPS for 1 record.';
 
 async function openWithSyncedRecord({ healthSyncConsent = false } = {}) {
   const player = await createPlayer(server, { healthSyncConsent });
-  const device = createTestDevice(server);
   const record = buildRecord();
-  device.watch.addRecord({ record, samples: buildSamples(), ownerId: player.id });
-  const app = await launchApp(server, { player, device, path: `/reports/${record.id}` });
+  const app = await launchApp(server, { player, path: `/reports/${record.id}` });
+  await act(async () => app.watch.addRecord({ record, samples: buildSamples(), ownerId: player.id }));
   await pressButton(/^Synced/);
   await screen.findByText('1 synced');
   return { ...app, player };
@@ -91,6 +90,43 @@ describe('consent', () => {
     await pressButton('Allow upload');
 
     expect(await screen.findByText(SERVER_COPY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('includes a record that arrives afterwards', async () => {
+    const { watch } = await openWithSyncedRecord();
+    await pressControl('switch', CONSENT_LABEL);
+    await pressButton('Allow upload');
+    await screen.findByRole('switch', { name: CONSENT_LABEL, checked: true });
+
+    await act(async () => watch.addRecord({ record: buildRecord(), samples: buildSamples() }));
+
+    expect(await screen.findByText(SERVER_COPY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('includes a record that arrives while the app is closed', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const { watch, services } = await launchWithWatch(server, player);
+    await openReportSync();
+    await screen.findByText('No records yet');
+    await screen.unmountAsync();
+    watch.addRecord({ record: buildRecord(), samples: buildSamples() });
+
+    await launchApp(server, { device: { watch, services } });
+    await openReportSync();
+
+    expect(await screen.findByText(SERVER_COPY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('excludes a record that was in the inbox before this phone saw the opt-in', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const device = createTestDevice(server);
+    device.watch.addRecord({ record: buildRecord(), samples: buildSamples(), ownerId: player.id });
+
+    await launchApp(server, { player, device });
+    await openReportSync();
+
+    expect(await screen.findByRole('button', { name: 'Upload 1 earlier record' })).toBeOnTheScreen();
+    expect((await countServerRows(server)).sampleSeries).toBe(0);
   });
 
   it('stays off when granted offline', async () => {

@@ -9,6 +9,7 @@ import {
   countServerRows,
   createRecord,
   createRecordWithSamples,
+  sendSamples,
 } from '../../../../server/testing/factories/records';
 import {
   failRequests,
@@ -20,6 +21,7 @@ import { createHeadlessPhone } from '../../../testing/headlessPhone';
 import { setUpServer } from '../../../testing/setUpServer';
 
 const server = setUpServer();
+const RECORD_PAGE = /^GET \/records(\?|$)/;
 
 async function createPhoneWithSyncedRecord() {
   const player = await createPlayer(server, { healthSyncConsent: true });
@@ -51,12 +53,34 @@ describe('restore', () => {
     expect(await phone.readRecords()).toHaveLength(PAGE_SIZE + 1);
   });
 
+  it('sends one request when no record has changed', async () => {
+    const player = await createPlayer(server);
+    await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createRecord(player)));
+    const phone = createHeadlessPhone(server, player);
+    const stopEngine = phone.engine.start();
+    await phone.engine.synchronize();
+    const requestCount = server.requests.length;
+
+    await phone.engine.synchronize();
+    stopEngine();
+
+    expect(server.requests.slice(requestCount)).toEqual(['GET /records/checksum']);
+  });
+
+  it('requests no page after an upload from this phone', async () => {
+    const { phone } = await createPhoneWithSyncedRecord();
+
+    await phone.synchronize();
+
+    expect(filterRequests(server, RECORD_PAGE)).toEqual([]);
+  });
+
   it('runs again when it is requested while a response is in flight', async () => {
     const player = await createPlayer(server);
     const phone = createHeadlessPhone(server, player);
-    const listResponse = suspendNextResponse(server, /^GET \/records/);
+    const checksumResponse = suspendNextResponse(server, /^GET \/records/);
     const synchronization = phone.synchronize();
-    const sendResponse = await listResponse;
+    const sendResponse = await checksumResponse;
     await createRecord(player);
 
     void phone.engine.synchronize();
@@ -64,6 +88,46 @@ describe('restore', () => {
     await synchronization;
 
     expect(await phone.readRecords()).toHaveLength(1);
+  });
+
+  it('adds a record from another phone', async () => {
+    const { player, phone } = await createPhoneWithSyncedRecord();
+    await createRecord(player);
+
+    await phone.synchronize();
+
+    expect(await phone.readRecords()).toHaveLength(2);
+  });
+
+  it('downloads samples that another phone adds to a restored record', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const record = await createRecord(player);
+    const phone = createHeadlessPhone(server, player);
+    await phone.synchronize();
+    await sendSamples(player, record);
+
+    await phone.synchronize();
+
+    expect(await phone.readSamples(record)).toEqual(buildSamples());
+  });
+
+  it('downloads samples that only the response to an upload reports', async () => {
+    const { player, record } = await createPhoneWithSyncedRecord();
+    const newPhone = createHeadlessPhone(server, player);
+    await newPhone.receiveRecord(record, null);
+
+    await newPhone.synchronize();
+
+    expect(await newPhone.readSamples(record)).toEqual(buildSamples());
+  });
+
+  it('applies a sample deletion from another phone', async () => {
+    const { player, phone } = await createPhoneWithSyncedRecord();
+    await player.api.delete('/users/me/samples');
+
+    await phone.synchronize();
+
+    expect(await phone.readRecords()).toMatchObject([{ hasSamples: true, healthIncluded: false }]);
   });
 
   it('applies a match link from another phone', async () => {
@@ -108,7 +172,8 @@ describe('restore', () => {
 
   it('ignores a response that arrives after the records were released', async () => {
     const { player, phone } = await createPhoneWithSyncedRecord();
-    const listRequest = suspendNextRequest(server, /^GET \/records/);
+    await createRecord(player);
+    const listRequest = suspendNextRequest(server, RECORD_PAGE);
     const synchronization = phone.synchronize();
     const resumeRequest = await listRequest;
 

@@ -4,6 +4,7 @@ import {
   cancelSampleUploads,
   deletePendingOptOut,
   enqueueEarlierSamples,
+  hasPendingOptOut,
   insertPendingOptOut,
 } from './queueQueries';
 import { restoreRecords } from './restore';
@@ -22,11 +23,11 @@ export async function sendOptOut({ store, api, userId, setUser }: SyncContext): 
   await store.write((database) => deletePendingOptOut(database, userId));
 }
 
-export async function sendOptIn({ store, api, userId, setUser }: SyncContext): Promise<void> {
-  // Whatever is queued arrived before the opt-in, whatever this phone's clock says.
-  await store.write((database) => cancelSampleUploads(database, userId));
+export async function sendOptIn(context: SyncContext): Promise<void> {
+  const { store, api, userId, setUser } = context;
+  // Otherwise the server would keep the previous opt-in, which would cover what arrived since the opt-out.
+  if (await store.read((database) => hasPendingOptOut(database, userId))) await sendOptOut(context);
   await setUser(await updateCurrentUser(api, { healthSyncConsent: true }));
-  await store.write((database) => deletePendingOptOut(database, userId));
 }
 
 export async function requestEarlierUploads(context: SyncContext): Promise<void> {
@@ -34,8 +35,7 @@ export async function requestEarlierUploads(context: SyncContext): Promise<void>
   // Refreshes each record's deletion count, which the uploads must send.
   await restoreRecords(context);
 
-  // Dating the request by the server's clock makes it valid for exactly the current opt-in.
-  const { healthSyncConsent, healthSyncConsentChangedAt } = await fetchCurrentUser(api);
-  if (!healthSyncConsent || !healthSyncConsentChangedAt) return;
-  await store.write((database) => enqueueEarlierSamples(database, userId, healthSyncConsentChangedAt));
+  const { healthSyncConsentId } = await fetchCurrentUser(api);
+  if (!healthSyncConsentId) return;
+  await store.write((database) => enqueueEarlierSamples(database, userId, healthSyncConsentId));
 }

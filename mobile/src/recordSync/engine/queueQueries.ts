@@ -7,8 +7,9 @@ export type SyncTask = {
   id: number;
   kind: SyncTaskKind;
   recordId: string;
-  requestedAt: string;
-  /** Null unless the user requested this sample upload. */
+  /** The opt-in under which the user requested this sample upload. Null for any other task. */
+  consentId: string | null;
+  /** The record's `sampleDeletionCount` at that request. Null for any other task. */
   deletionCount: number | null;
   failedAttemptCount: number;
   nextAttemptAtMs: number;
@@ -26,7 +27,7 @@ export async function selectNextTask(
   nowMs: number,
 ): Promise<SyncTask | null> {
   const [task] = await database.getAllAsync<SyncTask>(
-    `SELECT id, kind, record_id AS recordId, requested_at AS requestedAt,
+    `SELECT id, kind, record_id AS recordId, consent_id AS consentId,
        deletion_count AS deletionCount, failed_attempt_count AS failedAttemptCount,
        next_attempt_at_ms AS nextAttemptAtMs
      FROM sync_tasks
@@ -38,6 +39,12 @@ export async function selectNextTask(
     [userId, nowMs],
   );
   return task ?? null;
+}
+
+/** A wait that exceeds the task's retry delay means that the phone's clock was set back. */
+export function isTaskDue({ nextAttemptAtMs, failedAttemptCount }: SyncTask, nowMs: number): boolean {
+  const waitMs = nextAttemptAtMs - nowMs;
+  return waitMs <= 0 || waitMs > getUploadRetryDelayMs(failedAttemptCount);
 }
 
 export async function deleteTask(database: RecordDatabase, task: SyncTask): Promise<void> {
@@ -76,13 +83,13 @@ export async function cancelSampleUploads(database: RecordDatabase, userId: stri
 export async function enqueueEarlierSamples(
   database: RecordDatabase,
   userId: string,
-  requestedAt: string,
+  consentId: string,
 ): Promise<void> {
   await database.runAsync(
-    `REPLACE INTO sync_tasks (record_id, kind, requested_at, deletion_count)
+    `REPLACE INTO sync_tasks (record_id, kind, consent_id, deletion_count)
      SELECT id, 'upload_samples', ?, sample_deletion_count FROM records
      WHERE owner_id = ? AND NOT health_included AND id IN (SELECT record_id FROM record_samples)`,
-    [requestedAt, userId],
+    [consentId, userId],
   );
 }
 

@@ -1,8 +1,15 @@
-import type { ServerRecord } from '@nearpost/domain';
+import { serializeRecordStates, type ServerRecord } from '@nearpost/domain';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import { enqueueSyncTask, saveServerRecord, selectVisibleRecords, type StoredRecord } from '@/records';
+import {
+  enqueueSyncTask,
+  saveServerRecord,
+  selectRecordStates,
+  selectVisibleRecords,
+  type StoredRecord,
+} from '@/records';
 
-import { fetchAllRecords } from '../api';
+import { fetchAllRecords, fetchRecordChecksum } from '../api';
 import type { SyncContext } from './syncContext';
 
 function isUpToDate(stored: StoredRecord, record: ServerRecord): boolean {
@@ -14,11 +21,21 @@ function isUpToDate(stored: StoredRecord, record: ServerRecord): boolean {
   );
 }
 
+/** Compares content, because a version number would miss a server that was restored from a backup. */
+async function hasServerChanges({ store, api, userId }: SyncContext): Promise<boolean> {
+  const serverChecksum = await fetchRecordChecksum(api);
+  const states = await store.read((database) => selectRecordStates(database, userId));
+  const localChecksum = await digestStringAsync(CryptoDigestAlgorithm.SHA256, serializeRecordStates(states));
+  return serverChecksum !== localChecksum;
+}
+
 /** Stores the server's records on this phone, and queues the download of samples that it lacks. */
-export async function restoreRecords({ store, api, userId }: SyncContext): Promise<void> {
+export async function restoreRecords(context: SyncContext): Promise<void> {
+  if (!(await hasServerChanges(context))) return;
+
+  const { store, api, userId } = context;
   const serverRecords = await fetchAllRecords(api);
   const serverRecordIds = new Set(serverRecords.map(({ id }) => id));
-  const now = new Date();
 
   await store.write(async (database) => {
     const storedRecords = await selectVisibleRecords(database, userId);
@@ -27,9 +44,6 @@ export async function restoreRecords({ store, api, userId }: SyncContext): Promi
     for (const record of serverRecords) {
       const stored = storedRecordsById.get(record.id);
       if (!stored || !isUpToDate(stored, record)) await saveServerRecord(database, record);
-      if (record.healthIncluded && !stored?.hasSamples) {
-        await enqueueSyncTask(database, record.id, 'download_samples', now);
-      }
     }
 
     // Absence does not prove deletion: the server may have been restored from a backup. If the user did
@@ -37,6 +51,6 @@ export async function restoreRecords({ store, api, userId }: SyncContext): Promi
     const missingRecords = storedRecords.filter(
       ({ id, serverCreatedAt }) => serverCreatedAt && !serverRecordIds.has(id),
     );
-    for (const { id } of missingRecords) await enqueueSyncTask(database, id, 'upload_record', now);
+    for (const { id } of missingRecords) await enqueueSyncTask(database, id, 'upload_record');
   });
 }

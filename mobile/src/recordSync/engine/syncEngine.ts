@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { Mutex } from '@/lib/mutex';
 
 import { requestEarlierUploads, saveOptOut, sendOptIn, sendOptOut } from './consent';
-import { hasPendingOptOut, resetAttempts, selectNextTask } from './queueQueries';
+import { hasPendingOptOut, isTaskDue, resetAttempts, selectNextTask } from './queueQueries';
 import { restoreRecords } from './restore';
 import { deleteServerCopies } from './serverCopies';
 import type { SyncContext } from './syncContext';
@@ -112,7 +112,7 @@ export class SyncEngine {
 
     const nowMs = Date.now();
     const task = await store.read((database) => selectNextTask(database, userId, nowMs));
-    if (task && task.nextAttemptAtMs <= nowMs) {
+    if (task && isTaskDue(task, nowMs)) {
       await attemptTask(this.context, task, this.stepAbortController.signal);
       return 0;
     }

@@ -30,31 +30,23 @@ async function handleRecordUpload(context: SyncContext, { record }: TaskInput): 
   }
 }
 
-/** A record that the watch resends to a new phone does not count as having arrived after the opt-in. */
-function getEffectiveRequestTime(
-  { requestedAt, deletionCount }: SyncTask,
-  { serverCreatedAt }: StoredRecord,
-): string {
-  const isAutomatic = deletionCount === null;
-  return isAutomatic && serverCreatedAt && serverCreatedAt < requestedAt ? serverCreatedAt : requestedAt;
-}
-
 async function handleSampleUpload(
   { store, api }: SyncContext,
   { task, record, signal }: TaskInput,
 ): Promise<void> {
+  const consentId = task.consentId ?? record.consentId;
   const isDeletedSinceRequest = record.sampleDeletionCount > (task.deletionCount ?? 0);
-  if (record.healthIncluded || isDeletedSinceRequest) return;
+  if (!consentId || record.healthIncluded || isDeletedSinceRequest) return;
 
   // Another phone may have changed consent, so the session's copy of the user is not enough.
   const user = await fetchCurrentUser(api, signal);
-  if (!isCoveredByConsent(user, getEffectiveRequestTime(task, record))) return;
+  if (!isCoveredByConsent(user, consentId)) return;
 
   const samples = await store.read((database) => selectSamples(database, record.id));
   if (!samples) return;
   const options = task.deletionCount === null ? {} : { restore: true, deletionCount: task.deletionCount };
   try {
-    const serverRecord = await uploadSamples(api, record.id, samples, { ...options, signal });
+    const serverRecord = await uploadSamples(api, record.id, samples, { ...options, consentId, signal });
     await store.write((database) => saveServerRecord(database, serverRecord));
   } catch (error) {
     const isFinalRefusal = hasErrorCode(error, 'consent_required', 'samples_deleted', 'not_found');

@@ -13,6 +13,8 @@ const MIGRATIONS = [
      events_json TEXT NOT NULL,
      totals_json TEXT NOT NULL,
      arrived_at TEXT,
+     -- The opt-in that is known to precede the record's arrival.
+     consent_id TEXT,
      -- The server's state, as of its last response.
      server_created_at TEXT,
      health_included INTEGER NOT NULL DEFAULT FALSE,
@@ -31,8 +33,8 @@ const MIGRATIONS = [
      id INTEGER PRIMARY KEY AUTOINCREMENT,
      record_id TEXT NOT NULL REFERENCES records ON DELETE CASCADE,
      kind TEXT NOT NULL,
-     requested_at TEXT NOT NULL,
-     -- Set only on a sample upload that the user requested: sample_deletion_count at that time.
+     -- Both are set only on a sample upload that the user requested: the opt-in and sample_deletion_count then.
+     consent_id TEXT,
      deletion_count INTEGER,
      failed_attempt_count INTEGER NOT NULL DEFAULT 0,
      -- Null once the task has failed, until the user retries.
@@ -42,6 +44,14 @@ const MIGRATIONS = [
 
    -- Keeps a deleted record from returning when the watch resends it.
    CREATE TABLE deleted_records (id TEXT PRIMARY KEY);
+
+   -- The last opt-in of each user that this phone has seen, and the inbox's entries when it first saw it.
+   CREATE TABLE known_consents (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     user_id TEXT NOT NULL UNIQUE,
+     consent_id TEXT NOT NULL,
+     earlier_entry_ids_json TEXT NOT NULL
+   );
 
    -- Users who turned consent off on this phone, until the server has stored that.
    CREATE TABLE pending_opt_outs (user_id TEXT PRIMARY KEY);

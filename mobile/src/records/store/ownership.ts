@@ -59,6 +59,7 @@ export async function releaseRecords(
     Number(shouldKeepRecords),
   ]);
   await database.runAsync('DELETE FROM pending_opt_outs WHERE user_id = ?', [userId]);
+  await database.runAsync('DELETE FROM known_consents WHERE user_id = ?', [userId]);
 
   if (shouldKeepRecords) {
     await database.runAsync(
@@ -66,7 +67,8 @@ export async function releaseRecords(
       [userId],
     );
     await database.runAsync(
-      `UPDATE records SET owner_id = NULL, server_created_at = NULL, health_included = FALSE, sample_deletion_count = 0
+      `UPDATE records SET owner_id = NULL, consent_id = NULL, server_created_at = NULL,
+         health_included = FALSE, sample_deletion_count = 0
        WHERE owner_id = ?`,
       [userId],
     );

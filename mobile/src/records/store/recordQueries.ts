@@ -1,4 +1,4 @@
-import type { SampleSeries } from '@nearpost/domain';
+import type { RecordState, SampleSeries } from '@nearpost/domain';
 
 import type { RecordDatabase } from '@/services';
 
@@ -15,7 +15,7 @@ const SELECT_VISIBLE_RECORDS = `
   SELECT id, owner_id AS ownerId, match_id AS matchId, source, started_at AS startedAt, ended_at AS endedAt,
     arrived_at AS arrivedAt, segments_json AS segments, events_json AS events, totals_json AS totals,
     coalesce(label_json, 'null') AS matchLabel, health_included AS healthIncluded,
-    sample_deletion_count AS sampleDeletionCount, server_created_at AS serverCreatedAt,
+    sample_deletion_count AS sampleDeletionCount, server_created_at AS serverCreatedAt, consent_id AS consentId,
     id IN (SELECT record_id FROM record_samples) AS hasSamples,
     CASE
       WHEN owner_id IS NULL THEN 'local'
@@ -48,6 +48,16 @@ export async function selectVisibleRecords(
     [userId],
   );
   return rows.map(convertToStoredRecord);
+}
+
+/** Returns the server's state of the user's uploaded records, as of its last responses. */
+export async function selectRecordStates(database: RecordDatabase, userId: string): Promise<RecordState[]> {
+  const rows = await database.getAllAsync<Pick<RecordRow, keyof RecordState>>(
+    `SELECT id, match_id AS matchId, health_included AS healthIncluded, sample_deletion_count AS sampleDeletionCount
+     FROM records WHERE owner_id = ? AND server_created_at IS NOT NULL`,
+    [userId],
+  );
+  return rows.map((row) => ({ ...row, healthIncluded: row.healthIncluded === 1 }));
 }
 
 export async function selectSamples(

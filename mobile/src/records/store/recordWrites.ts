@@ -10,6 +10,7 @@ import {
 import type { RecordDatabase } from '@/services';
 
 import type { NewRecord, RecordTotals, StoredRecord, SyncTaskKind } from '../types';
+import { selectPrecedingConsentId } from './knownConsents';
 import { resolveRecordOwner, selectRecordRelease } from './ownership';
 
 function computeTotals(record: MatchRecord, samples: SampleSeries | null): RecordTotals {
@@ -25,13 +26,12 @@ export async function enqueueSyncTask(
   database: RecordDatabase,
   recordId: string,
   kind: SyncTaskKind,
-  requestedAt: Date,
 ): Promise<void> {
   await database.runAsync(
-    `INSERT INTO sync_tasks (record_id, kind, requested_at)
-     SELECT id, ?, ? FROM records WHERE id = ? AND owner_id IS NOT NULL
+    `INSERT INTO sync_tasks (record_id, kind)
+     SELECT id, ? FROM records WHERE id = ? AND owner_id IS NOT NULL
      ON CONFLICT DO NOTHING`,
-    [kind, requestedAt.toISOString(), recordId],
+    [kind, recordId],
   );
 }
 
@@ -48,13 +48,14 @@ async function insertRecord(
   database: RecordDatabase,
   { record, ownerId, matchLabel }: NewRecord,
   arrivedAt: string | null,
+  consentId: string | null,
 ): Promise<boolean> {
   if (record.matchId && matchLabel) await saveMatchLabel(database, record.matchId, matchLabel);
 
   const { changes } = await database.runAsync(
-    `INSERT INTO records (id, owner_id, match_id, source, started_at, ended_at, arrived_at,
+    `INSERT INTO records (id, owner_id, match_id, source, started_at, ended_at, arrived_at, consent_id,
        segments_json, events_json, totals_json)
-     SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10 WHERE ?1 NOT IN (SELECT id FROM deleted_records)
+     SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11 WHERE ?1 NOT IN (SELECT id FROM deleted_records)
      ON CONFLICT DO NOTHING`,
     [
       record.id,
@@ -64,6 +65,7 @@ async function insertRecord(
       record.startedAt,
       record.endedAt,
       arrivedAt,
+      consentId,
       JSON.stringify(record.segments),
       JSON.stringify(record.events),
       JSON.stringify(computeTotals(record, null)),
@@ -95,20 +97,22 @@ export async function saveNewRecord(
   newRecord: NewRecord,
   samples: SampleSeries | null,
   now: Date,
+  consentId: string | null = null,
 ): Promise<void> {
   const { record } = newRecord;
-  const isNewRecord = await insertRecord(database, newRecord, now.toISOString());
-  if (isNewRecord) await enqueueSyncTask(database, record.id, 'upload_record', now);
+  const isNewRecord = await insertRecord(database, newRecord, now.toISOString(), consentId);
+  if (isNewRecord) await enqueueSyncTask(database, record.id, 'upload_record');
 
   if (!samples || samples.offsetsMs.length === 0) return;
   const areSamplesNew = await insertSamples(database, record, samples);
   // Consent is checked when the task runs, because only the server knows its current value.
-  if (areSamplesNew) await enqueueSyncTask(database, record.id, 'upload_samples', now);
+  if (areSamplesNew) await enqueueSyncTask(database, record.id, 'upload_samples');
 }
 
 /** A record of a deleted account is discarded or stored without an owner, as that user chose. */
 export async function saveWatchRecord(
   database: RecordDatabase,
+  entryId: string,
   { record, samples, ownerId: watchOwnerId }: WatchRecordPayload,
   now: Date,
 ): Promise<void> {
@@ -116,18 +120,31 @@ export async function saveWatchRecord(
   const release = userId ? await selectRecordRelease(database, userId) : null;
   if (release && !release.shouldKeepRecords) return;
 
-  await saveNewRecord(database, { record, ownerId: release ? null : userId, matchLabel: null }, samples, now);
+  const ownerId = release ? null : userId;
+  const consentId = await selectPrecedingConsentId(database, ownerId, entryId);
+  await saveNewRecord(database, { record, ownerId, matchLabel: null }, samples, now, consentId);
 }
 
-/** Stores the server's state of a record, and the record itself if this phone lacks it. */
+async function hasStoredSamples(database: RecordDatabase, recordId: string): Promise<boolean> {
+  const rows = await database.getAllAsync('SELECT record_id FROM record_samples WHERE record_id = ?', [
+    recordId,
+  ]);
+  return rows.length > 0;
+}
+
+/**
+ * Stores the server's state of a record, adds the record if this phone lacks it, and queues the download of
+ * missing samples. The server's `consentId` replaces this phone's, which may be that of a resend by the watch.
+ */
 export async function saveServerRecord(database: RecordDatabase, record: ServerRecord): Promise<void> {
   // A late response must not give records that were kept on this phone back to a deleted account.
   if (await selectRecordRelease(database, record.userId)) return;
 
-  await insertRecord(database, { record, ownerId: record.userId, matchLabel: record.matchLabel }, null);
+  const newRecord = { record, ownerId: record.userId, matchLabel: record.matchLabel };
+  await insertRecord(database, newRecord, null, record.consentId);
   await database.runAsync(
     `UPDATE records SET owner_id = ?2, match_id = ?3, server_created_at = ?4,
-       health_included = ?5, sample_deletion_count = ?6
+       health_included = ?5, sample_deletion_count = ?6, consent_id = ?7
      WHERE id = ?1 AND (owner_id IS NULL OR owner_id = ?2)`,
     [
       record.id,
@@ -136,26 +153,26 @@ export async function saveServerRecord(database: RecordDatabase, record: ServerR
       record.createdAt,
       Number(record.healthIncluded),
       record.sampleDeletionCount,
+      record.consentId,
     ],
   );
+  if (record.healthIncluded && !(await hasStoredSamples(database, record.id))) {
+    await enqueueSyncTask(database, record.id, 'download_samples');
+  }
 }
 
 /** Gives a record without an owner to `userId`, and queues its upload. */
 export async function assignRecordOwner(
   database: RecordDatabase,
-  record: Pick<StoredRecord, 'id' | 'hasSamples' | 'arrivedAt'>,
+  record: Pick<StoredRecord, 'id' | 'hasSamples'>,
   userId: string,
-  now: Date,
 ): Promise<void> {
   await database.runAsync('UPDATE records SET owner_id = ? WHERE id = ? AND owner_id IS NULL', [
     userId,
     record.id,
   ]);
-  await enqueueSyncTask(database, record.id, 'upload_record', now);
-  // Dated by the record's arrival, because an opt-in does not cover what was already on this phone.
-  if (record.hasSamples && record.arrivedAt) {
-    await enqueueSyncTask(database, record.id, 'upload_samples', new Date(record.arrivedAt));
-  }
+  await enqueueSyncTask(database, record.id, 'upload_record');
+  if (record.hasSamples) await enqueueSyncTask(database, record.id, 'upload_samples');
 }
 
 export async function deleteStoredRecord(database: RecordDatabase, recordId: string): Promise<void> {

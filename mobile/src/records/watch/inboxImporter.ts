@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import { Mutex } from '@/lib/mutex';
 import type { WatchGateway } from '@/services';
 
+import { upsertKnownConsent } from '../store/knownConsents';
 import type { RecordStore } from '../store/recordStore';
 import { saveWatchRecord } from '../store/recordWrites';
 
@@ -26,6 +27,16 @@ export class InboxImporter {
     return this.mutex.runExclusive(async () => {
       const failures = await this.importEntries().catch((): ImportFailure[] => ['storage_error']);
       this.failures.setState(failures, true);
+    });
+  }
+
+  /** Makes the opt-in `consentId` cover the records of `userId` that reach the inbox from now on. */
+  saveKnownConsent(userId: string, consentId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const earlierEntryIds = await this.gateway.listInboxEntryIds();
+      await this.store.write((database) =>
+        upsertKnownConsent(database, { userId, consentId, earlierEntryIds }),
+      );
     });
   }
 
@@ -53,7 +64,7 @@ export class InboxImporter {
     const parsed = parseWatchRecordPayload(await this.gateway.readInboxEntry(entryId));
     if (parsed.status !== 'valid') return parsed.status;
 
-    await this.store.write((database) => saveWatchRecord(database, parsed.payload, new Date()));
+    await this.store.write((database) => saveWatchRecord(database, entryId, parsed.payload, new Date()));
     // Only after the commit. If the app ends in between, the next import finds a duplicate.
     await this.gateway.deleteInboxEntry(entryId);
     return null;

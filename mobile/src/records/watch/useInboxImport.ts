@@ -11,7 +11,14 @@ import { logSessionChange } from '../store/ownership';
 export function useInboxImport(): void {
   const { watchGateway } = useServices();
   const { store, importer } = useRecordServices();
-  const userId = useSession().user?.id ?? null;
+  const { user } = useSession();
+  const userId = user?.id ?? null;
+  const consentId = user?.healthSyncConsentId;
+
+  useEffect(() => {
+    // If this write fails, the samples that arrive before the next launch stay on the phone.
+    if (userId && consentId) importer.saveKnownConsent(userId, consentId).catch(() => undefined);
+  }, [importer, userId, consentId]);
 
   useEffect(() => {
     // If this write fails, a record keeps the owner that the watch named, so nobody else can read it.

@@ -22,6 +22,7 @@ export const RECORD_CASES: RouteCase[] = [
     },
   },
   { route: 'GET /records', statuses: [401, 200, 200] },
+  { route: 'GET /records/checksum', statuses: [401, 200, 200] },
   { route: 'GET /records/:id', statuses: [401, 404, 200], buildRequest: buildRecordRequest },
   {
     route: 'PATCH /records/:id',

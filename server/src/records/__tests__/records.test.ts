@@ -1,6 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
-import { MAX_RECORD_EVENT_COUNT, PAGE_SIZE, type ServerRecord } from '@nearpost/domain';
+import {
+  MAX_RECORD_EVENT_COUNT,
+  PAGE_SIZE,
+  serializeRecordStates,
+  type ServerRecord,
+} from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
 import { createMatch } from '../../../testing/factories/matches';
@@ -30,6 +35,16 @@ describe('POST /records', () => {
       syncState: 'synced',
       healthIncluded: false,
     });
+  });
+
+  it('keeps the consentId of the first upload', async () => {
+    const player = await createPlayer(server);
+    const record = { ...buildRecord(), consentId: randomUUID() };
+    await player.api.post('/records').send(record);
+
+    const response = await player.api.post('/records').send({ ...record, consentId: randomUUID() });
+
+    expect(response.body.consentId).toBe(record.consentId);
   });
 
   it('changes nothing for a duplicate id', async () => {
@@ -135,6 +150,23 @@ describe('GET /records', () => {
 
     const listedIds = [...firstPage.items, ...secondPage.items].map(({ id }: ServerRecord) => id);
     expect(listedIds.sort()).toEqual(ids.sort());
+  });
+});
+
+describe('GET /records/checksum', () => {
+  it('returns the SHA-256 of the states of only the records of the caller', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+    const match = await createMatch(server, player);
+    const records = [
+      await createRecord(player, { matchId: match.id }),
+      await createRecordWithSamples(player),
+    ];
+    await createRecord(await createPlayer(server));
+
+    const response = await player.api.get('/records/checksum');
+
+    const expectedChecksum = createHash('sha256').update(serializeRecordStates(records)).digest('hex');
+    expect(response.body).toEqual({ checksum: expectedChecksum });
   });
 });
 

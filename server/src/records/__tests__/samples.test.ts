@@ -29,6 +29,16 @@ describe('PUT /records/:id/samples', () => {
     expect((await countServerRows(server)).sampleSeries).toBe(0);
   });
 
+  it('responds 409 to the consentId of an earlier opt-in', async () => {
+    const { player, record } = await createConsentingPlayerWithRecord();
+    await setConsent(player, false);
+    await setConsent(player, true);
+
+    const response = await sendSamples(player, record).query({ consentId: player.healthSyncConsentId });
+
+    expect([response.status, response.body.error.code]).toEqual([409, 'consent_required']);
+  });
+
   it('stores every value unchanged', async () => {
     const { player, record } = await createConsentingPlayerWithRecord();
     const samples = {

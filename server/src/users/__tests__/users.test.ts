@@ -31,6 +31,25 @@ describe('PATCH /users/me', () => {
     expect(body.healthSyncConsentChangedAt).toBe(server.clock.now().toISOString());
   });
 
+  it.each([{ healthSyncConsent: true }, { nickname: 'Sam' }])(
+    'keeps healthSyncConsentId for %j',
+    async (update) => {
+      const player = await createPlayer(server, { healthSyncConsent: true });
+
+      const { body } = await player.api.patch('/users/me').send(update);
+
+      expect(body.healthSyncConsentId).toBe(player.healthSyncConsentId);
+    },
+  );
+
+  it('clears healthSyncConsentId at an opt-out', async () => {
+    const player = await createPlayer(server, { healthSyncConsent: true });
+
+    const { body } = await player.api.patch('/users/me').send({ healthSyncConsent: false });
+
+    expect(body.healthSyncConsentId).toBeNull();
+  });
+
   it('keeps the consent time when the value is unchanged', async () => {
     const player = await createPlayer(server, { healthSyncConsent: true });
     server.clock.advanceTime(HOUR_MS);
