@@ -8,16 +8,19 @@ import {
   getCurrentMatchStatus,
   getSlotLabel,
   HOUR_MS,
+  type MatchScore,
   MINUTE_MS,
   REJECTION_REASON_LABELS,
   type TeamExitReason,
+  type TeamSide,
 } from '@nearpost/domain';
 
-import type { Tone } from '@/components/ui/tones';
+import type { ChipContent } from '@/components/ui/Chip';
 import { formatCount } from '@/lib/numberFormats';
 import { getMatchStatusChip } from '@/matchCards';
+import { OUTCOME_CHIPS } from '@/teams';
 
-type ActivityDescription = { chip: { label: string; tone: Tone }; detail: string };
+type ActivityDescription = { chip: ChipContent; detail: string };
 
 const TEAM_EXIT_TEXTS: Record<TeamExitReason, { label: string; detail: string }> = {
   withdrawn: { label: 'Withdrawn', detail: 'Your team withdrew' },
@@ -54,8 +57,14 @@ function describeOccupancy({ match: { type, awayTeam, capacity, openSlotCount } 
   return openSlotCount > 0 ? `${formatCount(openSlotCount, 'slot')} open` : '';
 }
 
+function getOutcomeChip({ home, away }: MatchScore, side: TeamSide): ChipContent {
+  if (home === away) return OUTCOME_CHIPS.draw;
+  const winningSide = home > away ? 'home' : 'away';
+  return side === winningSide ? OUTCOME_CHIPS.win : OUTCOME_CHIPS.loss;
+}
+
 function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
-  const { match, isHost, teamExitReason } = item;
+  const { match, isHost, teamSide, teamExitReason } = item;
   const application = item.application && applyApplicationDeadlines(item.application, match, now);
   const role = describeRole(item);
 
@@ -78,6 +87,7 @@ function describePastItem(item: ActivityItem, now: Date): ActivityDescription {
   }
 
   const detail = match.score ? `Final score ${match.score.home}–${match.score.away}` : role;
+  if (match.score && teamSide) return { chip: getOutcomeChip(match.score, teamSide), detail };
   if (application?.status === 'no_show') {
     return { chip: { label: APPLICATION_STATUS_LABELS.no_show, tone: 'danger' }, detail };
   }

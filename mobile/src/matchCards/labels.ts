@@ -7,10 +7,9 @@ import {
   SHORT_POSITION_LABELS,
 } from '@nearpost/domain';
 
+import type { ChipContent } from '@/components/ui/Chip';
 import type { Tone } from '@/components/ui/tones';
 import { formatCount } from '@/lib/numberFormats';
-
-type ChipContent = { label: string; tone: Tone };
 
 const STATUS_TONES: Record<MatchStatus, Tone> = {
   open: 'primary',

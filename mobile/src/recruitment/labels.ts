@@ -10,13 +10,11 @@ import {
   type TeamRequest,
 } from '@nearpost/domain';
 
+import type { ChipContent } from '@/components/ui/Chip';
 import type { Option } from '@/components/ui/options';
-import type { Tone } from '@/components/ui/tones';
 import { formatCount } from '@/lib/numberFormats';
 
-export type StatusChip = { label: string; tone: Tone };
-
-export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], StatusChip> = {
+export const REQUEST_STATUS_CHIPS: Record<TeamRequest['status'], ChipContent> = {
   pending: { label: 'Pending', tone: 'accent' },
   approved: { label: 'Approved', tone: 'primary' },
   rejected: { label: 'Rejected', tone: 'neutral' },

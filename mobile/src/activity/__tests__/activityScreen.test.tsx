@@ -7,6 +7,7 @@ import {
 } from '../../../../server/testing/factories/applications';
 import {
   createGeneralMatchWithPlayer,
+  createTeamMatchWithOpponent,
   createTeamMatchWithRival,
   updateMatch,
 } from '../../../../server/testing/factories/matches';
@@ -116,4 +117,18 @@ it('loads on Retry after a server error', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Hosting' })).toBeOnTheScreen();
+});
+
+it.each([
+  { score: { home: 1, away: 2 }, outcome: 'Won' },
+  { score: { home: 1, away: 1 }, outcome: 'Drew' },
+  { score: { home: 2, away: 1 }, outcome: 'Lost' },
+])('labels $score.home–$score.away as $outcome for the away team', async ({ score, outcome }) => {
+  const { match, homeLeader, awayLeader } = await createTeamMatchWithOpponent(server);
+  server.clock.setTime(match.endAt);
+  await updateMatch(homeLeader, match, { score });
+
+  await launchApp(server, { player: awayLeader, path });
+
+  expect(await screen.findByText(outcome)).toBeOnTheScreen();
 });

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { StatusSummary } from '@/components/ui/StatusSummary';
 import { joinDetails } from '@/lib/textFormats';
 import { formatStartDateTime, formatStartTime, InvitationButtons } from '@/matches';
 
@@ -34,15 +33,12 @@ export function ActivityCard({ item, section, now }: Props): ReactNode {
         className="min-h-11 flex-row items-center gap-2.5 active:opacity-60"
       >
         {!isLarge && <ActivityDate match={match} now={now} />}
-        <View className="flex-1">
-          <Text variant={isLarge ? 'cardTitle' : 'body'} weight="bold" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(isLarge ? startDateTime : formatStartTime(match), detail)}
-          </Text>
-        </View>
-        <Chip {...chip} />
+        <StatusSummary
+          title={title}
+          titleVariant={isLarge ? 'cardTitle' : 'body'}
+          subtitle={joinDetails(isLarge ? startDateTime : formatStartTime(match), detail)}
+          chip={chip}
+        />
       </Pressable>
       {hasApplicants && <PendingApplicants item={item} />}
       {invitationId !== null && section !== 'past' && (

@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
 
+export type ChipContent = { label: string; tone: Tone };
+
 type Props = { label: string; tone?: Tone; icon?: IconName; className?: string };
 
 /** A status or category label. It is not a control; see `ChoiceChips`. */

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tones';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type Props = {
   icon: IconName;
@@ -16,8 +18,10 @@ type Props = {
 };
 
 export function EmptyState({ icon, tone, title, message, children }: Props): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
-    <View className="items-center gap-4 px-gutter py-10">
+    <View className={clsx('items-center gap-4 px-gutter', isNarrowScreen ? 'py-4' : 'py-10')}>
       <IconTile icon={icon} tone={tone} size="large" />
       <View className="gap-1">
         <Text role="heading" variant="header" className="text-center">

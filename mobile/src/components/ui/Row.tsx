@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -30,9 +31,9 @@ export function Row({ title, subtitle, icon, tone, leading, trailing, action, on
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1">
-        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+        <FittedText weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
-        </Text>
+        </FittedText>
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/lib/useBackHandler';
 import { GUTTER, MOTION_DURATION_MS } from '@/theme/measures';
 
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { SheetBody } from './SheetBody';
 import { useSheetRegistration } from './SheetHost';
-import { Text } from './Text';
 
 type Props = {
   title: string;
@@ -64,9 +64,11 @@ export function Sheet({ title, onClose, onBack, isFullHeight = false, children }
             <View className="shrink grow rounded-t-hero border-t border-border bg-background">
               <View className="flex-row items-center gap-3 px-gutter pb-2 pt-4">
                 {onBack && <IconButton variant="inset" icon="chevron-back" label="Back" onPress={onBack} />}
-                <Text role="heading" variant="title" className="flex-1">
-                  {title}
-                </Text>
+                <View className="flex-1">
+                  <FittedText role="heading" variant="title">
+                    {title}
+                  </FittedText>
+                </View>
                 <IconButton variant="inset" icon="close" label="Close" onPress={onClose} />
               </View>
               {isFullHeight ? <View className="flex-1">{children}</View> : <SheetBody>{children}</SheetBody>}

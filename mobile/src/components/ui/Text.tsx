@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/palettes';
 import { usePalette } from '@/theme/ThemeScope';
@@ -12,23 +12,23 @@ const WEIGHT_CLASSES = {
   extrabold: 'font-extrabold',
 };
 
-const VARIANTS = {
-  display: { className: 'text-[32px] leading-[40px]', weight: 'extrabold' },
-  pageTitle: { className: 'text-[26px] leading-[34px]', weight: 'extrabold' },
-  title: { className: 'text-[21px] leading-[28px]', weight: 'bold' },
-  header: { className: 'text-[18px] leading-[24px]', weight: 'bold' },
-  cardTitle: { className: 'text-[16px] leading-[22px]', weight: 'bold' },
-  body: { className: 'text-[14px] leading-[20px]', weight: 'regular' },
-  label: { className: 'text-[13px] leading-[18px]', weight: 'semibold' },
-  caption: { className: 'text-[12px] leading-[17px]', weight: 'regular' },
-  sectionLabel: { className: 'text-[12px] leading-[17px] uppercase tracking-[2px]', weight: 'semibold' },
-  micro: { className: 'text-[11px] leading-[15px]', weight: 'semibold' },
+export const TEXT_VARIANTS = {
+  display: { fontSize: 32, lineHeight: 40, weight: 'extrabold' },
+  pageTitle: { fontSize: 26, lineHeight: 34, weight: 'extrabold' },
+  title: { fontSize: 21, lineHeight: 28, weight: 'bold' },
+  header: { fontSize: 18, lineHeight: 24, weight: 'bold' },
+  cardTitle: { fontSize: 16, lineHeight: 22, weight: 'bold' },
+  body: { fontSize: 14, lineHeight: 20, weight: 'regular' },
+  label: { fontSize: 13, lineHeight: 18, weight: 'semibold' },
+  caption: { fontSize: 12, lineHeight: 17, weight: 'regular' },
+  sectionLabel: { fontSize: 12, lineHeight: 17, weight: 'semibold' },
+  micro: { fontSize: 11, lineHeight: 15, weight: 'semibold' },
 } as const;
 
 export const MAX_FONT_SCALE = 1.6;
 
-type Props = TextProps & {
-  variant?: keyof typeof VARIANTS;
+export type TextProps = NativeTextProps & {
+  variant?: keyof typeof TEXT_VARIANTS;
   /** Overrides the variant's weight. */
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: ColorToken;
@@ -41,19 +41,20 @@ export function Text({
   className,
   style,
   ...textProps
-}: Props): ReactNode {
+}: TextProps): ReactNode {
   const palette = usePalette();
+  const { weight: variantWeight, ...sizeStyle } = TEXT_VARIANTS[variant];
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(
-        VARIANTS[variant].className,
-        WEIGHT_CLASSES[weight ?? VARIANTS[variant].weight],
+        WEIGHT_CLASSES[weight ?? variantWeight],
+        variant === 'sectionLabel' && 'uppercase tracking-[2px]',
         className,
       )}
       // NativeWind mutates a style array, and React Compiler would reuse that array in the next render.
-      style={StyleSheet.flatten([{ color: palette[color], fontVariant: ['tabular-nums'] }, style])}
+      style={StyleSheet.flatten([sizeStyle, { color: palette[color], fontVariant: ['tabular-nums'] }, style])}
       {...textProps}
     />
   );

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import type { Option } from '@/components/ui/options';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { formatLocalDate } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 
 import { formatMatchCount } from '../matchDays';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { SportFilterButton } from './SportFilterButton';
 
 const TYPE_OPTIONS: Option<MatchFilter['type']>[] = [

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Chrome } from '@/components/ui/Chrome';
 import { Logo } from '@/components/ui/Logo';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { NotificationBell } from '@/notifications';
 
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { RegionPill } from './RegionPill';
 
 type Props = { children?: ReactNode };

@@ -3,6 +3,7 @@ import type { MatchSummary, StadiumPin } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
@@ -44,9 +45,9 @@ export function PinSheet({ pin, date, onClose }: Props): ReactNode {
     >
       <View className="flex-row items-center gap-3 px-gutter pb-3">
         <View className="flex-1">
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <FittedText role="heading" variant="title" numberOfLines={2}>
             {pin.name}
-          </Text>
+          </FittedText>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {joinDetails(pin.address, formatMatchCount(pin.matchCount))}
           </Text>

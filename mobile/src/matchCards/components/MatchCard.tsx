@@ -1,10 +1,12 @@
 import { getMatchTitle, type MatchSummary, SPORT_LABELS } from '@nearpost/domain';
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FittedText } from '@/components/ui/FittedText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatTime, getTimeZoneLabel } from '@/lib/dateFormats';
@@ -71,7 +73,7 @@ export function MatchCard({
       onPress={onPress ?? (() => navigation.navigate('MatchDetail', { matchId: match.id }))}
       className="flex-row gap-3"
     >
-      <View className="border-r border-border pr-3">
+      <View className={clsx('border-r border-border pr-3', showsDate && 'min-w-[84px]')}>
         {date !== null && (
           <Text variant="caption" weight="semibold" color="muted">
             {date}
@@ -89,9 +91,9 @@ export function MatchCard({
       </View>
       <View className="flex-1 gap-2">
         <View>
-          <Text variant="cardTitle" numberOfLines={3}>
+          <FittedText variant="cardTitle" numberOfLines={3}>
             {title}
-          </Text>
+          </FittedText>
           {subtitle !== '' && (
             <View className="flex-row gap-1">
               <Text variant="label" weight="regular" color="muted" numberOfLines={1} className="shrink">

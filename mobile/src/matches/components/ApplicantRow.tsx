@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Crest } from '@/components/ui/Crest';
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 
 import { getApplicantName } from '../labels';
@@ -35,9 +36,9 @@ export function ApplicantRow({ application, sport, children }: Props): ReactNode
       >
         {team ? <Crest team={team} /> : <Avatar user={user} />}
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
+          <FittedText weight="semibold" numberOfLines={2}>
             {getApplicantName(application)}
-          </Text>
+          </FittedText>
           {team ? (
             <Text variant="caption" color="muted">{`Led by ${user.nickname}`}</Text>
           ) : (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/textFormats';
 import { useRegion } from '@/regions';
@@ -28,9 +29,9 @@ export function ProfileHero({ player, avatar }: Props): ReactNode {
     <View className="flex-row items-center gap-4 pb-2">
       {avatar}
       <View className="flex-1">
-        <Text role="heading" variant="title" weight="extrabold" color="on-chrome" numberOfLines={2}>
+        <FittedText role="heading" variant="title" weight="extrabold" color="on-chrome">
           {player.nickname}
-        </Text>
+        </FittedText>
         <Text color="chrome-muted">{formatPositions(player.positions)}</Text>
         <View className="flex-row flex-wrap gap-1.5 pt-2">
           {region && <Chip icon="location" label={region.name} />}

@@ -3,16 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
+import type { ChipContent } from '@/components/ui/Chip';
 import { Crest } from '@/components/ui/Crest';
 import { formatDate } from '@/lib/dateFormats';
 import { joinDetails } from '@/lib/textFormats';
 import { useNow } from '@/lib/useNow';
 import { useCurrentUser } from '@/session';
 
-import { formatTimeLeft, REQUEST_STATUS_CHIPS, type StatusChip } from '../labels';
+import { formatTimeLeft, REQUEST_STATUS_CHIPS } from '../labels';
 import { RequestCard } from './RequestCard';
 
-const REPLY_CHIP: StatusChip = { label: 'Reply', tone: 'accent' };
+const REPLY_CHIP: ChipContent = { label: 'Reply', tone: 'accent' };
 
 type Props = { offer: Offer };
 

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
-
-import type { StatusChip } from '../labels';
+import type { ChipContent } from '@/components/ui/Chip';
+import { StatusSummary } from '@/components/ui/StatusSummary';
 
 type Props = {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  chip: StatusChip;
+  chip: ChipContent;
   onPress(): void;
 };
 
@@ -24,13 +21,7 @@ export function RequestCard({ leading, title, subtitle, chip, onPress }: Props):
       className="flex-row items-center gap-3"
     >
       {leading}
-      <View className="flex-1">
-        <Text weight="bold">{title}</Text>
-        <Text variant="caption" color="muted">
-          {subtitle}
-        </Text>
-      </View>
-      <Chip {...chip} />
+      <StatusSummary title={title} subtitle={subtitle} chip={chip} />
     </Card>
   );
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Crest } from '@/components/ui/Crest';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FittedText } from '@/components/ui/FittedText';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { OfferDetails } from '../components/OfferDetails';
@@ -22,7 +22,7 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
           {team && (
             <View className="items-center gap-2.5 pb-1">
               <Crest team={team} size={72} />
-              <Text
+              <FittedText
                 variant="title"
                 weight="extrabold"
                 color="on-chrome"
@@ -30,7 +30,7 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
                 className="text-center"
               >
                 {team.name}
-              </Text>
+              </FittedText>
             </View>
           )}
         </DetailHeader>

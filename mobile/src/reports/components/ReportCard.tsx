@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { DateBlock } from '@/components/ui/DateBlock';
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDistance } from '@/lib/numberFormats';
 import { joinDetails } from '@/lib/textFormats';
@@ -30,9 +31,9 @@ export function ReportCard({ record }: Props): ReactNode {
     >
       <DateBlock label={formatRecordDate(record, 'month')} dayOfMonth={dayOfMonth} />
       <View className="flex-1">
-        <Text weight="bold" numberOfLines={2}>
+        <FittedText weight="bold" numberOfLines={2}>
           {getRecordTitle(record)}
-        </Text>
+        </FittedText>
         <Text variant="caption" color="muted">
           {joinDetails(
             formatRecordTime(record),

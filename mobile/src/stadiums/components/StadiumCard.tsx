@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FittedText } from '@/components/ui/FittedText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/lib/numberFormats';
@@ -28,9 +29,9 @@ export function StadiumCard({ stadium, origin, chipLabel, onPress }: Props): Rea
     >
       {chipLabel === undefined && <IconTile icon="location-outline" />}
       <View className="flex-1">
-        <Text weight="bold" numberOfLines={2}>
+        <FittedText weight="bold" numberOfLines={2}>
           {stadium.name}
-        </Text>
+        </FittedText>
         <Text variant="caption" color="muted" numberOfLines={2}>
           {joinDetails(distance, stadium.address)}
         </Text>

@@ -2,15 +2,15 @@ import { SPORT_LABELS, type Team } from '@nearpost/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip, type ChipContent } from '@/components/ui/Chip';
 import { Crest } from '@/components/ui/Crest';
+import { FittedText } from '@/components/ui/FittedText';
 import { Stripes } from '@/components/ui/Stripes';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/components/ui/tones';
 import { TeamRecordTiles, useTeamDescription, useTeamRecord } from '@/teams';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-function getStatusChip({ isDisbanded, isOpen }: Team): { label: string; tone: Tone } {
+function getStatusChip({ isDisbanded, isOpen }: Team): ChipContent {
   if (isDisbanded) return { label: 'Disbanded', tone: 'danger' };
   return isOpen ? { label: 'Open to join', tone: 'primary' } : { label: 'Closed', tone: 'neutral' };
 }
@@ -29,9 +29,9 @@ export function TeamHero({ team }: Props): ReactNode {
           <View className="flex-row items-center gap-3.5">
             <Crest team={team} size={68} />
             <View className="flex-1">
-              <Text role="heading" variant="title" weight="extrabold" color="on-chrome">
+              <FittedText role="heading" variant="title" weight="extrabold" color="on-chrome">
                 {team.name}
-              </Text>
+              </FittedText>
               <Text variant="label" weight="regular" color="chrome-muted">
                 {description}
               </Text>

@@ -7,17 +7,13 @@ import { Crest } from '@/components/ui/Crest';
 import { Row } from '@/components/ui/Row';
 import { formatDate } from '@/lib/dateFormats';
 
-const OUTCOMES = {
-  win: { label: 'Won', tone: 'primary' },
-  draw: { label: 'Drew', tone: 'neutral' },
-  loss: { label: 'Lost', tone: 'danger' },
-} as const;
+import { OUTCOME_CHIPS } from '../labels';
 
 type Props = { result: TeamResult };
 
 export function TeamResultRow({ result }: Props): ReactNode {
   const navigation = useNavigation();
-  const { label, tone } = OUTCOMES[result.outcome];
+  const { label, tone } = OUTCOME_CHIPS[result.outcome];
 
   return (
     <Row

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 
 type Props = {
@@ -17,16 +18,9 @@ export function HeroColumn({ title, caption, onPress, children }: Props): ReactN
   const content = (
     <>
       {children}
-      <Text
-        weight="bold"
-        color="on-chrome"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
-        className="pt-2 text-center"
-      >
+      <FittedText weight="bold" color="on-chrome" numberOfLines={2} className="pt-2 text-center">
         {title}
-      </Text>
+      </FittedText>
       <Text variant="caption" color="chrome-muted" className="text-center">
         {caption}
       </Text>

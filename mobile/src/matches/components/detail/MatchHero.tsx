@@ -43,7 +43,7 @@ export function MatchHero({ match }: Props): ReactNode {
         <IconButton icon="share-outline" label="Share match" onPress={() => shareMatch(match, apiUrl)} />
       }
     >
-      <View className="flex-row justify-center gap-2 pb-1">
+      <View className="-mx-2.5 flex-row justify-center gap-2 pb-1">
         {isTeamMatch ? <HeroTeam team={match.homeTeam} side="home" /> : <HeroHost host={match.host} />}
         <View className="items-center">
           <Text
