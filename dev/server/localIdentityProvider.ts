@@ -15,7 +15,7 @@ export const LOCAL_PROVIDER_NAME = 'Demo ID';
 const APP_REDIRECT_URI_PATTERN =
   /^(nearpost:\/|exp:\/\/[\w.-]+:\d+\/--|http:\/\/(localhost|127\.0\.0\.1):\d+)\/auth\/callback$/;
 
-export type LocalIdentityProvider = { provider: IdentityProvider; stop(): Promise<void> };
+type LocalIdentityProvider = { provider: IdentityProvider; stop(): Promise<void> };
 
 /** Makes `service` answer according to the `email` and `outcome` that the account page adds to the query. */
 function applyAccountChoices(service: OAuth2Service): void {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ConnectivityMonitor } from '@/services';
 
-export type FakeConnectivityMonitor = ConnectivityMonitor & { store: StoreApi<{ isOnline: boolean }> };
+type FakeConnectivityMonitor = ConnectivityMonitor & { store: StoreApi<{ isOnline: boolean }> };
 
 export function createFakeConnectivityMonitor(): FakeConnectivityMonitor {
   const store = createStore(() => ({ isOnline: true }));

@@ -5,7 +5,7 @@ import type { LocationPermission, LocationProvider } from '@/services';
 /** Shoreditch, London. */
 const POSITION = { lat: 51.5265, lng: -0.0786 };
 
-export type FakeLocationProvider = LocationProvider & { store: StoreApi<{ permission: LocationPermission }> };
+type FakeLocationProvider = LocationProvider & { store: StoreApi<{ permission: LocationPermission }> };
 
 /** A device in the demo city, whose user accepts the permission prompt. */
 export function createFakeLocationProvider(permission: LocationPermission = 'granted'): FakeLocationProvider {

@@ -2,7 +2,7 @@ import type { Notification } from '@nearpost/domain';
 
 import type { PushGateway } from '@/services';
 
-export type FakePushGateway = PushGateway & {
+type FakePushGateway = PushGateway & {
   registeredTokens: string[];
   fireNotification(notification: Notification): void;
 };

@@ -159,6 +159,7 @@ export async function seedMatches(context: ServiceContext, city: DemoCity): Prom
   const seeder = new MatchSeeder(context, city);
   // A team's match is in a member's history only if they had joined by then.
   await pool.query(`UPDATE team_members SET joined_at = joined_at - interval '60 days'`);
+  await pool.query(`UPDATE users SET created_at = created_at - interval '60 days'`);
 
   const matches = {
     ...(await seedHistory(seeder)),

@@ -17,7 +17,7 @@ const getLevelColor = scaleLinear(
 );
 
 /** `path` is in cell units. */
-export type HeatMapContour = { path: string; color: string };
+type HeatMapContour = { path: string; color: string };
 
 function formatRing(ring: number[][]): string {
   return `M${ring.map((point) => point.map((value) => value.toFixed(2)).join(',')).join('L')}Z`;
