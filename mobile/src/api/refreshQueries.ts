@@ -10,9 +10,11 @@ export function refreshQueries(
   queryClient: QueryClient,
   predicate: (query: Query) => boolean = () => true,
 ): void {
+  // Evaluated once, because cancelling a request reverts the state that `predicate` reads.
+  const queries = new Set(queryClient.getQueryCache().findAll({ predicate }));
   // A response in flight can predate the change, and would mark its query fresh again.
   void queryClient.cancelQueries({
-    predicate: (query) => predicate(query) && !isRestartedByInvalidation(query),
+    predicate: (query) => queries.has(query) && !isRestartedByInvalidation(query),
   });
-  void queryClient.invalidateQueries({ predicate });
+  void queryClient.invalidateQueries({ predicate: (query) => queries.has(query) });
 }
