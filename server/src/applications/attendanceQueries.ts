@@ -20,13 +20,16 @@ const IS_TEAM_ABSENT = `
   away_team_id = memberships.team_id AND EXISTS (
     SELECT FROM applications WHERE match_id = matches.id AND kind = 'team' AND status = 'no_show')`;
 
-/** Counts the finished matches against an opponent, for the teams that the user belonged to at `start_at`. */
+/** The match has finished against an opponent, and the membership covers its `start_at`. */
+const IS_PLAYED_BY_MEMBER = `
+  start_at > joined_at AND start_at <= left_at AND end_at <= $2
+  AND cancelled_at IS NULL AND away_team_id IS NOT NULL AND NOT (${IS_TEAM_ABSENT})`;
+
+/** In WHERE, the range on `start_at` would make the planner scan the whole index on (id, start_at). */
 function buildTeamMatchCountSql(userIdExpression: string): string {
-  return `SELECT count(*) FROM ${MEMBERSHIPS}
-          JOIN matches ON memberships.team_id IN (home_team_id, away_team_id)
-                      AND start_at > joined_at AND start_at <= left_at
-          WHERE memberships.user_id = ${userIdExpression}
-            AND end_at <= $2 AND cancelled_at IS NULL AND away_team_id IS NOT NULL AND NOT (${IS_TEAM_ABSENT})`;
+  return `SELECT count(*) FILTER (WHERE ${IS_PLAYED_BY_MEMBER})
+          FROM ${MEMBERSHIPS} JOIN matches ON memberships.team_id IN (home_team_id, away_team_id)
+          WHERE memberships.user_id = ${userIdExpression}`;
 }
 
 /** A team's absence is not a no-show of its leader or its members. */
