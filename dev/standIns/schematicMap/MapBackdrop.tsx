@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { DARK_MAP_COLORS } from '@/theme/mapColors';
 
-import { PARKS, RIVER_COURSE } from './landmarks';
+import { PARKS, RIVER_COORDINATES } from './landmarks';
 import { type Camera, projectCoordinates, type Size } from './projection';
 
 const LIGHT_MAP_COLORS = { land: '#E9ECE7', road: '#FFFFFF', park: '#CFE6CC', water: '#B9D6E8' };
@@ -31,7 +31,7 @@ function buildStreetPath(camera: Camera, { width, height }: Size, angle: number)
 
 /** Builds a smooth curve through the midpoints of the river's segments. */
 function buildRiverPath(camera: Camera): string {
-  const points = RIVER_COURSE.map(([lat, lng]) => projectCoordinates(camera, { lat, lng }));
+  const points = RIVER_COORDINATES.map(([lat, lng]) => projectCoordinates(camera, { lat, lng }));
   const commands = points.map(({ x, y }, index) => {
     if (index === 0) return `M${x} ${y}`;
     const nextPoint = points[index + 1] ?? { x, y };

@@ -2,7 +2,7 @@ import type { GeoBounds } from '@nearpost/domain';
 
 /** The approximate course of the Thames, from west to east. */
 // prettier-ignore
-export const RIVER_COURSE: [lat: number, lng: number][] = [
+export const RIVER_COORDINATES: [lat: number, lng: number][] = [
   [51.49, -0.62], [51.43, -0.52], [51.38, -0.47], [51.41, -0.37], [51.39, -0.31], [51.44, -0.32],
   [51.458, -0.31], [51.488, -0.288], [51.47, -0.256], [51.491, -0.232], [51.464, -0.21], [51.465, -0.185],
   [51.483, -0.172], [51.485, -0.13], [51.5, -0.121], [51.511, -0.117], [51.509, -0.09], [51.5, -0.058],

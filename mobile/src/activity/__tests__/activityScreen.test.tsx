@@ -15,6 +15,7 @@ import { createPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
 import { applyToTeam } from '../../../../server/testing/factories/recruitment';
 import { createTeam } from '../../../../server/testing/factories/teams';
+import { failRequests } from '../../../../server/testing/interceptors';
 import { pressButton, pressTab } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -107,9 +108,7 @@ it('opens the report of a past match', async () => {
 
 it('loads on Retry after a server error', async () => {
   const { host } = await createGeneralMatchWithPlayer(server);
-  server.setInterceptor((request, response, next) =>
-    request.url?.startsWith('/users/me/activity') ? response.writeHead(500).end() : next(),
-  );
+  failRequests(server, /^GET \/users\/me\/activity/);
   await launchApp(server, { player: host, path });
   await screen.findByText('Couldn’t load this');
   server.setInterceptor(null);

@@ -37,19 +37,19 @@ describe('reconnection', () => {
     await app.setOnline(false);
     const missedMessages = await sendMessages(server, host, match.id, buildMessageBodies(120));
     const secondPageQuery = `afterSentAt=${missedMessages[PAGE_SIZE - 1]!.sentAt}`;
-    const heldRequests: (() => void)[] = [];
+    const suspendedRequests: (() => void)[] = [];
     server.setInterceptor((request, _response, next) => {
-      if (decodeURIComponent(request.url!).endsWith(secondPageQuery)) heldRequests.push(next);
+      if (decodeURIComponent(request.url!).endsWith(secondPageQuery)) suspendedRequests.push(next);
       else next();
     });
 
     await app.setOnline(true);
     await waitUntilJoined();
-    await waitFor(() => expect(heldRequests).not.toEqual([]));
+    await waitFor(() => expect(suspendedRequests).not.toEqual([]));
     await sendMessage(server, host, match.id, 'Message 121');
     await screen.findByText('Message 121');
     server.setInterceptor(null);
-    heldRequests.forEach((next) => next());
+    suspendedRequests.forEach((next) => next());
 
     await waitFor(() => expect(getListedBodies()).toEqual(buildMessageBodies(121)));
   });

@@ -128,7 +128,7 @@ describe('NativeMapView with 900 matches at 300 stadiums', () => {
     return markerMock.mock.calls.map(([props]) => props.identifier);
   }
 
-  it('renders every marker, and only two again when the selection moves', async () => {
+  it('renders only two of 300 markers again when the selection moves', async () => {
     await insertCrowdedCity(server, await createPlayer(server));
     await openTomorrowsMap({ MapView: NativeMapView });
     await waitFor(() => expect(new Set(getRenderedMarkerIds()).size).toBe(300));
