@@ -19,7 +19,7 @@ beforeEach(async () => {
   player = await createPlayer(server);
   await createRecord(player);
   app = await launchApp(server, { player, path: '/profile' });
-  await screen.findByLabelText('Goals: 1');
+  await screen.findByLabelText('Goal: 1');
   await pressButton('Delete account');
 });
 
