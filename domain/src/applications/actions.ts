@@ -1,9 +1,9 @@
-import { DAY_MS } from '../common';
 import {
   getApplicationDeadline,
   getAttendanceDeadline,
   getMatchChatAccess,
   getParticipantSide,
+  getRecordingOpenTime,
   isMatchParticipant,
   isMatchTeamMember,
   listManagedSides,
@@ -123,7 +123,7 @@ function getParticipantActions(state: MatchState, userId: string, now: Date): Pa
     record: resolvePermission([
       !isParticipant && refuseByRole('not_participant'),
       checkNotOver(match),
-      Date.parse(match.startAt) - now.getTime() > DAY_MS && refuseByState('recording_not_open'),
+      now < getRecordingOpenTime(match) && refuseByState('recording_not_open'),
     ]),
   };
 }

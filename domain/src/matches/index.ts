@@ -1,3 +1,4 @@
+export * from './deadlines';
 export * from './participants';
 export * from './schemas';
 export * from './slots';

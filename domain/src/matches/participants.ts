@@ -51,8 +51,11 @@ export function listManagedSides(match: Match, userId: string): SlotSide[] {
   return sides.filter((side) => getSideManagerId(match, side) === userId);
 }
 
+export function getChatDeadline(match: Pick<Match, 'endAt' | 'cancelledAt'>): Date {
+  return new Date(Date.parse(match.cancelledAt ?? match.endAt) + CHAT_ACCESS_WINDOW_MS);
+}
+
 export function getMatchChatAccess(match: MatchParticipation, userId: string, now: Date): MatchChatAccess {
   if (!isMatchParticipant(match, userId)) return 'not_participant';
-  const expiryMs = Date.parse(match.cancelledAt ?? match.endAt) + CHAT_ACCESS_WINDOW_MS;
-  return now.getTime() < expiryMs ? 'granted' : 'expired';
+  return now < getChatDeadline(match) ? 'granted' : 'expired';
 }

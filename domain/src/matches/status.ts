@@ -13,6 +13,10 @@ export const MATCH_STATUS_LABELS: Record<MatchStatus, string> = {
   cancelled: 'Cancelled',
 };
 
+export function getRecordingOpenTime(match: Pick<MatchSummary, 'startAt'>): Date {
+  return new Date(Date.parse(match.startAt) - DAY_MS);
+}
+
 export function getApplicationDeadline(match: Pick<MatchSummary, 'startAt'>): Date {
   return new Date(Date.parse(match.startAt) - APPLICATION_CUTOFF_MS);
 }

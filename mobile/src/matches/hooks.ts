@@ -5,7 +5,6 @@ import {
   type MatchDetail,
   type MatchPeriod,
   type MatchUpdate,
-  MINUTE_MS,
   type NewApplication,
   type NewInvitation,
   type NewSlot,
@@ -30,6 +29,7 @@ import {
   updateMatch,
 } from './api';
 import { matchKeys } from './queryKeys';
+import { getRefetchDelayMs } from './refetchDelay';
 import { type MatchMutation, useMatchMutation } from './useMatchMutation';
 
 export function useMatch(matchId: string | null | undefined): UseQueryResult<MatchDetail> {
@@ -38,7 +38,7 @@ export function useMatch(matchId: string | null | undefined): UseQueryResult<Mat
     queryKey: matchKeys.detail(matchId),
     queryFn: matchId ? () => fetchMatch(api, matchId) : skipToken,
     // The permitted actions change with the server's clock.
-    refetchInterval: MINUTE_MS,
+    refetchInterval: ({ state }) => getRefetchDelayMs(state, Date.now()),
   });
 }
 

@@ -1,10 +1,11 @@
-import type { Match } from '@nearpost/domain';
+import { getApplicationDeadline, HOUR_MS, type Match, MINUTE_MS } from '@nearpost/domain';
 import { screen } from '@testing-library/react-native';
 
 import { addParticipant, setApplicationStatus } from '../../../../server/testing/factories/applications';
 import {
   createGeneralMatchWithPlayer,
   createTeamMatchWithOpponent,
+  getInstantAfter,
   updateMatch,
 } from '../../../../server/testing/factories/matches';
 import type { TestPlayer } from '../../../../server/testing/factories/players';
@@ -41,6 +42,26 @@ describe('an open general match', () => {
     await pressButton('Priya, Host');
 
     expect(await screen.findByRole('heading', { name: 'Priya' })).toBeOnTheScreen();
+  });
+});
+
+describe('a deadline that passes while the match is open', () => {
+  let dateSpy: jest.SpyInstance | undefined;
+  afterEach(() => dateSpy?.mockRestore());
+
+  it('closes applications without waiting for the next poll', async () => {
+    // In the past, because the cache persister's throttle would wait for a mocked future time.
+    server.clock.advanceTime(-HOUR_MS);
+    const startAt = getInstantAfter(server, 35 * MINUTE_MS);
+    const { player, match } = await createGeneralMatchWithPlayer(server, { startAt });
+    const deadlineMs = getApplicationDeadline(match).getTime();
+    dateSpy = jest.spyOn(Date, 'now').mockReturnValue(deadlineMs - 1);
+    await openMatch(player, match);
+    await screen.findByRole('button', { name: 'Apply to play', disabled: false });
+
+    server.clock.setTime(deadlineMs);
+
+    expect(await screen.findByText('Applications close 30 minutes before kick-off.')).toBeOnTheScreen();
   });
 });
 
