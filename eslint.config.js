@@ -67,10 +67,17 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: ['date-fns', '@expo/vector-icons', '@expo-google-fonts/open-sans'].map((name) => ({
-            name,
-            message: 'Import by subpath: Metro bundles everything that a package index exports.',
-          })),
+          paths: [
+            ...['date-fns', '@expo/vector-icons', '@expo-google-fonts/open-sans'].map((name) => ({
+              name,
+              message: 'Import by subpath: Metro bundles everything that a package index exports.',
+            })),
+            {
+              name: '@tanstack/react-query',
+              importNames: ['useQuery', 'useQueries', 'useInfiniteQuery'],
+              message: 'Call useAppQuery or usePagedQuery, which do not refetch in a hidden screen.',
+            },
+          ],
           patterns: [
             { group: ['@nearpost/dev', '**/dev/**', '**/testing/**'], message: 'Not part of the product.' },
           ],

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- This file is the wrapper.
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useEnabledOption } from './useEnabledOption';

@@ -2,6 +2,7 @@ import type { Page } from '@nearpost/domain';
 import {
   type InfiniteData,
   type QueryKey,
+  // eslint-disable-next-line no-restricted-imports -- This file is the wrapper.
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
