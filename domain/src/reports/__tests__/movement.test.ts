@@ -76,6 +76,7 @@ describe('distance', () => {
 describe('sprints', () => {
   it.each([
     { title: 'counts two seconds above 5 m/s', speeds: [2, 5.1, 5.1, 2], expected: 1 },
+    { title: 'ignores two seconds below 5 m/s', speeds: [2, 4.9, 4.9, 2], expected: 0 },
     { title: 'ignores a single fast pair', speeds: [2, 9, 2], expected: 0 },
     { title: 'continues a sprint above 4 m/s', speeds: [6, 6, 4.1, 4.1, 6, 6], expected: 1 },
     { title: 'counts a second sprint after a speed below 4 m/s', speeds: [6, 6, 3.9, 6, 6], expected: 2 },
@@ -83,6 +84,18 @@ describe('sprints', () => {
     { title: 'ignores a noisy fix that goes out and back', speeds: [0, 8, -8, 0], expected: 0 },
   ])('$title', ({ speeds, expected }) => {
     expect(buildMatchReport(RECORD, buildRun(speeds)).sprintCount).toBe(expected);
+  });
+
+  it.each([
+    { durationSeconds: 1.499, expected: null },
+    { durationSeconds: 1.5, expected: 1 },
+  ])('are $expected for a run of $durationSeconds s', ({ durationSeconds, expected }) => {
+    const samples = buildSeries([
+      { second: 0, east: 0 },
+      { second: durationSeconds, east: 9 },
+    ]);
+
+    expect(buildMatchReport(RECORD, samples).sprintCount).toBe(expected);
   });
 
   it('reports the maximum sustained speed as the top speed', () => {

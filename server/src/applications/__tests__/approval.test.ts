@@ -51,6 +51,15 @@ describe('approval', () => {
     ]);
   });
 
+  it('fills a position slot when the application names no slot and no ANY slot is empty', async () => {
+    const { host, player, match } = await createGeneralMatchWithPlayer(server, {
+      capacity: 1,
+      slots: [GOALKEEPER],
+    });
+
+    expect((await addParticipant(host, player, match)).position).toBe('GK');
+  });
+
   it('fills another slot of the same position when the requested one is taken', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server, {
       slots: [GOALKEEPER, GOALKEEPER],
@@ -92,6 +101,19 @@ describe('approval', () => {
       status: 'rejected',
       rejectionReason: 'no_space',
     });
+  });
+
+  it('rejects an application whose position is empty only on the other side', async () => {
+    const { match, homeLeader } = await createTeamMatchWithOpponent(server, {
+      slots: [{ side: 'home', position: 'GK' }, AWAY_GOALKEEPER],
+    });
+    const player = await createPlayer(server);
+    const slotId = match.slots.find((slot) => slot.side === 'home')!.id;
+    await applyToMatch(player, match, { slotId });
+
+    await addParticipant(homeLeader, await createPlayer(server), match, { slotId });
+
+    expect(await getOwnApplication(player, match)).toMatchObject({ rejectionReason: 'no_space' });
   });
 
   it('is refused once the match is full', async () => {

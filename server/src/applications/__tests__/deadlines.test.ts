@@ -33,18 +33,20 @@ async function listStoredStatuses() {
 }
 
 describe('startAt', () => {
-  it('permits approval 1 ms before it', async () => {
-    const { host, match, application } = await createApplication('pending');
-    server.clock.setTime(Date.parse(match.startAt) - 1);
-
-    expect((await sendApplicationStatus(host, application, 'approved')).status).toBe(200);
-  });
-
-  it.each([
+  const transitions = [
     { action: 'approval', actor: 'host', from: 'pending', to: 'approved' },
     { action: 'removal', actor: 'host', from: 'approved', to: 'rejected' },
     { action: 'withdrawal', actor: 'player', from: 'approved', to: 'withdrawn' },
-  ] as const)('ends $action', async ({ actor, from, to }) => {
+  ] as const;
+
+  it.each(transitions)('permits $action 1 ms before it', async ({ actor, from, to }) => {
+    const fixture = await createApplication(from);
+    server.clock.setTime(Date.parse(fixture.match.startAt) - 1);
+
+    expect((await sendApplicationStatus(fixture[actor], fixture.application, to)).status).toBe(200);
+  });
+
+  it.each(transitions)('ends $action', async ({ actor, from, to }) => {
     const fixture = await createApplication(from);
     server.clock.setTime(fixture.match.startAt);
 

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   addParticipant,
   applyToMatch,
+  sendApplication,
   sendApplicationStatus,
   setApplicationStatus,
 } from '../../../testing/factories/applications';
@@ -100,6 +101,22 @@ describe("a participant's removal", () => {
     await setApplicationStatus(host, application, 'rejected');
 
     expect((await getNotifications(player))[0]?.body).toContain('You were removed from the match');
+  });
+
+  it('notifies the users who were rejected for lack of space', async () => {
+    const { host, rejectedPlayer, application } = await createOversubscribedMatch();
+
+    await setApplicationStatus(host, application, 'rejected');
+
+    expect(await getNotificationKinds(rejectedPlayer)).toEqual(['slot_available', 'rejection']);
+  });
+
+  it('prevents the participant from reapplying', async () => {
+    const { host, player, match, application } = await createOversubscribedMatch();
+
+    await setApplicationStatus(host, application, 'rejected');
+
+    expect(describeRefusal(await sendApplication(player, match))).toBe('409 application_declined');
   });
 });
 

@@ -95,6 +95,17 @@ describe('answering an invitation', () => {
     expect(await getOwnApplication(awayLeader, match)).toMatchObject({ id, status: 'approved' });
   });
 
+  it("rejects a competing team's application on acceptance", async () => {
+    const { match, awayLeader, invitation } = await createInvitedMatch();
+    const competitor = await createPlayer(server);
+    await createTeam(competitor);
+    await applyToMatch(competitor, match, { kind: 'team' });
+
+    await setInvitationStatus(awayLeader, invitation, 'accepted');
+
+    expect(await getOwnApplication(competitor, match)).toMatchObject({ rejectionReason: 'opponent_chosen' });
+  });
+
   it('frees the mercenary slot of the accepting leader', async () => {
     const { match, homeLeader, awayLeader, invitation } = await createInvitedMatch({
       slots: [{ side: 'home', position: 'GK' }],

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { CHAT_ACCESS_WINDOW_MS, HOUR_MS, PAGE_SIZE } from '@nearpost/domain';
 import { describe, expect, it } from 'vitest';
 
-import { applyToMatch } from '../../../testing/factories/applications';
+import { applyToMatch, setApplicationStatus } from '../../../testing/factories/applications';
 import {
   buildMessageBodies,
   createChatRoom,
@@ -74,6 +74,14 @@ describe('GET /matches/:id/messages', () => {
     const response = await applicant.api.get(`/matches/${match.id}/messages`);
 
     expect(response).toMatchObject({ status: 403, body: { error: { message: 'Available after approval' } } });
+  });
+
+  it.each(['participated', 'no_show'] as const)('responds 200 to a player marked %s', async (status) => {
+    const { host, player, match, application } = await createChatRoom(server);
+    server.clock.setTime(match.endAt);
+    await setApplicationStatus(host, application, status);
+
+    expect((await player.api.get(`/matches/${match.id}/messages`)).status).toBe(200);
   });
 
   it('responds 403 from 7 days after a cancellation', async () => {

@@ -19,6 +19,7 @@ import {
 } from '../../../testing/factories/matches';
 import { getNotificationKinds, getNotifications } from '../../../testing/factories/notifications';
 import { createPlayer } from '../../../testing/factories/players';
+import { createRecord } from '../../../testing/factories/records';
 import { describeRefusal } from '../../../testing/factories/refusals';
 import { SEOUL } from '../../../testing/factories/regions';
 import { createStadium } from '../../../testing/factories/stadiums';
@@ -110,6 +111,16 @@ describe('an edit', () => {
     );
   });
 
+  it.each(['homeTeam', 'awayTeam'] as const)('notifies the members of %s of a new startAt', async (team) => {
+    const fixture = await createTeamMatchWithOpponent(server);
+    const member = await createPlayer(server);
+    await addTeamMember(server, fixture[team], member);
+
+    await updateMatch(fixture.homeLeader, fixture.match, { startAt: fixture.match.endAt });
+
+    expect(await getNotifications(member)).toMatchObject([{ title: 'New time for your match' }]);
+  });
+
   it('notifies nobody of new notes', async () => {
     const { host, pendingPlayer, match } = await createMatchWithApplicants();
 
@@ -191,5 +202,14 @@ describe('the score', () => {
       kind: 'match_result',
       title: 'Marsh Rovers 3–2 Dockside',
     });
+  });
+
+  it('is not set by the goals of a record', async () => {
+    const { match, homeLeader } = await createTeamMatchWithOpponent(server);
+    server.clock.setTime(match.endAt);
+
+    await createRecord(homeLeader, { matchId: match.id });
+
+    expect((await getMatchDetail(homeLeader, match)).score).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { createPlayer } from '../../../testing/factories/players';
+import { buildSamples, createRecord, sendSamples } from '../../../testing/factories/records';
 import { setUpTestServer } from '../../../testing/setUpTestServer';
 import { createLogger } from '../../logger';
 
@@ -21,4 +22,18 @@ it('logs no email, password or token', async () => {
   );
 
   expect(loggedSecrets).toEqual([]);
+});
+
+it('logs no samples when the database refuses their row', async () => {
+  const player = await createPlayer(server, { healthSyncConsent: true });
+  const samples = buildSamples();
+  await server.pool.query('ALTER TABLE record_samples ADD CONSTRAINT refuse_rows CHECK (false)');
+  onTestFinished(async () => {
+    await server.pool.query('ALTER TABLE record_samples DROP CONSTRAINT refuse_rows');
+  });
+
+  await sendSamples(player, await createRecord(player), samples).expect(500);
+
+  expect(lines.join()).toContain('refuse_rows');
+  expect(lines.join()).not.toContain(String(samples.latitudes[1]));
 });
