@@ -30,7 +30,7 @@ type Props = {
  */
 export function Sheet({ title, onClose, onBack, isFullHeight = false, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  useSheetRegistration();
+  const { isCovered } = useSheetRegistration();
   useBackHandler(onBack ?? onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -38,7 +38,8 @@ export function Sheet({ title, onClose, onBack, isFullHeight = false, children }
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={title}
         onAccessibilityEscape={onClose}
         className="absolute inset-0 overflow-hidden"

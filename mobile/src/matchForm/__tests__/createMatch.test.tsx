@@ -150,6 +150,17 @@ describe('the stadium picker', () => {
     ]);
   });
 
+  it('adds a stadium in the region that the user selects', async () => {
+    const [slough] = (await server.guest.get('/regions').query({ query: 'Slough' })).body.items;
+    await openMapPicker();
+    await pressButton('Add a stadium here');
+
+    await pressButton(/^Region: London, /);
+    await pressButton(/^Slough/);
+
+    expect(await submitNewStadium()).toMatchObject([{ region: slough.id }]);
+  });
+
   it('offers to add the first stadium of a region', async () => {
     await openVenueStep({ player: await createPlayer(server, { homeRegion: SEOUL.id }) });
 
