@@ -9,10 +9,3 @@ export function cacheMessage(queryClient: QueryClient, message: ChatMessage): vo
     addLiveMessage(history ?? EMPTY_HISTORY, message),
   );
 }
-
-/** Cancels a sync in progress, because its response can predate the reason for this one. */
-export async function restartHistorySync(queryClient: QueryClient, matchId: string): Promise<void> {
-  const queryKey = chatKeys.history(matchId);
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}

@@ -3,11 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { refreshQueries } from '@/api/refreshQueries';
 import { getRetryDelayMs, useConnectionId, useRealtime } from '@/realtime';
 import { useCurrentUser, useSession } from '@/session';
 
 import { joinRoom } from './api';
-import { cacheMessage, restartHistorySync } from './historyCache';
+import { cacheMessage } from './historyCache';
+import { chatKeys } from './queryKeys';
 
 export type RoomStatus = 'joining' | 'joined' | 'disconnected';
 
@@ -43,7 +45,7 @@ export function useRoomSubscription(matchId: string): RoomStatus {
         );
       }
       // After a refused join, the sync stores the refusal, which closes the room.
-      await restartHistorySync(queryClient, matchId);
+      refreshQueries(queryClient, { queryKey: chatKeys.history(matchId) });
     }
 
     function handleMessage(message: ChatMessage): void {

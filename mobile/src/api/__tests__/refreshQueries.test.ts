@@ -15,7 +15,7 @@ it('restarts the retry of a failed query, although cancelling it restores the er
   await waitFor(() => expect(observer.getCurrentResult().status).toBe('error'));
   void observer.refetch();
 
-  refreshQueries(queryClient, (query) => query.state.status === 'pending');
+  refreshQueries(queryClient, { predicate: (query) => query.state.status === 'pending' });
 
   await waitFor(() => expect(observer.getCurrentResult().data).toBe('match'));
 });

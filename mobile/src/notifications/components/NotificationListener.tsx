@@ -47,7 +47,7 @@ export function NotificationListener(): null {
 
   // Notifications that were created while the socket was disconnected are not pushed later.
   useEffect(() => {
-    if (connectionId) refreshQueries(queryClient, shouldRefreshOnConnect);
+    if (connectionId) refreshQueries(queryClient, { predicate: shouldRefreshOnConnect });
   }, [connectionId, queryClient]);
   useForegroundEffect(() => void queryClient.invalidateQueries({ queryKey: notificationKeys.all }));
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { refreshQueries } from '@/api/refreshQueries';
 import { type Services, useServices } from '@/services';
 import { useSession } from '@/session';
 
@@ -23,12 +24,7 @@ export function RecordsProvider({ children }: Props): ReactNode {
   const [recordServices] = useState(() => createRecordServices(services));
 
   useEffect(
-    () =>
-      recordServices.store.subscribe(async () => {
-        // Invalidation alone would accept the result of a first read that started before the commit.
-        await queryClient.cancelQueries({ queryKey: recordKeys.all });
-        await queryClient.invalidateQueries({ queryKey: recordKeys.all });
-      }),
+    () => recordServices.store.subscribe(() => refreshQueries(queryClient, { queryKey: recordKeys.all })),
     [recordServices, queryClient],
   );
 
