@@ -191,6 +191,6 @@ describe('Delete server copies', () => {
 
     expect(await countServerRows(server)).toEqual({ records: 1, sampleSeries: 0 });
     expect(await screen.findByRole('img', { name: /^Heart rate chart/ })).toBeOnTheScreen();
-    expect(screen.getByText('Health data not uploaded')).toBeOnTheScreen();
+    expect(await screen.findByText('Health data not uploaded')).toBeOnTheScreen();
   });
 });
