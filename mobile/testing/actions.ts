@@ -1,5 +1,5 @@
 import type { Credentials } from '@nearpost/domain';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AppState, type Role } from 'react-native';
 
 /** Waits for an enabled control, then presses it. */
@@ -34,6 +34,14 @@ export async function enterCredentials({ email, password }: Credentials) {
 export async function signIn(credentials: Credentials) {
   await enterCredentials(credentials);
   await pressButton('Sign in');
+}
+
+export async function signOut() {
+  await pressTab('Profile');
+  await pressButton(/Sign out/);
+  const sheet = within(await screen.findByLabelText('Sign out?'));
+  await fireEventAsync.press(sheet.getByRole('button', { name: 'Sign out' }));
+  await screen.findByLabelText('Email');
 }
 
 /** Moves the app to the background and back. */

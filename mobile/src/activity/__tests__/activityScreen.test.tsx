@@ -13,8 +13,8 @@ import {
 } from '../../../../server/testing/factories/matches';
 import { createPlayer } from '../../../../server/testing/factories/players';
 import { createRecord } from '../../../../server/testing/factories/records';
-import { applyToTeam } from '../../../../server/testing/factories/recruitment';
-import { createTeam } from '../../../../server/testing/factories/teams';
+import { applyToTeam, sendOffer } from '../../../../server/testing/factories/recruitment';
+import { createTeam, createTeamWithLeader } from '../../../../server/testing/factories/teams';
 import { failRequests } from '../../../../server/testing/interceptors';
 import { pressButton, pressTab } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
@@ -69,6 +69,16 @@ it('lists an application to join a team', async () => {
   await launchApp(server, { player, path });
 
   expect(await screen.findByText('Marsh Rovers')).toBeOnTheScreen();
+});
+
+it('lists an offer', async () => {
+  const { leader, team } = await createTeamWithLeader(server);
+  const player = await createPlayer(server, { isFreeAgent: true });
+  await sendOffer(leader, team, player);
+
+  await launchApp(server, { player, path });
+
+  expect(await screen.findByRole('button', { name: /^Marsh Rovers, Offer to join/ })).toBeOnTheScreen();
 });
 
 it('moves an accepted invitation to Approved', async () => {

@@ -82,6 +82,17 @@ describe('before the match', () => {
     expect(await screen.findAllByRole('heading', { name: /^(Goalkeeper|Any position)$/ })).toHaveLength(2);
   });
 
+  it("shows an applicant's positions and played count", async () => {
+    const { match: playedMatch, awayLeader: applicant } = await createTeamMatchWithOpponent(server);
+    server.clock.setTime(playedMatch.endAt);
+    const { host, match } = await createGeneralMatchWithPlayer(server);
+    await applyToMatch(applicant, match);
+
+    await openManageMatch(host, match);
+
+    expect(await screen.findByRole('button', { name: '1 played' })).toHaveTextContent(/MF/);
+  });
+
   it('rejects an applicant', async () => {
     const { host, player, match } = await createGeneralMatchWithPlayer(server);
     await applyToMatch(player, match);

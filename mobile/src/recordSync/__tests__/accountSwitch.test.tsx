@@ -12,10 +12,10 @@ import {
   createRecord,
 } from '../../../../server/testing/factories/records';
 import { failRequests, suspendNextResponse, suspendRequests } from '../../../../server/testing/interceptors';
-import { returnToForeground, signIn } from '../../../testing/actions';
+import { returnToForeground, signIn, signOut } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
-import { launchWithWatch, openReports, signOut } from './syncActions';
+import { launchWithWatch, openReports } from './syncActions';
 
 const server = setUpServer();
 const SCHEDULE_REQUEST = /^GET \/users\/me\/schedule/;

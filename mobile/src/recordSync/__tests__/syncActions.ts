@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { TestPlayer } from '../../../../server/testing/factories/players';
 import type { TestServer } from '../../../../server/testing/testServer';
@@ -20,12 +20,4 @@ export async function openReports() {
 export async function openReportSync() {
   await pressTab('Profile');
   await pressButton(/Report sync/i);
-}
-
-export async function signOut() {
-  await pressTab('Profile');
-  await pressButton(/Sign out/);
-  const sheet = within(await screen.findByLabelText('Sign out?'));
-  await fireEventAsync.press(sheet.getByRole('button', { name: 'Sign out' }));
-  await screen.findByLabelText('Email');
 }

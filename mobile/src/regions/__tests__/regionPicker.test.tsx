@@ -5,6 +5,7 @@ import type { LocationPermission } from '@/services';
 import { createFakeLocationProvider } from '../../../../dev/standIns/fakeLocationProvider';
 import { createPlayer } from '../../../../server/testing/factories/players';
 import { SEOUL } from '../../../../server/testing/factories/regions';
+import { filterRequests } from '../../../../server/testing/interceptors';
 import { enterText, pressButton, returnToForeground } from '../../../testing/actions';
 import { launchApp } from '../../../testing/launchApp';
 import { setUpServer } from '../../../testing/setUpServer';
@@ -75,6 +76,15 @@ describe('the region picker', () => {
     await openPickerWithSeoulSelected('granted');
 
     expect(await findFirstRegionNames('Nearest to you', 3)).toEqual(['London', 'Slough', 'Chelmsford']);
+  });
+
+  it('sends the position only rounded to 0.1°', async () => {
+    await openPickerWithSeoulSelected('granted');
+
+    await findFirstRegionNames('Nearest to you');
+
+    const requestsWithLatitude = new Set(filterRequests(server, /51\.\d/));
+    expect(requestsWithLatitude).toEqual(new Set(['GET /regions?lat=51.5&lng=-0.1']));
   });
 
   it('suggests the regions in the device’s time zone to a new user', async () => {

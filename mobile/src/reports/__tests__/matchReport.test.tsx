@@ -81,6 +81,12 @@ describe('content', () => {
     expect(screen.getByLabelText(/^Distance: \d\.\d km$/)).toBeVisible();
   });
 
+  it('labels the sprint count as an estimate', async () => {
+    await openReport({ samples: ALL_SAMPLES });
+
+    expect(screen.getByLabelText(/^Sprints \(est\.\): \d+$/)).toBeVisible();
+  });
+
   it('shows the heat map of the selected segment', async () => {
     await openReport({ samples: ALL_SAMPLES });
     const matchSummary = screen.getByRole('img', { name: /^Heat map/ }).props['aria-label'];
