@@ -1,4 +1,4 @@
-import { getApplicationDeadline, HOUR_MS, type Match, MINUTE_MS } from '@nearpost/domain';
+import { type Match, MINUTE_MS } from '@nearpost/domain';
 import { screen } from '@testing-library/react-native';
 
 import { addParticipant, setApplicationStatus } from '../../../../server/testing/factories/applications';
@@ -50,12 +50,12 @@ describe('a deadline that passes while the match is open', () => {
   afterEach(() => dateSpy?.mockRestore());
 
   it('closes applications without waiting for the next poll', async () => {
-    // In the past, because the cache persister's throttle would wait for a mocked future time.
-    server.clock.advanceTime(-HOUR_MS);
+    // The device's clock stops at the deadline, and the server's is still before it.
+    const deadlineMs = Date.now();
+    dateSpy = jest.spyOn(Date, 'now').mockReturnValue(deadlineMs);
+    server.clock.setTime(deadlineMs - 5 * MINUTE_MS);
     const startAt = getInstantAfter(server, 35 * MINUTE_MS);
     const { player, match } = await createGeneralMatchWithPlayer(server, { startAt });
-    const deadlineMs = getApplicationDeadline(match).getTime();
-    dateSpy = jest.spyOn(Date, 'now').mockReturnValue(deadlineMs - 1);
     await openMatch(player, match);
     await screen.findByRole('button', { name: 'Apply to play', disabled: false });
 
