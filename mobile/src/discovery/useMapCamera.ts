@@ -13,7 +13,7 @@ const DEFAULT_RADIUS_METERS = 6000;
 /** Two centers closer than this count as equal, which ignores a zoom and the drift between location fixes. */
 const CENTER_TOLERANCE_METERS = 500;
 /** Where a selected pin is clear of the banners and the sheet, in fractions of the visible area's spans. */
-const UNCOVERED_FRACTIONS = { northOffset: 0.22, height: 0.25, width: 0.8 };
+const UNCOVERED_FRACTIONS = { northOffset: 0.2, height: 0.16, width: 0.8 };
 
 type MapCamera = {
   mapRef: RefObject<MapViewHandle | null>;
