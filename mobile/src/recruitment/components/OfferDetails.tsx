@@ -10,6 +10,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateTime } from '@/lib/dateFormats';
+import { joinDetails } from '@/lib/textFormats';
 import { useNow } from '@/lib/useNow';
 import { useCurrentUser } from '@/session';
 
@@ -51,7 +52,7 @@ export function OfferDetails({ offer, onRefresh }: Props): ReactNode {
           <Row
             icon="shirt-outline"
             title={POSITION_LABELS[sport][offer.position]}
-            subtitle={SPORT_LABELS[sport]}
+            subtitle={joinDetails('Offered position', SPORT_LABELS[sport])}
           />
           {status === 'sent' ? (
             <Row
