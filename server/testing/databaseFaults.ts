@@ -22,9 +22,11 @@ export async function countBlockedConnections(pool: Pool, applicationName?: stri
   return rows.length;
 }
 
-/** Resolves when a connection to the database of `pool` that has `applicationName` waits for a lock. */
-export async function waitForBlockedQuery(pool: Pool, applicationName: string) {
-  await vi.waitUntil(() => countBlockedConnections(pool, applicationName), { timeout: 20_000 });
+/** Resolves when `minCount` connections to the database of `pool` that have `applicationName` wait for a lock. */
+export async function waitForBlockedConnections(pool: Pool, applicationName: string, minCount = 1) {
+  await vi.waitUntil(async () => (await countBlockedConnections(pool, applicationName)) >= minCount, {
+    timeout: 20_000,
+  });
 }
 
 /** Terminates the connections to the database of `pool` that have `applicationName`. */

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   runWithBlockedWrites,
   terminateConnections,
-  waitForBlockedQuery,
+  waitForBlockedConnections,
 } from '../../testing/databaseFaults';
 import { connectChatClient, sendMessage } from '../../testing/factories/chat';
 import { createMatch } from '../../testing/factories/matches';
@@ -28,11 +28,26 @@ chatClient.socket.io.reconnection(true).reconnectionDelay(100);
 let load: ReturnType<typeof startMixedLoad>;
 
 /** Notifications are written last, so the fault interrupts transactions that have written everything else. */
-function injectFault(applicationName: string, causeFault: () => Promise<unknown>) {
-  return runWithBlockedWrites(server.pool, 'notifications', async () => {
-    await waitForBlockedQuery(server.pool, applicationName);
-    await causeFault();
-  });
+function injectFault(causeFault: () => Promise<void>) {
+  return runWithBlockedWrites(server.pool, 'notifications', causeFault);
+}
+
+async function killProcessDuringWrite() {
+  // The whole load can be blocked on the other process, so this one gets a request of its own.
+  const request = killedProcess.guest
+    .post('/applications')
+    .auth(applicants[0].accessToken, { type: 'bearer' })
+    .send({ matchId: chatMatch.id, kind: 'general' });
+  const requestCompletion = Promise.allSettled([request]);
+  await waitForBlockedConnections(server.pool, 'killed');
+  await killedProcess.stop('SIGKILL');
+  await requestCompletion;
+}
+
+async function terminateConnectionsDuringWrites() {
+  // At most one blocked connection is a chat message's, so the second is an HTTP request's.
+  await waitForBlockedConnections(server.pool, 'surviving', 2);
+  await terminateConnections(server.pool, 'surviving');
 }
 
 async function selectIds(sql: string) {
@@ -42,9 +57,9 @@ async function selectIds(sql: string) {
 beforeAll(async () => {
   load = startMixedLoad({ processes: [killedProcess, survivingProcess], host, applicants, chatMatch });
   await load.waitForIterations(ITERATIONS_PER_PHASE);
-  await injectFault('killed', () => killedProcess.stop('SIGKILL'));
+  await injectFault(killProcessDuringWrite);
   await load.waitForIterations(ITERATIONS_PER_PHASE);
-  await injectFault('surviving', () => terminateConnections(server.pool, 'surviving'));
+  await injectFault(terminateConnectionsDuringWrites);
   await load.waitForIterations(ITERATIONS_PER_PHASE);
   await load.stop();
 });

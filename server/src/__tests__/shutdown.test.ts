@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { runWithBlockedWrites, waitForBlockedQuery } from '../../testing/databaseFaults';
+import { runWithBlockedWrites, waitForBlockedConnections } from '../../testing/databaseFaults';
 import { connectChatClient } from '../../testing/factories/chat';
 import { createPlayer } from '../../testing/factories/players';
 import { type ServerProcess, startPeerProcess } from '../../testing/serverProcess';
@@ -29,7 +29,7 @@ async function interruptRequest(serverProcess: ServerProcess, interrupt: () => P
 
   const { pendingResponse } = await runWithBlockedWrites(server.pool, 'users', async () => {
     const pendingResponse = Promise.resolve(request.send({ nickname: 'Mina' }));
-    await waitForBlockedQuery(server.pool, APPLICATION_NAME);
+    await waitForBlockedConnections(server.pool, APPLICATION_NAME);
     await interrupt();
     return { pendingResponse };
   });

@@ -31,7 +31,17 @@ export async function connectChatClient({ url }: ServerAddress, token: unknown) 
   socket.on('message:new', (message) => messages.push(message));
   socket.on('notification:new', (notification) => notifications.push(notification));
   socket.on('match:evicted', ({ matchId }) => evictedMatchIds.push(matchId));
-  await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+  await new Promise<void>((resolve, reject) => {
+    socket.once('connect', resolve).once('connect_error', reject);
+    // A transport that closes during the handshake emits neither of those events.
+    socket.once('disconnect', (reason) => reject(new Error(`The handshake ended with "${reason}".`)));
+  });
+
+  async function sendRequest(event: string, payload: object) {
+    // Socket.IO would buffer the event, and its acknowledgement would never settle.
+    if (!socket.connected) throw new Error(`Cannot send ${event}: the socket is disconnected.`);
+    return socket.emitWithAck(event, payload);
+  }
 
   return {
     socket,
@@ -39,9 +49,9 @@ export async function connectChatClient({ url }: ServerAddress, token: unknown) 
     notifications,
     evictedMatchIds,
     getBodies: () => messages.map((message) => message.body),
-    joinRoom: (matchId: string) => socket.emitWithAck('match:join', { matchId }),
+    joinRoom: (matchId: string) => sendRequest('match:join', { matchId }),
     sendMessage: (matchId: string, body: string, id: string = randomUUID()) =>
-      socket.emitWithAck('message:send', { id, matchId, body }),
+      sendRequest('message:send', { id, matchId, body }),
   };
 }
 
